@@ -1,0 +1,40 @@
+import { fromDate, parseDate, parseDateTime } from '@internationalized/date'
+
+type Instant = Date | string | number
+
+function formatWallClock(instant: Instant, timeZone: string): string {
+  return fromDate(new Date(instant), timeZone).toString()
+}
+
+/** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export function toCalendarDate(instant: Instant, timeZone: string): string {
+  return formatWallClock(instant, timeZone).slice(0, 10)
+}
+
+/** The `HH:mm` time of `instant` in `timeZone`. */
+export function toClockTime(instant: Instant, timeZone: string): string {
+  return formatWallClock(instant, timeZone).slice(11, 16)
+}
+
+/** A time that a daylight-saving change skips moves forward; a repeated one takes the earlier. */
+export function toInstant(calendarDate: string, clockTime: string, timeZone: string): Date {
+  return parseDateTime(`${calendarDate}T${clockTime}`).toDate(timeZone)
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return parseDate(calendarDate).add({ days: dayCount }).toString()
+}
+
+/** 0 is Sunday. */
+export function getWeekdayIndex(calendarDate: string): number {
+  return new Date(`${calendarDate}T00:00:00Z`).getUTCDay()
+}
+
+export function isValidTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone })
+    return true
+  } catch {
+    return false
+  }
+}
