@@ -10,6 +10,8 @@ export interface PrintRequest {
 export interface DocumentService {
   /** WebKit repeats no table header across pages, so the HTML for it splits long tables. */
   printEngine: 'chromium' | 'webkit'
+  /** The bundled TrueType file of Amiri, the typeface of exported documents, in base64. */
+  readFontBase64(weight: 'regular' | 'bold'): Promise<string>
   /** Prints A4 pages. Concurrent calls run one after another. */
   printPdf(request: PrintRequest): Promise<Uint8Array>
   /**
