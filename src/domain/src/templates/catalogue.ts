@@ -1,8 +1,26 @@
 import { teamMeeting } from './business/teamMeeting.ts'
+import { accreditationCommittee } from './education/accreditationCommittee.ts'
+import { collegeCouncil } from './education/collegeCouncil.ts'
+import { curriculumCommittee } from './education/curriculumCommittee.ts'
+import { departmentCouncil } from './education/departmentCouncil.ts'
+import { parentsCouncil } from './education/parentsCouncil.ts'
+import { schoolStaffMeeting } from './education/schoolStaffMeeting.ts'
+import { studentCaseConference } from './education/studentCaseConference.ts'
+import { thesisDefence } from './education/thesisDefence.ts'
 import type { Template } from './types.ts'
 
 /** In display order. */
-export const TEMPLATES: readonly Template[] = [teamMeeting]
+export const TEMPLATES: readonly Template[] = [
+  departmentCouncil,
+  collegeCouncil,
+  thesisDefence,
+  curriculumCommittee,
+  accreditationCommittee,
+  schoolStaffMeeting,
+  parentsCouncil,
+  studentCaseConference,
+  teamMeeting,
+]
 
 export function findTemplate(templateId: string): Template | undefined {
   return TEMPLATES.find((template) => template.id === templateId)
