@@ -27,9 +27,9 @@ function toCurrencyKey(name: string): string {
 function findCurrencyCode(name: string): string | undefined {
   const key = toCurrencyKey(name)
   const [code] =
-    Object.entries(CURRENCIES).find(([, { major, aliases }]) =>
+    Object.entries(CURRENCIES).find(([isoCode, { major, aliases }]) =>
       [major.ar.singular, major.ar.plural, major.ar.accusative, major.en.singular, major.en.plural]
-        .concat(aliases)
+        .concat(aliases, isoCode)
         .some((alias) => toCurrencyKey(alias) === key)
     ) ?? []
   return code ?? OTHER_CURRENCY_CODES.find((otherCode) => otherCode === key.toUpperCase())
