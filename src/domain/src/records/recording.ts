@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { detectedLanguageSchema, languageHintSchema } from '../language.ts'
+import { detectedLanguageSchema, languageHintSchema, languageSchema } from '../language.ts'
 import { defineExtensibleObject, instantSchema, timeZoneSchema, uuidSchema } from '../primitives.ts'
 
 export const recordingStatusSchema = z.enum(['recorded', 'processing', 'ready', 'failed'])
@@ -26,6 +26,8 @@ export const recordingSchema = defineExtensibleObject({
   minutesCharged: z.int().nonnegative(),
   /** Null selects the default template in the settings. */
   templateId: z.string().nullable(),
+  /** The language of the minutes that the screens show. Null until the recording has minutes. */
+  minutesLanguage: languageSchema.nullable(),
   vocabulary: z.array(z.string()),
   previousRecordingId: uuidSchema.nullable(),
   updatedAt: instantSchema,

@@ -26,3 +26,22 @@ export function getFreeCycle(now: Date): { cycleStart: Date; cycleEnd: Date } {
     cycleEnd: new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1)),
   }
 }
+
+/** The balance that the app assumes, given the server's last answer. */
+export function getCurrentEntitlement(
+  cachedEntitlement: Entitlement | null,
+  now: Date
+): Entitlement {
+  if (cachedEntitlement && Date.parse(cachedEntitlement.cycleEnd) > now.getTime())
+    return cachedEntitlement
+  if (cachedEntitlement && cachedEntitlement.plan !== 'free')
+    return { ...cachedEntitlement, usedMin: 0 }
+  const { cycleStart, cycleEnd } = getFreeCycle(now)
+  return {
+    plan: 'free',
+    allowanceMin: PLAN_ALLOWANCE_MIN.free,
+    usedMin: 0,
+    cycleStart: cycleStart.toISOString(),
+    cycleEnd: cycleEnd.toISOString(),
+  }
+}

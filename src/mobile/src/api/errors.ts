@@ -1,0 +1,29 @@
+/** The server answered with an error status. */
+export class ApiError extends Error {
+  override name = 'ApiError'
+  readonly status: number
+  /** An `ErrorCode`, or a code that a newer server added. */
+  readonly code: string
+
+  constructor(status: number, code: string, message: string) {
+    super(message)
+    this.status = status
+    this.code = code
+  }
+}
+
+/** No answer of our server arrived. The server may still have carried out the request. */
+export class NetworkError extends Error {
+  override name = 'NetworkError'
+}
+
+/** True for a refusal that sending the same request again cannot change. */
+export function isPermanentRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false
+  return (
+    error.status < 500 &&
+    error.status !== 401 &&
+    error.status !== 408 &&
+    error.code !== 'rate_limited'
+  )
+}

@@ -1,0 +1,20 @@
+import type { PlatformServices } from '#src/platform/PlatformServices.ts'
+import { createAppCore } from './core.ts'
+
+export type AppServices = Awaited<ReturnType<typeof startAppServices>>
+
+/** The services live outside React, so that no screen's error or unmount stops their work. */
+export async function startAppServices(platform: PlatformServices) {
+  const core = await createAppCore(platform)
+
+  function refreshServerState() {
+    void core.entitlement.refreshValue()
+    void core.health.refreshValue()
+  }
+  refreshServerState()
+  core.subscribeToReconnect(refreshServerState)
+
+  return {
+    ...core,
+  }
+}

@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { use, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useApp } from '#src/app/AppContext.ts'
+import { useDirection } from '#src/components/DirectionView.tsx'
+import { ColorSchemeContext } from '#src/theme/theme.ts'
+import { PALETTES, type ColorScheme } from '#src/theme/tokens.ts'
+import { createLinking } from './linking.ts'
+import type { StackParams } from './routes.ts'
+import { renderScreenBoundary } from './ScreenBoundary.tsx'
+import { TabNavigator } from './TabNavigator.tsx'
+
+const Stack = createNativeStackNavigator<StackParams>()
+
+function createNavigationTheme(colorScheme: ColorScheme) {
+  const { primary, background, text, border, warning } = PALETTES[colorScheme]
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { primary, background, card: background, text, border, notification: warning },
+  }
+}
+
+export function AppNavigation() {
+  const { t } = useTranslation()
+  const { platform } = useApp()
+  const colorScheme = use(ColorSchemeContext)
+  const linking = useMemo(() => createLinking(platform), [platform])
+  const theme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme])
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      direction={useDirection()}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
