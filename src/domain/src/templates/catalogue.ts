@@ -7,6 +7,14 @@ import { parentsCouncil } from './education/parentsCouncil.ts'
 import { schoolStaffMeeting } from './education/schoolStaffMeeting.ts'
 import { studentCaseConference } from './education/studentCaseConference.ts'
 import { thesisDefence } from './education/thesisDefence.ts'
+import { bidEvaluationCommittee } from './government/bidEvaluationCommittee.ts'
+import { bilateralTalks } from './government/bilateralTalks.ts'
+import { emergencyCommittee } from './government/emergencyCommittee.ts'
+import { governmentCommittee } from './government/governmentCommittee.ts'
+import { interAgencyMeeting } from './government/interAgencyMeeting.ts'
+import { leadershipMeeting } from './government/leadershipMeeting.ts'
+import { municipalCouncil } from './government/municipalCouncil.ts'
+import { worksAcceptanceCommittee } from './government/worksAcceptanceCommittee.ts'
 import type { Template } from './types.ts'
 
 /** In display order. */
@@ -19,6 +27,14 @@ export const TEMPLATES: readonly Template[] = [
   schoolStaffMeeting,
   parentsCouncil,
   studentCaseConference,
+  governmentCommittee,
+  leadershipMeeting,
+  interAgencyMeeting,
+  bidEvaluationCommittee,
+  municipalCouncil,
+  emergencyCommittee,
+  bilateralTalks,
+  worksAcceptanceCommittee,
   teamMeeting,
 ]
 
