@@ -1,3 +1,10 @@
+import { auditCommittee } from './business/auditCommittee.ts'
+import { boardOfDirectors } from './business/boardOfDirectors.ts'
+import { clientMeeting } from './business/clientMeeting.ts'
+import { executiveReview } from './business/executiveReview.ts'
+import { generalAssembly } from './business/generalAssembly.ts'
+import { interviewPanel } from './business/interviewPanel.ts'
+import { projectStatus } from './business/projectStatus.ts'
 import { teamMeeting } from './business/teamMeeting.ts'
 import { accreditationCommittee } from './education/accreditationCommittee.ts'
 import { collegeCouncil } from './education/collegeCouncil.ts'
@@ -36,6 +43,13 @@ export const TEMPLATES: readonly Template[] = [
   bilateralTalks,
   worksAcceptanceCommittee,
   teamMeeting,
+  boardOfDirectors,
+  generalAssembly,
+  auditCommittee,
+  executiveReview,
+  projectStatus,
+  clientMeeting,
+  interviewPanel,
 ]
 
 export function findTemplate(templateId: string): Template | undefined {
