@@ -1,3 +1,5 @@
+import { startProcessing } from '#src/features/processing/processingService.ts'
+import { startRecorderController } from '#src/features/recorder/recorderController.ts'
 import type { PlatformServices } from '#src/platform/PlatformServices.ts'
 import { createAppCore } from './core.ts'
 
@@ -16,5 +18,7 @@ export async function startAppServices(platform: PlatformServices) {
 
   return {
     ...core,
+    recorder: startRecorderController(core),
+    processing: startProcessing(core),
   }
 }

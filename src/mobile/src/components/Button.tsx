@@ -32,10 +32,13 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string
   /** While a returned promise is pending the button is busy. A rejection shows an error toast. */
   onPress: () => unknown
   variant?: keyof typeof VARIANTS
   icon?: IconName
+  iconSize?: number
   /** `icon` draws a round button in which `label` is only the accessibility label. */
   size?: 'regular' | 'compact' | 'icon'
   isDisabled?: boolean
@@ -44,10 +47,12 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
   size = 'regular',
+  iconSize = ICON_SIZES[size],
   isDisabled,
   style,
 }: ButtonProps) {
@@ -57,7 +62,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled}
       onPress={() => runAction()}
@@ -71,7 +76,7 @@ export function Button({
       ]}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isPending && <Icon name={icon} size={ICON_SIZES[size]} color={content} />}
+      {icon && !isPending && <Icon name={icon} size={iconSize} color={content} />}
       {size !== 'icon' && (
         <AppText
           variant={size === 'compact' ? 'label' : 'rowTitle'}

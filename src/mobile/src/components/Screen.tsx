@@ -10,6 +10,7 @@ import { IconButton } from './Button.tsx'
 
 interface ScreenProps {
   title: string
+  subtitle?: string
   /** A tab has a large title and no back button, and leaves the bottom inset to the tab bar. */
   isTab?: boolean
   /** Drawn before the title. */
@@ -21,7 +22,15 @@ interface ScreenProps {
   children: ReactNode
 }
 
-export function Screen({ title, isTab, leading, actions, footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  isTab,
+  leading,
+  actions,
+  footer,
+  children,
+}: ScreenProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
@@ -39,15 +48,26 @@ export function Screen({ title, isTab, leading, actions, footer, children }: Scr
             <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
           )}
           {leading}
-          <AppText
-            role="heading"
-            variant={isTab ? 'title' : 'heading'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
+          <View style={styles.fill}>
+            <AppText
+              role="heading"
+              variant={isTab ? 'title' : 'heading'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
           {actions}
         </View>
         <View style={styles.fill}>{children}</View>

@@ -11,13 +11,13 @@ const TRIGRAM_LENGTH = 3
 const WORD_PREFIX = '  '
 const MAX_QUERY_TERMS = 16
 
-export function toIndexedWords(text: string): string {
+function toIndexedWords(text: string): string {
   const distinctText = [...new Set(text.split(/\s+/))].join(' ')
   return WORD_PREFIX + [...new Set(tokenizeText(distinctText))].join(WORD_PREFIX)
 }
 
 /** Each term matches as a substring of `toIndexedWords(text)`. */
-export function toSearchTerms(query: string): string[] {
+function toSearchTerms(query: string): string[] {
   return tokenizeText(query)
     .slice(0, MAX_QUERY_TERMS)
     .map((term) => term.padStart(TRIGRAM_LENGTH))
@@ -62,4 +62,16 @@ export function matchSearchQuery(query: string): SQL | undefined {
   return sql`${recordings.id} in (
     select recording_id from ${searchDocuments} indexed by search_documents_recordingId_unique
     where +id in (select rowid from search_index where search_index match ${expression}))`
+}
+
+/** Applies the index's matching rule to text in memory. */
+export function createSearchMatcher(
+  query: string,
+  quantifier: 'every' | 'some' = 'every'
+): (text: string) => boolean {
+  const terms = toSearchTerms(query)
+  return (text) => {
+    const words = toIndexedWords(text)
+    return terms[quantifier]((term) => words.includes(term))
+  }
 }

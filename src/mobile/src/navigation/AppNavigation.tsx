@@ -4,6 +4,8 @@ import { use, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApp } from '#src/app/AppContext.ts'
 import { useDirection } from '#src/components/DirectionView.tsx'
+import { RecorderScreen } from '#src/screens/RecorderScreen.tsx'
+import { RecordingDetailScreen } from '#src/screens/RecordingDetailScreen.tsx'
 import { ColorSchemeContext } from '#src/theme/theme.ts'
 import { PALETTES, type ColorScheme } from '#src/theme/tokens.ts'
 import { createLinking } from './linking.ts'
@@ -37,6 +39,8 @@ export function AppNavigation() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Recorder" component={RecorderScreen} />
+        <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

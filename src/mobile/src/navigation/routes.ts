@@ -14,8 +14,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
   Recorder: undefined
-  /** With `positionMs` the screen plays from that moment. */
-  RecordingDetail: { recordingId: string; tab?: DetailTab; positionMs?: number }
+  /** With `positionMs` the screen plays from that moment. `query` filters the transcript. */
+  RecordingDetail: { recordingId: string; tab?: DetailTab; positionMs?: number; query?: string }
   MinutesEditor: { recordingId: string }
   /** Without `recordingId` the picker sets the default template. */
   TemplatePicker: { recordingId?: string } | undefined
