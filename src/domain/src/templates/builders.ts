@@ -1,5 +1,6 @@
 import type { LocalizedText } from '../language.ts'
 import type { ValueOrigin } from '../minutes/schema.ts'
+import { DECISION_NOUN_LABELS } from './labels.ts'
 import type {
   Choice,
   Column,
@@ -55,14 +56,6 @@ interface TemplateDefinition extends Omit<
   description: TextPair
   title?: TextPair
   decisionNoun?: DecisionNoun
-}
-
-export const DECISION_HEADINGS: Record<DecisionNoun, LocalizedText> = {
-  decision: { ar: 'القرارات', en: 'Decisions' },
-  resolution: { ar: 'القرارات', en: 'Resolutions' },
-  recommendation: { ar: 'التوصيات', en: 'Recommendations' },
-  directive: { ar: 'التوجيهات', en: 'Directives' },
-  agreement: { ar: 'ما اتُّفق عليه', en: 'Agreed points' },
 }
 
 export function toLocalizedText([ar, en]: TextPair): LocalizedText {
@@ -162,7 +155,7 @@ export function defineTemplate(definition: TemplateDefinition): Template {
     decisionNoun,
     sections: sections.map((section) =>
       section.kind === 'decisions'
-        ? { ...section, heading: DECISION_HEADINGS[decisionNoun] }
+        ? { ...section, heading: DECISION_NOUN_LABELS[decisionNoun].plural }
         : section
     ),
   }

@@ -1,4 +1,4 @@
-import { DECISION_HEADINGS } from '../builders.ts'
+import { DECISION_NOUN_LABELS } from '../labels.ts'
 import type { CoreSection } from '../types.ts'
 
 export const CORE = {
@@ -34,7 +34,7 @@ export const CORE = {
   decisions: {
     id: 'decisions',
     kind: 'decisions',
-    heading: DECISION_HEADINGS.decision,
+    heading: DECISION_NOUN_LABELS.decision.plural,
     isRequired: true,
     optionalColumns: [],
     hint: {
