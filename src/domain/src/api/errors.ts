@@ -27,6 +27,7 @@ export const REQUEST_ERROR_CODES = [
   'upload_incomplete',
   'checksum_mismatch',
   'job_finished',
+  'job_unfinished',
   'recording_deleted',
   'recording_not_charged',
   'unknown_template',

@@ -47,6 +47,8 @@ export const jobRequestSchema = z.object({
   minutes: minutesSchema.optional(),
 })
 
+export const jobParametersSchema = z.object({ id: uuidSchema })
+
 export const jobCreatedSchema = z.object({ id: uuidSchema })
 
 export const jobResultSchema = z.object({

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url'
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import { acquireLock, runTransaction, type Database } from './database.ts'
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url))
+
+/** Runs `installQueue` under the same lock, so processes that start together take turns. */
+export async function migrateDatabase(
+  database: Database,
+  installQueue: () => Promise<void>
+): Promise<void> {
+  await runTransaction(database, async (transaction) => {
+    await acquireLock(transaction, 'migration')
+    await migrate(drizzle(database.$client), { migrationsFolder: MIGRATIONS_DIRECTORY })
+    await installQueue()
+  })
+}
