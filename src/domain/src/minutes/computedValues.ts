@@ -98,3 +98,16 @@ export function applyComputedValues(template: Template, minutes: Minutes): Minut
     return content ? { ...result, sections: { ...result.sections, [id]: content } } : result
   }, minutes)
 }
+
+/** The column totals printed under the `credit-hours` table, unless a row already states them. */
+export function computeTotalCells(sectionId: string, minutes: Minutes): TableRow['cells'] | null {
+  const rows = sectionId === 'credit-hours' ? listRowCells(minutes, sectionId) : []
+  const hasTotal = rows.some((cells) =>
+    /مجموع|اجمالي|total/.test(normalizeText(cells.requirement ?? ''))
+  )
+  const totals = ['currentHours', 'proposedHours'].flatMap((key) => {
+    const total = toCanonicalNumber(rows.reduce((sum, cells) => sum + Number(cells[key]), 0))
+    return total === null ? [] : [[key, total]]
+  })
+  return rows.length < 2 || hasTotal || totals.length === 0 ? null : Object.fromEntries(totals)
+}

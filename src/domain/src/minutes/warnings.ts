@@ -3,6 +3,7 @@ import { VOTE_COUNT_KEYS } from '../templates/labels.ts'
 import type { Section, Template } from '../templates/types.ts'
 import { isolateText } from '../text/direction.ts'
 import { normalizeText } from '../text/normalize.ts'
+import { truncateText } from '../text/truncate.ts'
 import { applyComputedValues } from './computedValues.ts'
 import { computeQuorum, countVoters } from './quorum.ts'
 import type { Minutes } from './schema.ts'
@@ -49,9 +50,7 @@ function createWarning(
   section: Section,
   item?: { id?: string; text: string }
 ): MinutesWarning {
-  const characters = [...(item?.text.trim() ?? '')]
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : ''
-  const excerpt = isolateText(characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis)
+  const excerpt = isolateText(truncateText(item?.text ?? '', MAX_EXCERPT_LENGTH))
   const subject = item ? { ar: excerpt, en: excerpt } : section.heading
   const message = {
     ar: WARNING_MESSAGES[code].ar.replace('{subject}', () => subject.ar),

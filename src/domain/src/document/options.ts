@@ -1,0 +1,41 @@
+import type { Minutes } from '../minutes/schema.ts'
+import type { Branding } from '../records/branding.ts'
+import { isCustomSection, type Section, type Template } from '../templates/types.ts'
+
+export interface DocumentOptions {
+  hasLetterhead: boolean
+  hasSignatures: boolean
+  /** Approved minutes never carry the mark. */
+  hasDraftMark: boolean
+  signatorySource: 'branding' | 'attendees'
+  includesHiddenSections: boolean
+}
+
+export interface DocumentSource {
+  template: Template
+  minutes: Minutes
+  branding: Branding
+  /** Overrides of the defaults in `resolveOptions`. */
+  options?: Partial<DocumentOptions>
+}
+
+export function resolveOptions({ minutes, branding, options }: DocumentSource): DocumentOptions {
+  return {
+    hasLetterhead: true,
+    hasSignatures: branding.signatureEnabled,
+    signatorySource: 'branding',
+    includesHiddenSections: false,
+    ...options,
+    hasDraftMark: minutes.approvalStatus === 'draft' && options?.hasDraftMark !== false,
+  }
+}
+
+/** The sections whose content may leave the phone, in a file or in an email. */
+export function listExportedSections(source: DocumentSource): Section[] {
+  const { includesHiddenSections } = resolveOptions(source)
+  return source.template.sections.filter(
+    (section) =>
+      !(isCustomSection(section) && section.isPrivate) &&
+      (includesHiddenSections || !section.isHidden)
+  )
+}
