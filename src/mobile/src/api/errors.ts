@@ -17,6 +17,8 @@ export class NetworkError extends Error {
   override name = 'NetworkError'
 }
 
+const RETRYABLE_CODES = ['rate_limited', 'upload_gap', 'upload_incomplete']
+
 /** True for a refusal that sending the same request again cannot change. */
 export function isPermanentRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError)) return false
@@ -24,6 +26,6 @@ export function isPermanentRefusal(error: unknown): error is ApiError {
     error.status < 500 &&
     error.status !== 401 &&
     error.status !== 408 &&
-    error.code !== 'rate_limited'
+    !RETRYABLE_CODES.includes(error.code)
   )
 }

@@ -7,12 +7,12 @@ export function AppMark({ size = 32 }: { size?: number }) {
   const { primary, onPrimary } = PALETTES.light
   return (
     <View aria-hidden style={styles.mark}>
-      <Svg width={size} height={size} viewBox="0 0 108 108">
-        <Rect width={108} height={108} rx={24} fill={primary} />
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Rect width={100} height={100} rx={22} fill={primary} />
         <Path
-          d="M84 47v14M72 32v44M60 42v24M24 41h24M24 54h24M34 67h14"
+          d="M79 43V57M68 29V71M57 37V63M45 37H21M45 50H21M45 63H32"
           stroke={onPrimary}
-          strokeWidth={7}
+          strokeWidth={6.5}
           strokeLinecap="round"
           fill="none"
         />

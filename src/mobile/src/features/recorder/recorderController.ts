@@ -79,6 +79,7 @@ export function startRecorderController(core: AppCore) {
       return isStorageFull(error) ? ('storage' as const) : ('microphone' as const)
     })
     store.setState({ phase: startFailure ? 'idle' : 'recording', startFailure })
+    if (!startFailure) notices.requestPermissionOnce().catch(console.warn)
   }
 
   async function pauseRecording(pauseReason: PauseReason): Promise<void> {

@@ -3,6 +3,7 @@ import { LINK_PREFIX } from '#src/navigation/linking.ts'
 import type { RecordingNotificationText } from '#src/platform/services/audio.ts'
 
 const NOTIFICATION_ID = 'recorder'
+const PERMISSION_REQUESTED_KEY = 'recorderNotificationsRequested'
 
 export type RecorderNotice = 'limitReached' | 'storageLow' | 'saveFailed' | 'recovered'
 
@@ -30,6 +31,13 @@ export function createRecorderNotices({ i18n, feedback, deviceState, platform }:
       resumeAction: i18n.t('recorder.resume'),
       stopAction: i18n.t('recorder.stop'),
     }),
+
+    /** Called after a recording has started, so that the prompt never delays one. */
+    async requestPermissionOnce(): Promise<void> {
+      if (await platform.settingsStore.getItem(PERMISSION_REQUESTED_KEY)) return
+      await platform.settingsStore.setItem(PERMISSION_REQUESTED_KEY, 'true')
+      await platform.permissions.request('notifications')
+    },
 
     showNotice(notice: RecorderNotice): void {
       const title = i18n.t(`recorder.notices.${notice}.title`)

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { toSafeFileName } from '@tadween/domain/document/fileName.ts'
+import { toSafeFileName } from '@tadween/domain/text/fileName.ts'
 import mime from 'mime/lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
