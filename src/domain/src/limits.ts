@@ -7,3 +7,10 @@ export const MAX_JSON_BODY_BYTES = 8 * 1024 ** 2
 export const MAX_FREE_JOBS_PER_DAY = 50
 export const MAX_VOCABULARY_TERMS = 200
 export const MAX_VOCABULARY_TERM_LENGTH = 100
+export const MAX_LOGO_FILE_BYTES = 30 * 1024 ** 2
+/** Over 300 dots per inch at the widest that a logo prints. */
+export const MAX_LOGO_SIDE_PX = 600
+export const MAX_LETTERHEAD_LINES = 5
+export const MAX_SIGNATURE_ROWS = 40
+/** Of a letterhead line, and of a signatory's name or role. */
+export const MAX_BRANDING_TEXT_LENGTH = 120

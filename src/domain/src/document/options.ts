@@ -1,4 +1,4 @@
-import type { Minutes } from '../minutes/schema.ts'
+import type { Minutes, Provenance } from '../minutes/schema.ts'
 import type { Branding } from '../records/branding.ts'
 import { isCustomSection, type Section, type Template } from '../templates/types.ts'
 
@@ -38,4 +38,23 @@ export function listExportedSections(source: DocumentSource): Section[] {
       !(isCustomSection(section) && section.isPrivate) &&
       (includesHiddenSections || !section.isHidden)
   )
+}
+
+export function hasLetterheadContent({ logo, letterheadLines }: Branding): boolean {
+  return logo !== null || letterheadLines.some((line) => line.trim())
+}
+
+/** Whether the document would print an item that the editor marks with `flag`. */
+export function hasFlaggedItem(
+  source: DocumentSource,
+  flag: 'needsReview' | 'needsTranslation'
+): boolean {
+  const { minutes } = source
+  const sectionItems = listExportedSections(source).flatMap((section): Provenance[] => {
+    if (!isCustomSection(section))
+      return minutes[section.kind === 'attendance' ? 'attendees' : section.kind]
+    const { items = [], rows = [], values = {} } = minutes.sections[section.id] ?? {}
+    return [...items, ...rows, ...Object.values(values)]
+  })
+  return [...Object.values(minutes.identity), ...sectionItems].some((item) => item[flag])
 }

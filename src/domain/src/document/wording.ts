@@ -1,15 +1,12 @@
 import type { LocalizedText } from '../language.ts'
 import type { AttendanceStatus } from '../minutes/schema.ts'
 
+export const BASMALA = 'بسم الله الرحمن الرحيم'
 export const DOTTED_LINE = '.'.repeat(20)
 export const EMPTY_CELL = '—'
 
 /** Fixed text of documents and emails. `{key}` and `[phrase]` are as in a template's formulas. */
 export const WORDING = {
-  basmala: {
-    ar: 'بسم الله الرحمن الرحيم',
-    en: 'In the name of Allah, the Most Gracious, the Most Merciful',
-  },
   bodyTitle: { ar: 'محضر اجتماع {name}', en: 'Minutes of the {name}' },
   namedTitle: { ar: 'محضر {name}', en: 'Minutes: {name}' },
   session: { ar: '[الجلسة رقم ({sessionNumber})]', en: '[Session no. {sessionNumber}]' },

@@ -4,6 +4,8 @@ import { use, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApp } from '#src/app/AppContext.ts'
 import { useDirection } from '#src/components/DirectionView.tsx'
+import { BrandingScreen } from '#src/screens/BrandingScreen.tsx'
+import { ExportScreen } from '#src/screens/ExportScreen.tsx'
 import { RecorderScreen } from '#src/screens/RecorderScreen.tsx'
 import { RecordingDetailScreen } from '#src/screens/RecordingDetailScreen.tsx'
 import { ColorSchemeContext } from '#src/theme/theme.ts'
@@ -41,6 +43,8 @@ export function AppNavigation() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recorder" component={RecorderScreen} />
         <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Branding" component={BrandingScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -1,7 +1,7 @@
 import type { IdentityKey } from '../../minutes/schema.ts'
 import { IDENTITY_COLUMNS } from '../../templates/labels.ts'
 import type { Block, Span } from '../model.ts'
-import { fillFormula } from '../wording.ts'
+import { BASMALA, fillFormula } from '../wording.ts'
 import type { DocumentContext } from './context.ts'
 import { createFieldGrid } from './fieldGrid.ts'
 import { createLabelledSpans, createParagraph, joinSpans } from './paragraphs.ts'
@@ -52,11 +52,11 @@ function buildIdentity(context: DocumentContext): Block[] {
 
 /** The basmala, title, meeting identity and opening formula. */
 export function buildFrontMatter(context: DocumentContext): Block[] {
-  const { template, branding, layout, language, values, title } = context
-  const hasBasmala = branding.hasBasmala && layout === 'council'
+  const { template, branding, language, values, title } = context
+  const hasBasmala = branding.hasBasmala && language === 'ar'
   const opening = template.opening && fillFormula(template.opening[language], values)
   return [
-    ...(hasBasmala ? [createParagraph('basmala', context.formatWording('basmala'))] : []),
+    ...(hasBasmala ? [createParagraph('basmala', BASMALA)] : []),
     createParagraph('title', title),
     ...buildIdentity(context),
     ...(opening ? [createParagraph('formula', opening)] : []),

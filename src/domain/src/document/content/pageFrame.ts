@@ -1,6 +1,7 @@
 import { APPROVAL_STATUS_LABELS } from '../../templates/labels.ts'
 import { truncateText } from '../../text/truncate.ts'
 import { CONTENT_WIDTH_PT, type Block, type Cell, type Paragraph } from '../model.ts'
+import { hasLetterheadContent } from '../options.ts'
 import type { DocumentContext } from './context.ts'
 import { createParagraph, joinSpans } from './paragraphs.ts'
 import { createCell, createTable } from './tables.ts'
@@ -49,7 +50,7 @@ function arrangeLetterhead(context: DocumentContext, nameCell: Cell): [Cell, num
 function buildLetterhead(context: DocumentContext): Block[] {
   const { branding, options, theme } = context
   const lines = branding.letterheadLines.filter((line) => line.trim())
-  if (!options.hasLetterhead || (lines.length === 0 && !branding.logo)) return []
+  if (!options.hasLetterhead || !hasLetterheadContent(branding)) return []
   const nameCell = createCell(
     ...lines.map((line, index) =>
       createParagraph(index === 0 ? 'letterheadName' : 'letterheadLine', line)

@@ -6,10 +6,6 @@ export async function getBranding(scope: Scope): Promise<Branding> {
   return (await findRecord(scope, 'branding', BRANDING_ID)) ?? DEFAULT_BRANDING
 }
 
-export async function updateBranding(
-  scope: Scope,
-  getChanges: (branding: Branding) => Partial<Branding>
-): Promise<void> {
-  const branding = await getBranding(scope)
-  await saveRecord(scope, 'branding', { ...branding, ...getChanges(branding) })
+export async function updateBranding(scope: Scope, changes: Partial<Branding>): Promise<void> {
+  await saveRecord(scope, 'branding', { ...(await getBranding(scope)), ...changes })
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, IconButton } from '#src/components/Button.tsx'
 import { Row } from '#src/components/Stack.tsx'
+import { useEmailDraft } from '#src/features/export/useEmailDraft.ts'
 import { JobProgressCard } from '#src/features/processing/JobProgressCard.tsx'
 import { ProcessButton } from '#src/features/processing/ProcessButton.tsx'
 import { useJobStatus } from '#src/features/processing/useJobStatus.ts'
@@ -14,6 +15,7 @@ import type { LocalRecording } from './repository.ts'
 export function RecordingFooter({ recording, tab }: { recording: LocalRecording; tab: DetailTab }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const openEmailDraft = useEmailDraft()
   const recordingId = recording.id
   const hasJob = useJobStatus(recordingId) !== null
   const showsManualMinutes = tab === 'minutes' && recording.minutesLanguage !== null
@@ -27,7 +29,7 @@ export function RecordingFooter({ recording, tab }: { recording: LocalRecording;
         size="compact"
         icon="mail"
         label={t('detail.emailDraft')}
-        onPress={() => navigation.navigate('Export', { recordingId })}
+        onPress={() => openEmailDraft(recordingId)}
         style={styles.button}
       />
       <Button

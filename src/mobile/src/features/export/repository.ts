@@ -1,0 +1,20 @@
+import type { DocumentSource } from '@tadween/domain/document/options.ts'
+import { getTemplate } from '@tadween/domain/templates/catalogue.ts'
+import type { Scope } from '#src/db/database.ts'
+import { getBranding } from '#src/features/branding/repository.ts'
+import { findCurrentMinutes } from '#src/features/minutes/repository.ts'
+
+/** Resolves null when the recording has no minutes. */
+export async function findDocumentSource(
+  scope: Scope,
+  recordingId: string
+): Promise<DocumentSource | null> {
+  const minutes = await findCurrentMinutes(scope, recordingId)
+  return (
+    minutes && {
+      template: getTemplate(minutes.templateId),
+      minutes,
+      branding: await getBranding(scope),
+    }
+  )
+}
