@@ -48,6 +48,8 @@ export async function openDatabase(
         // Drizzle expects `undefined` for a `get` that finds no row, although its type excludes that.
         return { rows: method === 'get' ? (rows[0] as unknown[]) : rows }
       },
+      // The proxy driver reads `casing` only from its third argument.
+      undefined,
       { casing: 'snake_case' }
     )
   }

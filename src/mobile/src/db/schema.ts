@@ -1,10 +1,11 @@
+import type { SnapshotEntry } from '@tadween/domain/api/backup.ts'
 import type { JobRequest } from '@tadween/domain/api/jobs.ts'
 import type { DetectedLanguage, Language, LanguageHint } from '@tadween/domain/language.ts'
 import type { Minutes } from '@tadween/domain/minutes/schema.ts'
 import type { Priority, SourceRange } from '@tadween/domain/primitives.ts'
 import type { Branding, Logo, SignatureRow } from '@tadween/domain/records/branding.ts'
 import type { CalendarEvent } from '@tadween/domain/records/calendarEvent.ts'
-import type { RecordKind } from '@tadween/domain/records/kinds.ts'
+import type { RecordKind, RecordOfKind } from '@tadween/domain/records/kinds.ts'
 import type { BackupState, RecordingStatus } from '@tadween/domain/records/recording.ts'
 import type { TaskStatus } from '@tadween/domain/records/task.ts'
 import type { Segment } from '@tadween/domain/records/transcript.ts'
@@ -233,3 +234,51 @@ export const searchDocuments = sqliteTable('search_documents', {
 
 /** At most one row: the account whose data the app shows. No row means the guest. */
 export const activeOwner = sqliteTable('active_owner', { accountId: text().primaryKey() })
+
+/** The accounts that have signed in on this phone, with the state of their backups. */
+export const accounts = sqliteTable('accounts', {
+  ownerId: text().primaryKey(),
+  email: text().notNull(),
+  backupCursor: integer().notNull().default(0),
+  lastBackupAt: text(),
+  /** A restore has been requested and has not finished. */
+  isRestoring: boolean().default(false),
+})
+
+/** The `updatedAt` of each record as this phone last exchanged it with the server. */
+export const backupVersions = defineChangeTable('backup_versions')
+
+/** Pulled records that only a newer release can read. They are tried again at each launch. */
+export const backupDeferredRecords = sqliteTable(
+  'backup_deferred_records',
+  {
+    ownerId: text().notNull(),
+    kind: text().notNull(),
+    id: text().notNull(),
+    entry: json<SnapshotEntry>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.kind, table.id] })]
+)
+
+/** What the server refused for good. A newer edit or "Back up now" tries again. */
+export const backupRefusals = sqliteTable(
+  'backup_refusals',
+  {
+    ownerId: text().notNull(),
+    kind: text().$type<RecordKind | 'audio'>().notNull(),
+    id: text().notNull(),
+    updatedAt: text().notNull(),
+    errorCode: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.kind, table.id] })]
+)
+
+/** Versions with typed text that lost a conflict. They stay until the user discards them. */
+export const backupConflicts = sqliteTable('backup_conflicts', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  ownerId: text().notNull(),
+  kind: text().$type<Exclude<RecordKind, 'setting'>>().notNull(),
+  title: text().notNull(),
+  lostLines: json<string[]>().notNull(),
+  record: json<RecordOfKind<Exclude<RecordKind, 'setting'>>>().notNull(),
+})

@@ -28,5 +28,12 @@ export const MIGRATIONS: string[][] = [
     "CREATE TRIGGER search_documents_insert AFTER INSERT ON search_documents BEGIN\n\tINSERT INTO search_index (rowid, title_words, transcript_words)\n\tVALUES (new.id, new.title_words, new.transcript_words);\nEND;",
     "CREATE TRIGGER search_documents_delete AFTER DELETE ON search_documents BEGIN\n\tINSERT INTO search_index (search_index, rowid, title_words, transcript_words)\n\tVALUES ('delete', old.id, old.title_words, old.transcript_words);\nEND;",
     "CREATE TRIGGER search_documents_update AFTER UPDATE ON search_documents BEGIN\n\tINSERT INTO search_index (search_index, rowid, title_words, transcript_words)\n\tVALUES ('delete', old.id, old.title_words, old.transcript_words);\n\tINSERT INTO search_index (rowid, title_words, transcript_words)\n\tVALUES (new.id, new.title_words, new.transcript_words);\nEND;"
+  ],
+  [
+    "CREATE TABLE `accounts` (\n\t`owner_id` text PRIMARY KEY NOT NULL,\n\t`email` text NOT NULL,\n\t`backup_cursor` integer DEFAULT 0 NOT NULL,\n\t`last_backup_at` text,\n\t`is_restoring` integer DEFAULT false NOT NULL\n);",
+    "CREATE TABLE `backup_conflicts` (\n\t`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`title` text NOT NULL,\n\t`lost_lines` text NOT NULL,\n\t`record` text NOT NULL\n);",
+    "CREATE TABLE `backup_deferred_records` (\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`id` text NOT NULL,\n\t`entry` text NOT NULL,\n\tPRIMARY KEY(`owner_id`, `kind`, `id`)\n);",
+    "CREATE TABLE `backup_refusals` (\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`id` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`error_code` text NOT NULL,\n\tPRIMARY KEY(`owner_id`, `kind`, `id`)\n);",
+    "CREATE TABLE `backup_versions` (\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`id` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\tPRIMARY KEY(`owner_id`, `kind`, `id`)\n);"
   ]
 ]
