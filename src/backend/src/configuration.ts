@@ -4,6 +4,7 @@ import { analyzerSettingsSchema } from '#src/ai/analysis/settings.ts'
 import { speechSettingsSchema } from '#src/ai/speech/settings.ts'
 import { ConfigurationError } from '#src/ConfigurationError.ts'
 import { DEFAULT_USAGE_LIMITS } from '#src/dependencies.ts'
+import { mailSettingsSchema } from '#src/features/auth/mail.ts'
 import { DEFAULT_WORKER_OPTIONS } from '#src/worker/context.ts'
 
 function isProxyList(addresses: string[]): boolean {
@@ -20,6 +21,7 @@ const positiveIntegerSchema = z.coerce.number().int().positive()
 export const sharedSettingsSchema = z.object({
   ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.min(2).optional(),
   MEDIA_DIRECTORY: z.string(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...analyzerSettingsSchema.shape,
@@ -36,6 +38,7 @@ export const apiSettingsSchema = z.object({
   GUEST_STORAGE_BYTES: positiveIntegerSchema.default(DEFAULT_USAGE_LIMITS.guestStorageBytes),
   ACCOUNT_STORAGE_BYTES: positiveIntegerSchema.default(DEFAULT_USAGE_LIMITS.accountStorageBytes),
   NEW_DEVICES_PER_ADDRESS: positiveIntegerSchema.default(DEFAULT_USAGE_LIMITS.newDevicesPerAddress),
+  ...mailSettingsSchema.shape,
 })
 
 export const workerSettingsSchema = z.object({

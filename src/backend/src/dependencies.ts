@@ -1,5 +1,7 @@
 import type { MeetingAnalyzer } from '#src/ai/analysis/MeetingAnalyzer.ts'
 import type { Database } from '#src/db/database.ts'
+import type { MailSender } from '#src/features/auth/mail.ts'
+import type { StoreVerifiers } from '#src/features/billing/StoreVerifier.ts'
 import type { Logger } from '#src/logger.ts'
 import type { TaskQueue } from '#src/queue/TaskQueue.ts'
 
@@ -19,6 +21,8 @@ export const DEFAULT_USAGE_LIMITS: UsageLimits = {
 /** What the API and the worker both need. */
 export interface SharedDependencies {
   databaseUrl: string
+  /** At least 2, which migration needs. Defaults to 10. */
+  databasePoolSize?: number
   mediaDirectory: string
   analyzer: MeetingAnalyzer
   logger: Logger
@@ -32,6 +36,8 @@ export interface ServerDependencies extends SharedDependencies {
   /** Addresses or CIDR ranges whose `X-Forwarded-For` header is believed. */
   trustedProxies: string[]
   usageLimits: UsageLimits
+  sendMail: MailSender
+  storeVerifiers: StoreVerifiers
 }
 
 export interface Connections {

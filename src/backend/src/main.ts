@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process'
+import { promisify } from 'node:util'
 import { createMeetingAnalyzer } from '#src/ai/analysis/createMeetingAnalyzer.ts'
 import {
   apiSettingsSchema,
@@ -5,9 +7,11 @@ import {
   sharedSettingsSchema,
   workerSettingsSchema,
 } from '#src/configuration.ts'
-import { ConfigurationError } from '#src/ConfigurationError.ts'
+import { attributeFailure, ConfigurationError } from '#src/ConfigurationError.ts'
 import { createServer } from '#src/createServer.ts'
 import type { ServerDependencies, SharedDependencies } from '#src/dependencies.ts'
+import { createSmtpSender } from '#src/features/auth/mail.ts'
+import { loadStoreVerifiers } from '#src/features/billing/settings.ts'
 import { createLogger } from '#src/logger.ts'
 import { createTranscriber } from '#src/pipeline/transcribe/createTranscriber.ts'
 import { DEFAULT_WORKER_OPTIONS, type WorkerDependencies } from '#src/worker/context.ts'
@@ -20,6 +24,8 @@ function createServerDependencies(shared: SharedDependencies): ServerDependencie
     host: settings.HOST,
     port: settings.PORT,
     trustedProxies: settings.TRUSTED_PROXIES,
+    sendMail: createSmtpSender(settings.SMTP_URL, settings.MAIL_FROM),
+    storeVerifiers: loadStoreVerifiers(),
     usageLimits: {
       guestStorageBytes: settings.GUEST_STORAGE_BYTES,
       accountStorageBytes: settings.ACCOUNT_STORAGE_BYTES,
@@ -42,6 +48,7 @@ async function runUntilSignal(): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL)
   const shared: SharedDependencies = {
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
     mediaDirectory: settings.MEDIA_DIRECTORY,
     analyzer: createMeetingAnalyzer(settings),
     logger,
@@ -49,6 +56,7 @@ async function runUntilSignal(): Promise<void> {
   }
   const serverDependencies = settings.ROLE === 'worker' ? null : createServerDependencies(shared)
   const workerDependencies = settings.ROLE === 'api' ? null : createWorkerDependencies(shared)
+  await attributeFailure('PATH', promisify(execFile)('ffmpeg', ['-version']))
   const server = serverDependencies && (await createServer(serverDependencies))
   const worker = workerDependencies && (await createWorker(workerDependencies))
 

@@ -12,6 +12,7 @@ import {
   type WorkerOptions,
 } from '#src/worker/context.ts'
 import { createWorker, type RunningWorker } from '#src/worker/createWorker.ts'
+import { collectMail } from './accounts.ts'
 import { ApiClient } from './ApiClient.ts'
 import { fakeAnalyzer } from './fakeAnalyzer.ts'
 import { fakeTranscriber } from './fakeTranscriber.ts'
@@ -48,9 +49,13 @@ export function createTestDependencies(
     host: '127.0.0.1',
     port: 0,
     trustedProxies: [],
+    // Test files run in parallel, and PostgreSQL allows 100 connections by default.
+    databasePoolSize: 3,
     usageLimits: { ...DEFAULT_USAGE_LIMITS, newDevicesPerAddress: 1_000_000 },
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     getCurrentTime: () => new Date(),
+    sendMail: collectMail,
+    storeVerifiers: {},
     analyzer: fakeAnalyzer,
     transcriber: fakeTranscriber,
     ...options,

@@ -1,6 +1,12 @@
 import { except } from 'hono/combine'
 import { routePath } from 'hono/route'
 import type { ServerContext } from '#src/dependencies.ts'
+import { createAccountRoutes } from '#src/features/account/routes.ts'
+import { createAuthRoutes } from '#src/features/auth/routes.ts'
+import { createAccessTokenVerifier } from '#src/features/auth/sessions.ts'
+import { createBackupRoutes } from '#src/features/backup/routes.ts'
+import { createBillingRoutes } from '#src/features/billing/routes.ts'
+import { checkDueSubscriptions } from '#src/features/billing/service.ts'
 import { createEntitlementRoutes } from '#src/features/entitlements/routes.ts'
 import { createHealthRoutes } from '#src/features/health/routes.ts'
 import { createJobRoutes } from '#src/features/jobs/routes.ts'
@@ -47,9 +53,15 @@ export function createApi(context: ServerContext) {
   api.route('/', createHealthRoutes(context))
 
   // The routes above are public. Every route below has a caller.
-  api.use(createCallerMiddleware(async () => null))
+  api.use(createCallerMiddleware(createAccessTokenVerifier(context)))
   api.use(except('/media/*', limitJsonBody))
+  api.route('/', createAuthRoutes(context))
+  api.route('/', createAccountRoutes(context))
+  api.route('/', createBackupRoutes(context))
+  api.route('/', createBillingRoutes(context))
   api.route('/', createMediaRoutes(context))
+  api.post('/jobs', checkDueSubscriptions(context))
+  api.get('/entitlement', checkDueSubscriptions(context))
   api.route('/', createJobRoutes(context))
   api.route('/', createEntitlementRoutes(context))
   return api

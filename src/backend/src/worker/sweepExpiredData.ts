@@ -1,5 +1,6 @@
 import { and, isNotNull, lt } from 'drizzle-orm'
 import type { SharedContext } from '#src/dependencies.ts'
+import { deleteExpiredCredentials } from '#src/features/auth/sessions.ts'
 import { jobs } from '#src/features/jobs/tables.ts'
 import { purgeReleasedMedia, releaseUnreferencedMedia } from '#src/features/media/retention.ts'
 import { mediaFiles } from '#src/features/media/tables.ts'
@@ -25,5 +26,6 @@ export async function sweepExpiredData(context: SharedContext): Promise<void> {
   await releaseUnreferencedMedia(database, lt(mediaFiles.updatedAt, contentCutoff))
   await purgeReleasedMedia(context)
   await deleteExpiredCounters(database, now)
+  await deleteExpiredCredentials(database, now)
   await context.queue.deleteFinishedTasks()
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { PaidPlan } from './entitlement.ts'
+import { planSchema, type PaidPlan } from './entitlement.ts'
 
 /** Subscription product ids, the same in App Store Connect and the Play Console. */
 export const PLAN_PRODUCT_IDS: Record<PaidPlan, string> = {
@@ -15,3 +15,7 @@ export const storeReceiptSchema = z.object({
 })
 
 export type StoreReceipt = z.infer<typeof storeReceiptSchema>
+
+export function findProductPlan(productId: string | undefined): PaidPlan | undefined {
+  return planSchema.exclude(['free']).options.find((plan) => PLAN_PRODUCT_IDS[plan] === productId)
+}

@@ -19,6 +19,7 @@ export const REQUEST_ERROR_CODES = [
   'invalid_request',
   'unauthorized',
   'sign_in_required',
+  'account_deleted',
   'invalid_code',
   'mail_unavailable',
   'not_found',

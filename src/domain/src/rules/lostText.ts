@@ -1,0 +1,68 @@
+import { CORE_COLLECTIONS, type Minutes } from '../minutes/schema.ts'
+import type { RecordKind, RecordOfKind } from '../records/kinds.ts'
+import { parseSpeakerLabel } from '../records/transcript.ts'
+
+type OptionalText = string | null | undefined
+
+const TEXT_KEYS = new Set([
+  ...['text', 'value', 'name', 'role', 'jobTitle', 'entity', 'owner'],
+  ...['absenceReason', 'proxyName', 'legalBasis', 'referredTo'],
+])
+
+function joinParts(parts: unknown[]): string {
+  return parts.filter(Boolean).join(' · ')
+}
+
+function listMinutesText(minutes: Minutes): string[] {
+  const items = [
+    ...Object.values(minutes.identity),
+    ...CORE_COLLECTIONS.map((collection) => minutes[collection]).flat(),
+    ...Object.values(minutes.sections).flatMap(({ items = [], values = {}, rows = [] }) => [
+      ...items,
+      ...Object.values(values),
+      ...rows,
+    ]),
+  ]
+  return items
+    .filter((item) => item.valueOrigin === 'user')
+    .map((item) =>
+      joinParts(
+        'cells' in item
+          ? Object.values(item.cells)
+          : Object.entries(item).map(([key, value]) => TEXT_KEYS.has(key) && value)
+      )
+    )
+}
+
+const TYPED_TEXT_READERS: { [Kind in RecordKind]: (record: RecordOfKind<Kind>) => OptionalText[] } =
+  {
+    recording: ({ title, isTitleEdited, vocabulary }) => [
+      isTitleEdited ? title : null,
+      ...vocabulary,
+    ],
+    transcript: ({ segments }) =>
+      segments.flatMap(({ speaker, text }) => [
+        speaker && parseSpeakerLabel(speaker) === null ? speaker : null,
+        text,
+      ]),
+    summary: () => [],
+    minutes: listMinutesText,
+    task: ({ title, owner }) => [title, owner],
+    event: ({ title, location }) => [title, location],
+    branding: ({ letterheadLines, signatureRows }) => [
+      ...letterheadLines,
+      ...signatureRows.map(({ name, role }) => joinParts([name, role])),
+    ],
+    setting: () => [],
+  }
+
+/** The distinct lines that the user may have typed in `loser` and that `winner` lacks. */
+export function listLostText<Kind extends RecordKind>(
+  kind: Kind,
+  loser: RecordOfKind<Kind>,
+  winner: RecordOfKind<Kind> | null
+): string[] {
+  const listText = TYPED_TEXT_READERS[kind]
+  const keptLines = new Set(winner ? listText(winner) : [])
+  return [...new Set(listText(loser))].flatMap((line) => (line && !keptLines.has(line) ? line : []))
+}
