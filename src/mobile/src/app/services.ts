@@ -1,3 +1,6 @@
+import { startAccountService } from '#src/features/auth/accountService.ts'
+import { startBackup } from '#src/features/backup/backupService.ts'
+import { startPlans } from '#src/features/plans/plansService.ts'
 import { startProcessing } from '#src/features/processing/processingService.ts'
 import { startRecorderController } from '#src/features/recorder/recorderController.ts'
 import type { PlatformServices } from '#src/platform/PlatformServices.ts'
@@ -8,6 +11,7 @@ export type AppServices = Awaited<ReturnType<typeof startAppServices>>
 /** The services live outside React, so that no screen's error or unmount stops their work. */
 export async function startAppServices(platform: PlatformServices) {
   const core = await createAppCore(platform)
+  const account = await startAccountService(core)
 
   function refreshServerState() {
     void core.entitlement.refreshValue()
@@ -18,6 +22,9 @@ export async function startAppServices(platform: PlatformServices) {
 
   return {
     ...core,
+    account,
+    backup: startBackup(core),
+    plans: startPlans(core),
     recorder: startRecorderController(core),
     processing: startProcessing(core),
   }

@@ -6,6 +6,9 @@ import { useApp } from '#src/app/AppContext.ts'
 import { useDirection } from '#src/components/DirectionView.tsx'
 import { BrandingScreen } from '#src/screens/BrandingScreen.tsx'
 import { ExportScreen } from '#src/screens/ExportScreen.tsx'
+import { AccountScreen } from '#src/screens/AccountScreen.tsx'
+import { BackupScreen } from '#src/screens/BackupScreen.tsx'
+import { PlansScreen } from '#src/screens/PlansScreen.tsx'
 import { RecorderScreen } from '#src/screens/RecorderScreen.tsx'
 import { RecordingDetailScreen } from '#src/screens/RecordingDetailScreen.tsx'
 import { ColorSchemeContext } from '#src/theme/theme.ts'
@@ -45,6 +48,9 @@ export function AppNavigation() {
         <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Branding" component={BrandingScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Plans" component={PlansScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )
