@@ -11,8 +11,8 @@ import type {
 import type { CalendarEvent } from '@tadween/domain/records/calendarEvent.ts'
 import type { Task } from '@tadween/domain/records/task.ts'
 import type { Segment } from '@tadween/domain/records/transcript.ts'
-import type { Candidates } from '#src/ai/analysis/candidates.ts'
 import type { ExecutionContext, MeetingAnalyzer } from '#src/ai/analysis/MeetingAnalyzer.ts'
+import type { VerifiedCandidates } from './evidence/verifyCandidates.ts'
 
 /** The job's request, with its defaults applied, and the transcript. */
 export interface AnalysisInput {
@@ -31,7 +31,7 @@ export type AnalysisResult = Omit<JobResult, 'durationSec' | 'minutesCharged' | 
 /** The JSON-serialisable output of each `AnalysisStep`. */
 export interface StepOutputs {
   detect_language: { detectedLanguage: DetectedLanguage; outputLanguage: Language }
-  summarise: Candidates
+  summarise: VerifiedCandidates
   extract_actions: Action[]
   extract_attendees: { attendees: Attendee[]; identity: Minutes['identity'] }
   agenda: { agenda: AgendaItem[]; discussions: Discussion[]; topicStarts: TopicStart[] }
@@ -54,4 +54,10 @@ export interface StepRequest extends ExecutionContext {
   /** The outputs of all earlier steps. */
   outputs: Partial<StepOutputs>
   analyzer: MeetingAnalyzer
+}
+
+export interface StepContext extends Omit<StepRequest, 'outputs'> {
+  /** The end of the recording. Records carry it as `updatedAt`, so that a re-run is repeatable. */
+  endedAt: string
+  getOutput: <Step extends keyof StepOutputs>(step: Step) => StepOutputs[Step]
 }

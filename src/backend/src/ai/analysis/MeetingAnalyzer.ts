@@ -23,6 +23,8 @@ export interface AnalysisRequest extends ExecutionContext {
   segments: readonly Segment[]
   template: Template
   outputLanguage: Language
+  /** `YYYY-MM-DD` in the time zone of the recording. */
+  meetingDate: string
   /** Names and terms that the user supplied. */
   vocabulary: readonly string[]
 }

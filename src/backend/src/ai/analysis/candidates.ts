@@ -37,6 +37,8 @@ export interface DecisionCandidate extends TextCandidate {
   referredTo?: string
   /** Withdraws or replaces a decision taken earlier in the same meeting. */
   isCorrection?: boolean
+  /** A correction that only withdraws, and so is not recorded itself. */
+  isCancellation?: boolean
 }
 
 export interface ActionCandidate extends TextCandidate {
@@ -54,6 +56,8 @@ export interface ActionCandidate extends TextCandidate {
 /** An item of a paragraph or list. For a table or fields section it is a quote to offer. */
 export interface SectionTextCandidate extends TextCandidate {
   sectionId: string
+  /** Offered in the editor instead of being added to a paragraph or list. */
+  isSuggestion?: boolean
 }
 
 /** A table row, or some values of a fields section. Dates and times are as spoken. */

@@ -1,0 +1,126 @@
+import type { Priority } from '@tadween/domain/primitives.ts'
+import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
+
+const YOU = '[أنت|أنتي|نتا|نتي|حضرتك]'
+const FUTURE = '(راح|رح|غادي|غادية|باش|سوف|بده|بدو|بدها)'
+/** Verbs of speaking in the meeting, of perception and of state, which assign no work. */
+const ARABIC_NON_TASK = `*(ي|ت|أ|ن)${defineChoice(`
+  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي*, عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون {مسؤول*}, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, متنع, تحفظ, صوت, درى, دري*
+`)}`
+const NON_TASK = defineChoice(`
+  be {(doing|working|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)}, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
+  (walk|take|talk|run) (us|you) through, present {the * to}, explain, speak {to|with}, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on}, begin, go {through|back to|and}, now, abstain, second, vote, move {the}, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up}
+`)
+const NOT_VERB =
+  '{يا|يعني|يوم|يمكن|يلا|يالله|تمام|ترى|تقريبا|تحت|تاني*|تالت*|تلات*|تسع*|تمان*|تقرير*|توه|توها|تبع*}'
+const TAKE_ON = '[س|ه|ح|ب|غ|غا|ك](ي|ت)(تولى|تولي|تكفل|تكلف|ستلم|مسك|قوم|لتزم|تعهد)[ن]'
+
+/** The task follows the cue, and `@` is its owner. */
+export const ASSIGNMENT_CUES = compileCues(`
+  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|يسند|تسند|نسند|نوكل) (إلى|ل) @, [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
+  @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, ${TAKE_ON} [*] @ [و @]
+  @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
+  (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
+  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {${NON_TASK}}, @ (is|'s|are|you're) (going to|gonna|to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
+  @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
+  action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @
+`)
+
+/** The task precedes the cue, or is the one just discussed. */
+export const HANDOVER_CUES = compileCues(`
+  (من مسؤولية|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
+  *(خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|one's) (yours|on you)
+`)
+
+/** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
+export const WEAK_HANDOVER_CUES = compileCues('(عند|على) @, (عليك|عندك|عليكي|عليج) يا @')
+
+/** The task starts with the last word of the cue. */
+export const FUTURE_TASK_CUES = compileCues(`
+  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*)
+`)
+export const PRESENT_TASK_CUES = compileCues(`
+  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} [ب](ي|ت)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
+`)
+/** In formal Arabic the verb precedes its subject. */
+export const VERB_FIRST_TASK_CUES = compileCues(`{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @`)
+
+export const REQUEST_CUES = compileCues(`
+  [هل|واش] ([ب]تقدر|تكدر|تنجم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, نبيك, نبغاك, أريدك, (أريد|أبغى|أبي|بدي|بدنا|عايز|عايزة|محتاج|نحتاج|أطلب) منك*, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
+  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please, kindly, make sure [you], (can|could) @
+`)
+
+export const VOLUNTEER_CALL_CUES = compileCues(`
+  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] [س|ه|ح|ب|غ]ي__*
+  who (can|will|could|wants to|would like to), who's (going to|gonna|taking), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
+`)
+
+/** Words with which a person takes on a task. */
+export const UNDERTAKING_CUES = compileCues(`
+  أبشر[ي|وا], ^حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, ولا يهمك, (خلها|خله|خلهم|خليها|خليه|سيبها|سيبه|اتركها|اتركه|خلوها) (علي|عليا|عندي|لي), اعتبر(ه|ها|يه|يها), أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), ^(تم|صار|سم)$, (عندي|علي|عليا) (هذي|هاي|دي|أنا)
+  will do, (leave|put) (it|that|me) (with me|to me|down), [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, that's mine
+`)
+export const AFFIRMATION_CUES = compileCues(`
+  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما عليه|ما يخالف)
+  ^(yes|yeah|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
+`)
+export const REFUSAL_CUES = compileCues(`
+  (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر)
+  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
+`)
+
+/** The speaker's own promise. The task starts with the last word of an Arabic cue. */
+export const ENGLISH_PROMISE_CUES = compileCues(`
+  (i'll|i will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
+`)
+export const ARABIC_PROMISE_CUES = compileCues(`
+  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (أتعهد|ألتزم|نتعهد|نلتزم) *
+`)
+/** Work that is done after a meeting, so that a promise of it counts without a deadline. */
+export const FOLLOW_THROUGH_CUES = compileCues(`
+  ^(send|email|e mail|circulate|draft|prepare|write up|type up|follow up|look into|chase|book|schedule|arrange|organise|organize|contact|reach out|find out|submit|forward|post|set up|file|raise)
+  ^[س|ب|ه|ح|غ][أ|ن](رسل|بعت|جهز|تابع|تواصل|خاطب|نسق|حجز|تولى|تكفل|طرش|دز|صيفط|زود|وافي|عمم)*
+`)
+
+export const UNOWNED_TASK_CUES = compileCues(`
+  (لازم|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) {ال*}, (أحد|حد|حدا) لازم
+  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to|to), (someone's|somebody's) got to, (need|get) (someone|somebody) to
+`)
+/** An instruction to record the task that was just stated. */
+export const RECORD_TASK_CUES = compileCues(`
+  *(سجل|كتب|حط|قيد|ضيف|دون|درج)* ... (مهمة|كمهمة|تكليف[ا]|كتكليف|[بال|فال|ال]مهام|التكليفات|المطلوب|أكشن|action|task)
+  (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task), that's an action, (open|unassigned) action, ^action [item|point]
+`)
+export const OBLIGATION_CUES = compileCues(`
+  لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
+`)
+
+export const REASSIGNMENT_CUES = compileCues(`
+  (بدل|بدال|بدلا من|بدلا عن|عوض|عوضا عن|مكان|بمكان|بلاصة|فبلاصة|مب|مو|مش|ماشي|وليس) @, (بدله|بدلها|بداله|بدالها|بدالك|بدلك|بدلا (منه|منها|منك|عنه|عنها|عنك)|عوضه|مكانك), *(عفي|عفى|شيل|سحب)* [من|عن] @
+  instead [of @], (rather than|in place of|not) @, take[s] [it|that] over, reassign*, off the hook, off (your|his|her) plate
+`)
+export const CANCELLATION_CUES = compileCues(`
+  *(لغي|لغاء|شطب)* (المهمة|مهمة|التكليف|تكليف), (cancel|drop|scrap|strike) (that|the) [*] [*] (action|task)
+`)
+
+export const DEADLINE_LEAD_CUES = compileCues(`
+  [في|ب]موعد[ه|ها|ك], الموعد, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, لا يتجاوز, ال, deadline, الديدلاين
+  by, before, on, for, until, due, no later than, this, latest, the
+`)
+
+export const PRIORITY_CUES: [Priority, RegExp][] = [
+  [
+    'low',
+    compileCues(
+      '(مش|مو|مب|غير|ما هو) (مستعجل|عاجل)*, على (مهلك|راحتك), أولوية منخفضة, no (rush|hurry), not urgent, low priority, when you get a chance'
+    ),
+  ],
+  [
+    'high',
+    compileCues(
+      'عاجل[ة|ا], مستعجل[ة], فورا, حالا, ضروري, بأسرع, أولوية (قصوى|عالية), urgent[ly], asap, as soon as possible, immediately, right away, (top|high) priority'
+    ),
+  ],
+]

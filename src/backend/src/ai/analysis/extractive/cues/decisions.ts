@@ -1,0 +1,116 @@
+import type { Outcome } from '@tadween/domain/minutes/schema.ts'
+import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
+import { BODY, CONCLUSION, NO_OBJECTION } from './discourse.ts'
+
+/** The first person plural of the imperfect, with the future markers of each dialect. */
+const WE = '[راح|رح|غادي|باش|سوف] [س|ب|ه|ح|م|غ|غا|ك]ن'
+const RULING_VERB = defineChoice(`
+  [ي|ت]قرر[ت], [ي|ت]وافق[ت], (أوصى|أوصت|يوصي|توصي), (ا|ي|ت)عتمد[ت], (أ|ي|ت)قر[ت], [ي|ت]صادق[ت], (ا|ي|ت)تفق[ت], [ي|ت]رفض[ت], [ي|ت]فوض[ت], ارتأ(ى|ت)
+  (بي|بت|كي|كت)(قرر|وافق|وصي|عتمد|صادق|رفض), (انتهى|انتهت|خلص|خلصت), صوت[ت]
+`)
+const RULED =
+  '(decided|agreed|resolved|approved|adopted|endorsed|ratified|voted|settled on|rejected|concluded)'
+const RULES =
+  '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|refer|recommend|authorise|authorize|appoint|award|confirm|require)[s]'
+const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
+
+/** Cues that open the statement of a decision. */
+export const RULING_CUES = compileCues(`
+  ${RULING_VERB} ${BODY}, ${BODY} ${RULING_VERB}
+  قررنا, اتفقنا, تفقنا, اتفاهمنا, تفاهمنا, توافقنا, اعتمدنا*, وافقنا, صادقنا, أقررنا, أقرينا, استقرينا, استقر (الرأي|رأي*), رسينا, حسمنا*, تقرر, متفقين (على|إن*)
+  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, ${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع), يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
+  (تم|تمت|جرى|صار) (الاتفاق|الموافقة|المصادقة|التصديق|اعتماد|الاعتماد|إقرار|رفض|قبول|انتخاب|تأجيل)
+  (قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), (القرار|التوصية|التوجيه|الاتفاق) (هو|هي|النهائي[ة]|إن*|أن|ن*|كالتالي|الآتي), (^|${CONCLUSION} )(القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
+  (we|we've|we have|${BODY} [has|have]) ${ADVERB} ${RULED}, (we|${BODY}) ${ADVERB} ${RULES}, (we're|we are|everyone's|everybody's) [all] (agreed|decided|in agreement)
+  (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), (resolved|agreed|decided) (that|to)
+  (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
+  (we're|we are) (going (with|ahead|for)|approving|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt), (we'll|we will) go for
+`)
+
+/** Cues that follow, or stand for, the thing decided. */
+export const CLOSURE_CUES = compileCues(`
+  (هذا|هاد|هاذ|ده|هيدا|هذي|هاي) [هو] (المعتمد|القرار|قرارنا|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
+  (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|deferred|endorsed|defeated), that's (final|a decision|the decision|our decision)
+  (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost), ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
+`)
+
+/** Formulas with which a meeting adopts what was just said. */
+export const ADOPTION_CUES = compileCues(`
+  ${NO_OBJECTION}, توكلنا على الله, على (بركة|خيرة) الله, هو كذلك, فليكن, ليكن, ${WE}مشي[و|وا|ها|ه] [على] (كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا|عليه[ا]|فيه[ا]|بيه[ا]|هالأساس)
+  (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, صار$
+  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in, go for it, done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^* [*] it is [then]$, ^(sold|deal)
+`)
+
+/** Agreement that adopts only an explicit proposal. */
+export const ASSENT_CUES = compileCues(`
+  موافق[ة|ين|ون], متفق[ة|ين|ون], (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام|كلامك) (حلو|ممتاز|زين|وجيه|سديد|معقول|سليم|كويس|منيح|مزيان|طيب|جيد|صح|مظبوط|منطقي)[ة], خوش (فكرة|حجي|رأي), ^[تمام|طيب|ماشي|إي|إيه|زين] (خلاص|خلص|صافي|واخا|صار)
+  ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us)
+`)
+
+export const MOTION_CUES = compileCues(`
+  [أ|ن|ب|بن|كن]قترح, اقتراحي, مقترحي, عندي (اقتراح|مقترح|فكرة), (المقترح|الاقتراح) [هو], نصوت[و] على, التصويت على, [أ|ن]طرح ... للتصويت
+  i [would|will] (propose|move|suggest|recommend) [that] [we], i'd [like to] (propose|move|suggest|recommend) [that] [we], (my|the) (proposal|suggestion|motion) is [that|to] [we], (can|may) i (suggest|propose) [that] [we]
+`)
+
+export const PROPOSAL_CUES = compileCues(`
+  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول|نشوف) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رايكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا لو
+  خل(ونا|ينا|نا|يونا|ي|ل), (الأفضل|الأحسن|الأنسب|الحل|الأولى|أحسن) [شي|حل|حاجة] [أن|إنه|إننا], ما (لها|له|لنا|في|فيه) إلا
+  let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we)
+`)
+
+/** A concluding word followed by what "we" will do. */
+export const RESOLVE_CUES = compileCues(`
+  ${CONCLUSION} [يا جماعة] {نعم|نفس*|نسبة|نسيت|نحن|نحنا|نقطة|نتيجة|نص|نهاية|نظام*|نسخة|ناقص*} ${WE}__*
+  (then|in that case|fine|okay so|right so|alright so) (we'll|we will|we're going to|we shall) {have|be|see|need|just|get|know|talk|look|all|do}
+  from now on, going forward, effective immediately, with immediate effect, من (الآن فصاعدا|اليوم ورايح|اليوم وطالع|هنا ورايح|الحين ورايح)
+`)
+
+export const OBJECTION_CUES = compileCues(`
+  ^لا {بأس|مانع|اعتراض|أرى|يوجد|خلاف}, ما (ينفع*|يصير|بيصير|بيزبط|نقدر|فينا|أتفق|أوافق|أظن|أعتقد|يمكنش), مينفعش, (مش|مو|مب|غير|ماني|لست) (موافق|مقتنع|وقت|مناسب|ممكن)*, لا (أوافق|أتفق|يمكن), صعب[ة], مستحيل, [أ|ب|كن]سحب[ت] (الاقتراح|اقتراحي|كلامي), سيبك, انس(ى|وا)*
+  ^no {objection*|argument*|problem|dissent|worries|corrections|one}, (don't|do not) (think|agree), disagree, won't work, can't, forget it, withdraw*, not (now|today|this|yet), never mind, rather not
+`)
+
+/** Steps of the meeting itself, which are not decisions. */
+export const PROCEDURE_CUES = compileCues(`
+  ${WE}(بدأ|بدا|بتدي|بلش|نتقل|خش|دوز|ختم|ختتم|صوت|سمع|ستمع|شوف|ناقش|تكلم|حكي|لتقي|جتمع|تقابل|تلاقا)[و|وا], ${WE}(كمل|رفع الجلسة|أخذ استراحة|أخذ بريك)$
+  (we'll|we will|let's|let us|shall we|we're going to) [just|now] (start|begin|move on|get started|vote|take a (vote|break|look)|wrap|finish|see|hear|talk|discuss|look at|go (on|through|round|around)|come (back|to)|meet|crack on|leave it there|stop there)
+`)
+
+export const REVERSAL_CUES = compileCues(`
+  (نرجع|نتراجع|نعدل|رجعنا|تراجعنا|أتراجع|أرجع|منرجع|منتراجع|نتراجعو|نرجعو|العدول|يعدل|تعدل|عدلنا|الرجوع) [${BODY}] (عن|في|على) (كلام*|قرار*|القرار|اللي|ما|ذلك|توصيت*|التوصية|اتفاق*) [الأول*|السابق*|قلناه]
+  *(لغي|لغاء|لغى|سحب|شطب|نسى|نسوا|نسو|نقض|غير|عدل|صحح|بدل)* [${BODY}] (القرار|قرار*|كلام*|الكلام|التوصية|توصيت*|التوجيه|اتفاق*|الاتفاق|رأي*|(اللي|ما) (قل|اتفق|قرر|حكي)*) [الأول*|السابق*|عليه], (القرار|الكلام|كلامنا|قرارنا|التوصية) [الأول*|السابق*] (ملغ*|لاغ*), (بدل|بدلا من|عوض|خلافا ل*) (القرار|قرار*|اللي|ما (قل|اتفق|قرر)*), نعيد النظر
+  (scratch|scrap|forget|strike|ignore|disregard|cancel) (that|what (i|we) [just] (said|agreed|decided)) [earlier], (rescind|revers|revok|overturn|supersed|undo)*, chang* (of plan[s]|(my|our) mind[s]), take (that|it) back, on second thought[s], (earlier|previous|first) (decision|resolution), after all, go[ing] back on
+`)
+
+/** In order of precedence. */
+export const OUTCOME_CUES: [Outcome, RegExp][] = [
+  [
+    'rejected',
+    compileCues(
+      '[ن|ي|ت]رفض[ت|نا], مرفوض[ة], [ب]عدم (الموافقة|قبول), reject[s|ed], decline[s|d], defeated, motion (fails|falls)'
+    ),
+  ],
+  ['deferred', compileCues('[ب]تأجيل, [ب]إرجاء, *ن(ؤجل|أجل|رجئ)*, defer[s|red], postpone[s|d]')],
+  ['referred', compileCues('[ب]إحالة, نحيل*, refer[s|red]')],
+  [
+    'approved',
+    compileCues(
+      '[ن|ي|ت]وافق[ت|نا], [ال|بال](موافقة|مصادقة), [ن|ي|ت]صادق[ت|نا], approve[s|d], endorse[s|d], ratified, carried, carries'
+    ),
+  ],
+]
+
+export const VOTE_CALL_CUES = compileCues(`
+  نصوت*, [ال|لل]تصويت, يرفع (يده|إيده|يدو|إيدو), (those|all) in (favour|favor), show of hands, (a|the) vote, second[ed]$, any (against|opposed|abstentions)
+`)
+export const VOTE_COUNT_CUES = {
+  forCount: compileCues(
+    '[ال](موافق|مؤيد)[ة|ين|ون|ا], [ب]موافقة, وافق, مع, لصالح, بنعم, for, in (favour|favor), aye[s], yes'
+  ),
+  againstCount: compileCues(
+    '[ال](معارض|معترض|رافض)[ة|ين|ون|ان|ا], [ا]عتراض, عارض, ضد, مقابل, against, opposed, nay[s], noes'
+  ),
+  abstainCount: compileCues(
+    '[ال]ممتنع[ة|ين|ون|ان|ا], امتناع, امتنع[ت|وا], abstention[s], abstain[ed|ing|s]'
+  ),
+}

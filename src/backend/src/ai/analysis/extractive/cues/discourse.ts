@@ -1,0 +1,82 @@
+import { compileCues, createWordSet, defineChoice } from '#src/pipeline/language/cues.ts'
+
+export const BODY = defineChoice(`
+  المجلس, اللجنة, الجمعية [العامة|العمومية], الهيئة, الفريق, الأعضاء, الحضور, الحاضرون, المجتمعون, الجميع, الجانبان, الجانبين, الطرفان, الطرفين, الوفدان, مجلس (الإدارة|القسم|الكلية)
+  (the|this) (board|committee|council|panel|team|group|meeting|assembly|trustees|members|directors|examiners|parties|agencies), both (sides|parties)
+`)
+
+/** Words that announce the conclusion of a discussion. */
+export const CONCLUSION = defineChoice(`
+  خلاص, خلص, إذن, أجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, وعليه, بناء (عليه|على ذلك)
+  then, in that case, therefore, accordingly
+`)
+
+export const HESITATIONS = createWordSet(
+  'um uh erm er mm hmm uhm umm ah اه آه امم ممم إمم ااا يعني'
+)
+
+export const LEAD_IN_CUES = compileCues(`
+  ${CONCLUSION}
+  و, طيب, طب, تمام, ماشي, زين, إنزين, أوكي, أوك, حسنا, واخا, باهي, مزيان, منيح, كويس, حلو, ممتاز, جميل, عظيم, خوش, سمح, واضح, صحيح, صح
+  نعم, أيوه, أيوا, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, الآن
+  okay, ok, kay, so, and, but, well, right, all right, alright, fine, good, great, lovely, perfect, excellent, yes, yeah, yep, oh, wow, um, uh, erm, mm, hmm
+  now, anyway, also, honestly, basically, actually, look, i mean, you know, thanks, thank you, no worries, fair enough, very (well|good)
+`)
+
+export const TRAILING_CUES = compileCues(`
+  إن شاء الله, إنشاء الله, إنشالله, بإذن الله, لو (سمحت|سمحتي|تكرمت|تكرمتي), إذا (سمحت|ممكن|بتريد), من فضلك, عافاك, الله (يخليك|يعافيك|يحفظك|يسلمك), يا (جماعة|إخوان), تمام, ماشي, خلاص, يعني, شكرا, [ا]تفضل[ي] [يا] [@], يا @, و
+  please, thanks, thank you, okay, ok, right, then, yeah, um, uh, and, so, you know, over to you, go ahead, for (me|us), as well
+`)
+
+/** A segment that ends with one of these continues in the next. */
+export const UNFINISHED_CUES = compileCues(`
+  (في|من|إلى|عن|مع|أن|إنه|إنو|بأن|و|ال|ب|ل|أو|خلال|قبل|بعد|حتى|لحد|لغاية|يوم|الساعة|الذي|التي|اللي|أقصاه|موعد|بتاريخ|بمبلغ|راح|رح|غادي|باش|لازم|سوف|عبد)$
+  (قرر|قررت|قررنا|اتفقنا على|نعتمد|يكلف|تكلف|نكلف|يتولى|تتولى|يوصي|توصي|وافق|وافقت) [${BODY}] [بالإجماع|بالأغلبية] [على]$
+  ال(دكتور|أستاذ|مهندس|سيد)[ة]$, (يكلف|تكلف|نكلف|يتولى|تتولى) @$
+  (the|a|an|of|and|or|by|from|our|their|your|within|before|until|than)$, @ (will|to)$, (agreed|decided|resolves|resolved|going|needs|is) (to|that)$
+`)
+
+/** A segment that starts with one of these continues the previous one. */
+export const CONTINUATION_CUES = compileCues(`
+  ^(خلال|في موعد|بموعد|أقصاه|بحد أقصى|بتاريخ|بمبلغ|على أن|وذلك|اعتبارا من|ابتداء من|قبل (يوم|نهاية|آخر|تاريخ))
+  ^(by {the way}|of {course}|within|no later than|until|than)
+`)
+
+/** Each of the following voids a cue that comes after it in the same clause. */
+export const CONDITION_CUES = compileCues(`
+  لو {سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
+  if {you (can|could|would|don't mind)|possible}, unless, suppose, supposing, assuming, once, whether, until, had we, were we, should (the|they|it|that), in case, when, before we
+`)
+export const HEDGE_CUES = compileCues(`
+  يمكن, ربما, ممكن, احتمال, بلكي, بركي, يجوز, بجوز, لعل*, قد (ن|ي|ت)*, أتمنى, يا ريت, ياريت, ليت*, كان (المفروض|لازم|ودي|بدنا), كنا
+  maybe, perhaps, might, may, could, would, *'d, probably, possibly, hopefully, wish, hope, ideally, wonder*, i guess, i suppose, not sure
+`)
+export const RECALL_CUES = compileCues(`
+  (اجتماع*|الاجتماع|بالاجتماع|جلست*|الجلسة|بالجلسة|المرة|السنة|العام|الشهر|الأسبوع|الفصل|الترم|الدورة|دورت*|الجولة|اللقاء|الربع) (ال(ماضي|سابق|فائت|فايت|منصرم)[ة]|(اللي|الي|لي) (فات|راح|طاف|داز|قبل)*|الفات[ت])
+  سابقا, سبق (أن|وأن|و*), من (زمان|سنة|سنتين|شهر|شهرين), قبل (سنة|سنتين|شهر|شهرين|عام|عامين|فترة|كده), وقتها, حينها, آنذاك, يومها, [ت|ب|بت|كت]تذكر(ون|وا|و|ين), فاكر[ين|ة], [أ]ذكركم, للتذكير, عقلتو, كما تعلمون, كنا قد, كان[ت] [${BODY}] قد
+  last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter), (previous|earlier) (meeting|session), back in, ago, previously, originally, at the time, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
+`)
+export const REPORT_CUES = compileCues(`
+  [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, قال[ت|وا], سمعت, سمعنا, إشاعة
+  (he|she|they|@|somebody|someone) (said|says|say|told), i heard, rumour*, rumor*, apparently, as if
+`)
+export const QUESTION_CUES = compileCues(`
+  ^(هل|واش|متى|إمتى|إيمتى|وقتاش|شوكت|ليش|ليه|لماذا|علاش|كيف|إزاي|شلون|كيفاش|وين|فين|أين|مين|منو|شكون|وش|شو|إيش|شنو|ماذا|كم|قديش|شحال|شكد|شكثر|بكام)
+  ^(هو|مش|مو) (إحنا|أنت|أنتو), أليس*, (ولا|أم|لو|أو) (لا|لأ|لسه|لسا|بعد|بعدنا|إيه|شو|مازال)$, ولا أنا, مش كده$
+  ^[wait|sorry] (did|didn't|do|does|have|haven't|has|are|aren't|is|isn't|was|wasn't|were|should|shall|can|could|would|will) (we|you|they|it|that|this|there|i|he|she|anyone|anybody|everyone|everybody|@)
+  ^(did|does|has|is|was|are) the, ^[wait|sorry] (what {we|i}|what's|who|who's|whose|why|how|where|which {is|means}|when (did|do|is|will|can)), or (did|was|am|have) (i|we|that)
+`)
+/** "If nobody objects" is a formula of adoption, not a condition or a negation. */
+export const NO_OBJECTION = defineChoice(`
+  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|فما|كاين|يوجد|أرى|أسمع|هناك|عنده|عندو|عندكم] [أي|حتى|أحد|حد] (اعتراض*|معترض*|مانع|معارض|خلاف)
+  [if] [there's|there are|there is|hearing|seeing] no (objection*|dissent|argument*), [if] (nobody|no one) (objects|disagrees|minds|is against), (nobody's|no one's) (objecting|against)
+`)
+export const NO_OBJECTION_CUES = compileCues(NO_OBJECTION)
+
+/** Greetings and the running of the room, which do not belong in minutes. */
+export const HOUSEKEEPING_CUES = compileCues(`
+  السلام عليكم, وعليكم السلام, (صباح|مساء) (الخير|النور), يعطيكم العافية, مع [ألف] [ال]سلامة, جزاكم الله, (رفعت|نرفع|ترفع) الجلسة, انتهى الاجتماع, الصلاة والسلام
+  [ال](مكيف|تكييف|شباك|مايك|ميكروفون|ميكرو|بروجكتر|قهوة|شاي|شاهي|أتاي|كرك), *(سكر|قفل|فتح|سد|غلق)* (الباب|النافذة), *(رفع|علي|وطي|قصر)* (الصوت|صوتك), *(كبر|شارك|عرض)* (الشاشة|الخط), الشريحة, [ت]ناول(ني|يني), [ب]تسمع(ني|ينا|ونا|وني|نا), سامع(ني|ين|يني|ينا)
+  good (morning|afternoon|evening), thanks (everyone|everybody|all), thank you (all|everyone|everybody), adjourned, meeting [is] closed
+  [un]mute[d], (hear|see) (me|us|you), speak up, (my|your) screen, (next|previous|that|this) slide, scroll, zoom in, pass [me] the, (close|shut|open|get) the (door|window|blinds|lights), coffee, tea, biscuit*, say that again, repeat that, (walk|take|talk) (us|me) through, (tell|remind|show) (us|me)
+`)

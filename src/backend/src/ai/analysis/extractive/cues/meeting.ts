@@ -1,0 +1,93 @@
+import { compileCues, createWordSet, defineChoice } from '#src/pipeline/language/cues.ts'
+
+const ITEM = '(بند|نقطة|موضوع|محور|فقرة|ملف|مسألة)'
+const THING = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة)`
+const ORDINAL =
+  '(أول|أولى|أولاني|ثاني|ثالث|رابع|خامس|سادس|سابع|ثامن|تاسع|عاشر|أخير|آخر|تالي|موالي|جاي)[ة]'
+const NUMBER =
+  '(#|one|two|three|four|five|six|seven|eight|nine|ten|واحد|اثنين|ثلاثة|أربعة|خمسة|ستة)'
+const ENGLISH_ORDINAL = '(first|second|third|fourth|fifth|sixth|seventh|next|last|final)'
+const ARABIC_LINK =
+  '[والأخير[ة]] [عندنا|معنا|معانا|عنا] [اليوم|النهاردة] [(في|على|من) (جدول الأعمال|الجدول|الأجندة)] [هو|هي|وهو|وهي|عن|حول|بخصوص|بشأن|يخص|تخص]'
+const ENGLISH_LINK =
+  '[on (the|our|my) (agenda|list)|of business] [for] [today|tonight] [then] [which] [is]'
+
+/** The topic follows the cue. */
+export const TOPIC_CUES = compileCues(`
+  (ال|بال|لل|فال|عال)${ITEM} (ال${ORDINAL}|اللي بعد*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
+  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا] {{ب*|ل*}}
+  ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^(باقي|بقي|فاضل|ضل|ظل) [عندنا|لنا|عنا] ${ITEM}
+  [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, (^|to )(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|*day} ${ENGLISH_LINK}
+  (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to, (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
+`)
+export const OTHER_BUSINESS_CUES = compileCues('ما يستجد [من] [أعمال], any other business, aob')
+
+const NEXT = '(ال(قادم|مقبل|جاي|ياي|تالي|ماجي)[ة]|اللي (جاي[ة]|بعد*))'
+export const NEXT_MEETING_CUES = compileCues(`
+  [ال|لل](اجتماع|جلسة|جلست|لقاء|لقاؤ|لقائ|لقا|دورة|دورت|جولة|جولت|موعد|ميتنج|ميتنغ|meeting|قعدة|إحاطة)[نا] ${NEXT}, [س|ب|ه|ح|م|غ]ن(لتقي|جتمع|تقابل|تلاقى|تلاقا|شوفكم)[و|وا], موعدنا, (اجتماع|جلسة) [ال]متابعة, (يجتمع|تجتمع|ينعقد|تنعقد) (المجلس|اللجنة)
+  next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
+`)
+
+const PLACE = defineChoice(`
+  [ال|ب|بال|ف|فال](قاعة|غرفة|مقر|مكتب|مبنى|مسرح|ديوان)
+`)
+const ENGLISH_PLACE =
+  '[the] [*] [*] (room|boardroom|hall|chamber|chambers|office|offices|library|headquarters)'
+export const VENUE_CUES = compileCues(
+  `${PLACE} [رقم] [#|ال*] [ال*], (in|at) ${ENGLISH_PLACE} [#|_ {_*}]`
+)
+export const CONVENING_CUES = compileCues(`
+  [ال]منعقد[ة], [ن|ي|ت]عقد, [ي|ت]نعقد, نجتمع, مجتمع(ين|ون), اجتماعنا, جلستنا, (نرحب|أرحب|أهلا|مرحبا) (بكم|بيكم|فيكم)
+  (we're|we are) (meeting|here|gathered|sitting), [being] held, convened, welcome
+`)
+
+/** The title starts with the last word of the cue. */
+export const TITLE_CUES = compileCues(`
+  (هذا|هذي|هذه|هاد|هاي|ده|دي|هيدا|نفتتح|أفتتح|نفتح|نفتتحو|نبدأ|افتتاح|(بكم|بيكم|فيكم|الله) في) [هو|هي] [أعمال|أشغال] [ال](اجتماع|جلسة|دورة|مناقشة|لقاء|جولة)
+  (welcome [everyone|everybody|all] to|this is|i call|calling|i declare|open) (the|our|this|today's) {{... (meeting|review|session|call|committee|council|board|viva|standup|sync|panel)}} *
+`)
+export const TITLE_END_CUES = compileCues(`
+  معكم, معنا, معانا, ويانا, أنا, حاضر*, الحضور, بحضور, برئاسة, المقدمة, المنعقد*, اليوم, في (قاعة|مقر|مكتب), @, i'm, i, we, we're, we've, to order, open, with, so, thanks, today, let's, present
+`)
+
+export const OFFICE_CUES = {
+  chair: compileCues(`
+    @ [بصفتي] (رئيس|رئيسة|رئيسا) (اللجنة|المجلس|الجلسة|الاجتماع|الجمعية|مجلس|للجنة|للمجلس|للجلسة), @ رئيسا, (برئاسة|يرأس*|يترأس*|ترأس*|تترأس*) [الجلسة|الاجتماع|اللجنة] @, @ [و](أترأس|أرأس|برأس)
+    @ [and] [i'm|i am|is|i'll be] (chairing|in the chair|presiding), @ [as|the|your|our] (chair|chairman|chairwoman|chairperson), chaired by @
+  `),
+  secretary: compileCues(`
+    @ [عضو|عضوة] [هو|هي] [و](أمين|أمينة|أمينا|مقرر|مقررة|مقررا|سكرتير|سكرتيرة|كاتب|كاتبة) (السر|سر|للسر|اللجنة|المجلس|الجلسة|الاجتماع|للجنة|للمجلس), @ (مقررا|مقررة|المقرر|المقررة), (أمين|أمينة|مقرر|مقررة) (السر|اللجنة|المجلس) @, @ *(كتب|دون|سجل|مسك)* المحضر
+    @ [from * [*]] [is] [here] [as] [our|the] [company|board|committee] (secretary|clerk|rapporteur), @ [is|'s] (taking|on|doing) [the] (minutes|notes), @ [is] (minuting|clerking), (secretary|clerk) @
+  `),
+}
+export const SELF_INTRODUCTION_CUES = compileCues(
+  "(أنا|آني|معكم|معاكم|وياكم|اسمي|محدثكم) @, (i'm|i am|my name is|my name's|this is|myself) @"
+)
+export const VOCATIVE_CUES = compileCues(`
+  يا @, ([ا]تفضل[ي]|شكرا|مشكور[ة]|هلا|أهلا|أهلين|مرحبا|حياك|الخير|النور|تسلم[ي]) @, @ [ا]تفضل[ي]
+  (hi|hello|hey|morning|afternoon|evening|welcome|thanks|thank you|go ahead|over to you|sorry) @, @ go ahead
+`)
+export const PROXY_CUES = compileCues(
+  '(وكل|وكلت|فوض|فوضت|أناب|أنابت|ينوب|تنوب) [عنه|عنها] @, proxy to @, represented by @'
+)
+/** The person is talked about, whatever else the sentence says of attendance. */
+export const MENTION_CUES = compileCues(`
+  (ب|ل|إلى|عن|*تصل*|*كلم*|قابلت|شفت|سألت|تحيات|سلام|مكان|بدل) @, @ (قال*|يسلم|بيسلم|كلمني)
+  (to|about|for|replacing|(spoke|talked|talking|met) with|met|saw|asked|told) @, @ (said|says|told)
+`)
+
+/** Words after a name or title that are not part of the name. */
+export const NON_NAME_WORDS = createWordSet(`
+  رئيس رئيسة رئيسا نائب نائبة مدير مديرة عضو عضوة عضوا أمين أمينة أمينا مقرر مقررة مقررا سكرتير سكرتيرة كاتب كاتبة ممثل ممثلة ممثلا مندوب مندوبة وكيل وكيلة
+  عميد عميدة مشرف مشرفة مناقش مسؤول مسؤولة منسق منسقة مرشد مرشدة موجه موجهة معلم معلمة محاسب مراقب مراجع مدقق استشاري مقاول أخصائي أخصائية خبير
+  مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
+  قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
+  اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
+  chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
+`)
+
+/** Given names that are also ordinary words. They are names only after a title or in a roll call. */
+export const AMBIGUOUS_NAMES = createWordSet(`
+  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام
+  will mark bill grace frank sue pat rose joy dawn
+`)

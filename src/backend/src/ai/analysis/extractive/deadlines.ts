@@ -1,0 +1,49 @@
+import { hasCue } from '#src/pipeline/language/cues.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { findSpokenDates } from '#src/pipeline/language/spokenDates.ts'
+import { findSpokenTimes } from '#src/pipeline/language/spokenTimes.ts'
+import { DEADLINE_LEAD_CUES } from './cues/actions.ts'
+import { countContentWords } from './matching.ts'
+import { findTrailingIndex } from './quote.ts'
+import type { Utterance } from './utterances.ts'
+
+export interface Deadline {
+  /** The date as spoken, followed by any time of day. */
+  spokenDate: string
+  isResolved: boolean
+  /** Where the utterance can be cut to leave out a deadline that ends it. */
+  cutIndex?: number
+}
+
+/** Of several dates, one after "by" or «قبل» wins, and then the last, which corrects the others. */
+export function findDeadline(utterance: Utterance, meetingDate: string): Deadline | undefined {
+  const { tokens } = utterance
+  const offset = tokens[0]?.start ?? 0
+  const text = utterance.text.slice(offset, tokens.at(-1)?.end)
+  const deadlines = findSpokenDates(text)
+    .filter((date) => !date.isPast && (date.resolve(meetingDate) ?? meetingDate) >= meetingDate)
+    .map((date) => {
+      const startIndex = tokens.findIndex((token) => token.end > offset + date.start)
+      const endIndex = tokens.findLastIndex((token) => token.start < offset + date.end) + 1
+      const resolvedDate = date.resolve(meetingDate)
+      const hasLead = hasCue(
+        slicePhrase(utterance, startIndex - 2, startIndex + 1),
+        DEADLINE_LEAD_CUES
+      )
+      const isLast = countContentWords(utterance, endIndex) === 0
+      return {
+        spokenDate: text.slice(date.start, date.end),
+        isResolved: resolvedDate !== undefined,
+        cutIndex:
+          resolvedDate && isLast
+            ? findTrailingIndex(slicePhrase(utterance, 0, startIndex), DEADLINE_LEAD_CUES)
+            : undefined,
+        rank:
+          (date.isSpecific ? 4 : 0) + (resolvedDate === meetingDate ? 0 : 2) + (hasLead ? 1 : 0),
+      }
+    })
+  const deadline = deadlines.sort((first, second) => first.rank - second.rank).at(-1)
+  const time = findSpokenTimes(text).at(-1)
+  if (!time) return deadline
+  return { isResolved: false, ...deadline, spokenDate: `${deadline?.spokenDate ?? ''} at ${time}` }
+}

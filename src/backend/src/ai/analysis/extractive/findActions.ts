@@ -1,0 +1,115 @@
+import type { ActionCandidate } from '../candidates.ts'
+import { readTask, type Exchange, type TaskStatement } from './actionRules.ts'
+import {
+  CANCELLATION_CUES,
+  PRIORITY_CUES,
+  REASSIGNMENT_CUES,
+  REFUSAL_CUES,
+} from './cues/actions.ts'
+import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
+import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import { findDeadline } from './deadlines.ts'
+import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
+import { findAsserted } from './modality.ts'
+import { quoteWords, removePreposition } from './quote.ts'
+import { listSegmentIndexes, type Utterance } from './utterances.ts'
+
+const EXCHANGE_LENGTH = 5
+/** Verbs whose object takes «ب», as in «يكلف فهد بإعداد الجدول». */
+const PREPOSITIONAL_VERB = /كلف|كليف|تكفل|[يت]قوم|لتزم|عهد|فوض/
+
+function quoteTask(
+  { source, startIndex = 0, endIndex }: TaskStatement,
+  meetingDate: string
+): string {
+  const cutIndexes = [
+    endIndex,
+    findDeadline(source, meetingDate)?.cutIndex,
+    matchCues(source, REASSIGNMENT_CUES)[0]?.startIndex,
+  ].filter(
+    (index): index is number =>
+      index !== undefined && countContentWords(source, startIndex, index) >= 2
+  )
+  const cutIndex = Math.min(source.tokens.length, ...cutIndexes)
+  if (countContentWords(source, startIndex, cutIndex) < 2) return quoteWords(source)
+  const quote = quoteWords(source, startIndex, cutIndex)
+  const lead = source.tokens.slice(Math.max(0, startIndex - 5), startIndex)
+  const hasPreposition =
+    quote.startsWith('ب') && lead.some(({ value }) => PREPOSITIONAL_VERB.test(value))
+  return hasPreposition ? removePreposition(quote) : quote
+}
+
+/** The deadline may come with the acceptance, or in a short remark right after the task. */
+function findDue(
+  { utterance, following, meetingDate }: Exchange,
+  { source, reply }: TaskStatement
+) {
+  const replyPosition = reply ? following.indexOf(reply) : -1
+  const remarks: Utterance[] = []
+  for (const remark of following.slice(replyPosition + 1, replyPosition + 3)) {
+    if (
+      remark.folded.includes('@') ||
+      matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, REFUSAL_CUES)
+    )
+      break
+    const continuesReply = remark.segmentIndexes[0] === reply?.segmentIndexes.at(-1)
+    const cutIndex = findDeadline(remark, meetingDate)?.cutIndex
+    const isBareDate = cutIndex !== undefined && countContentWords(remark, 0, cutIndex) <= 1
+    if (continuesReply || isBareDate) remarks.push(remark)
+  }
+  const dues = [reply, source, utterance, ...remarks].flatMap((dueSource) => {
+    const deadline = dueSource && findDeadline(dueSource, meetingDate)
+    return deadline ? [{ ...deadline, source: dueSource }] : []
+  })
+  return dues.find((due) => due.isResolved) ?? dues[0]
+}
+
+/** Also returns the utterances that state the actions, so that none is read as a decision too. */
+export function findActions(utterances: readonly Utterance[], meetingDate: string) {
+  const actions: ActionCandidate[] = []
+  const claimed = new Set<Utterance>()
+  utterances.forEach((utterance, index) => {
+    if (claimed.has(utterance) || utterance.isRollCall) return
+    if (findAsserted(utterance, CANCELLATION_CUES)) {
+      claimed.add(utterance)
+      actions.push({
+        text: quoteWords(utterance),
+        segmentIndexes: utterance.segmentIndexes,
+        isCancellation: true,
+      })
+      return
+    }
+    const preceding = listPreceding(utterances, index, EXCHANGE_LENGTH)
+    const following = utterances.slice(index + 1, index + 1 + EXCHANGE_LENGTH)
+    const exchange = { utterance, preceding, following, meetingDate }
+    const task = readTask(exchange)
+    if (!task || claimed.has(task.source)) return
+    const due = findDue(exchange, task)
+    if (!due && matchesAny(task.source, HOUSEKEEPING_CUES)) return
+
+    const sinceLastTask = preceding.slice(
+      0,
+      Math.max(
+        0,
+        preceding.findIndex((earlier) => claimed.has(earlier))
+      )
+    )
+    const sources = [task.source, utterance, task.reply, due?.source].filter((source) => !!source)
+    for (const source of sources) claimed.add(source)
+    const action = {
+      text: quoteTask(task, meetingDate),
+      segmentIndexes: listSegmentIndexes(...sources),
+      spokenDue: due?.spokenDate,
+      priority: PRIORITY_CUES.find(([, cues]) => matchesAny(task.source, cues))?.[0],
+    }
+    const isCorrection =
+      matchesAny(utterance, REASSIGNMENT_CUES) ||
+      sinceLastTask.some((reply) => matchesAny(reply, REFUSAL_CUES))
+    const [owner, ...otherOwners] = task.owners
+    actions.push(
+      { ...action, owner, isCorrection },
+      ...otherOwners.map((name) => ({ ...action, owner: name }))
+    )
+  })
+  return { actions, claimed }
+}

@@ -1,0 +1,50 @@
+import { findCues, type CueMatch } from '#src/pipeline/language/cues.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { listContentWords } from '#src/pipeline/language/stems.ts'
+import type { Utterance } from './utterances.ts'
+
+/** Like `findCues`, except that `^` also matches after the utterance's lead-ins. */
+export function matchCues(utterance: Utterance | undefined, cues: RegExp): CueMatch[] {
+  if (!utterance) return []
+  const { body, bodyIndex } = utterance
+  const matches = findCues(utterance, cues)
+  if (matches.length > 0 || bodyIndex === 0) return matches
+  return findCues(body, cues).map(({ startIndex, endIndex }) => ({
+    startIndex: startIndex + bodyIndex,
+    endIndex: endIndex + bodyIndex,
+  }))
+}
+
+export function matchesAny(utterance: Utterance | undefined, ...cueSets: RegExp[]): boolean {
+  return cueSets.some((cues) => matchCues(utterance, cues).length > 0)
+}
+
+export function countContentWords(utterance: Utterance, startIndex = 0, endIndex?: number): number {
+  return listContentWords(slicePhrase(utterance, startIndex, endIndex)).length
+}
+
+/** Counts the content words of the utterance's body that no match of `cueSets` covers. */
+export function countWordsOutside(utterance: Utterance, ...cueSets: RegExp[]): number {
+  const matches = cueSets.flatMap((cues) => matchCues(utterance, cues))
+  const tokens = utterance.tokens.filter(
+    (_, index) =>
+      index >= utterance.bodyIndex &&
+      !matches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex)
+  )
+  return listContentWords({ tokens, folded: '' }).length
+}
+
+export function listNames(utterance: Utterance | undefined, match?: CueMatch): string[] {
+  const tokens = utterance?.tokens.slice(match?.startIndex, match?.endIndex) ?? []
+  return tokens.flatMap((token) => token.name ?? [])
+}
+
+/** Up to `count` utterances before `index`, the nearest first. */
+export function listPreceding(utterances: readonly Utterance[], index: number, count: number) {
+  return utterances.slice(Math.max(0, index - count), index).reverse()
+}
+
+/** Whether punctuation separates the token at `index` from the one before it. */
+export function followsPunctuation({ text, tokens }: Utterance, index: number): boolean {
+  return index > 0 && /[,،;؛:—]/.test(text.slice(tokens[index - 1]?.end, tokens[index]?.start))
+}

@@ -1,0 +1,55 @@
+import { findCues, hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
+import { MOTION_CUES, PROPOSAL_CUES } from './cues/decisions.ts'
+import {
+  CONDITION_CUES,
+  HEDGE_CUES,
+  NO_OBJECTION_CUES,
+  RECALL_CUES,
+  REPORT_CUES,
+} from './cues/discourse.ts'
+import { followsPunctuation, matchCues } from './matching.ts'
+import type { Utterance } from './utterances.ts'
+
+/** How many words before a cue each kind of marker governs. */
+const SCOPES: [RegExp, number][] = [
+  [CONDITION_CUES, 16],
+  [RECALL_CUES, 10],
+  [REPORT_CUES, 5],
+  [HEDGE_CUES, 3],
+  [MOTION_CUES, 4],
+  [PROPOSAL_CUES, 3],
+]
+
+/** False when the cue is asked, negated, conditional, hedged, proposed, reported or recalled. */
+export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMatch): boolean {
+  if (utterance.isQuestion) return false
+  const formula = findCues(utterance, NO_OBJECTION_CUES).findLast(
+    (match) => match.endIndex <= startIndex
+  )
+  // «إذًا» (therefore) folds to «إذا» (if), but it does not precede a past-tense verb directly.
+  const isTherefore =
+    /^\s*إذ(ًا|اً)/.test(utterance.text) || (startIndex === 1 && /^ادا [نيت]/.test(utterance.folded))
+  const scopeStart = formula?.endIndex ?? (isTherefore ? 1 : 0)
+  const getPreceding = (count: number) =>
+    slicePhrase(utterance, Math.max(scopeStart, startIndex - count), startIndex)
+
+  const isNegated =
+    !followsPunctuation(utterance, startIndex) &&
+    (hasCue(getPreceding(1), NEGATION_CUES) ||
+      /^و?(ما|لم|لن|مش|مو|not|\S+n't|never) (?!خلاص|خلص)/.test(getPreceding(2).folded) ||
+      /n't (think|believe|say)/.test(getPreceding(4).folded))
+  const following = slicePhrase(utterance, endIndex, endIndex + 5)
+  const isRecalled = findCues(following, RECALL_CUES).some((match) => match.startIndex <= 2)
+  const isAboutMinutes = /محضر|minutes/.test(following.folded)
+  return (
+    !isNegated &&
+    (!isRecalled || isAboutMinutes) &&
+    !SCOPES.some(([cues, wordCount]) => hasCue(getPreceding(wordCount), cues))
+  )
+}
+
+export function findAsserted(utterance: Utterance, cues: RegExp): CueMatch | undefined {
+  return matchCues(utterance, cues).find((match) => isAsserted(utterance, match))
+}

@@ -1,0 +1,41 @@
+import { findCues } from '#src/pipeline/language/cues.ts'
+import { slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
+import { findNumbers } from '#src/pipeline/language/spokenNumbers.ts'
+import { LEAD_IN_CUES, TRAILING_CUES } from './cues/discourse.ts'
+import { countLeadingTokens, type Utterance } from './utterances.ts'
+
+const HESITATION_PATTERN = /[,،]? (?:u[mh]+|erm?|[mh]m+|يعني|[اإ]?مم+)[,،]?(?= )/giu
+const STUTTER_PATTERN = /(?<![^ ])(\p{L}+(?:['’ ]\p{L}+)?)(?:[,،]? \1)+(?![^ ,،.])/giu
+
+/** The index from which consecutive matches of `cues` cover the rest of `phrase`. */
+export function findTrailingIndex(phrase: Phrase, cues: RegExp): number {
+  return findCues(phrase, cues).reduceRight(
+    (index, match) => (match.endIndex === index ? match.startIndex : index),
+    phrase.tokens.length
+  )
+}
+
+/** The words in their original spelling, without lead-ins, hesitations and closing courtesies. */
+export function quoteWords(utterance: Utterance, startIndex = 0, endIndex?: number): string {
+  const phrase = slicePhrase(utterance, startIndex, endIndex)
+  const first = phrase.tokens[countLeadingTokens(phrase, LEAD_IN_CUES)]
+  const last = phrase.tokens[findTrailingIndex(phrase, TRAILING_CUES) - 1]
+  if (!first || !last) return ''
+  return utterance.text
+    .slice(first.start, last.end)
+    .replace(/\s+/g, ' ')
+    .replace(HESITATION_PATTERN, '')
+    .replace(STUTTER_PATTERN, (stutter, word) => (findNumbers(word).length > 0 ? stutter : word))
+    .replace(/^و(?=ال(?!د)|[يتن]\S{3}|قرر|اتفق|وافق)(?!تير)/, '')
+    .replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase())
+}
+
+export function quoteSentence(utterance: Utterance, startIndex = 0, endIndex?: number): string {
+  const words = quoteWords(utterance, startIndex, endIndex)
+  return words && `${words}.`
+}
+
+/** Removes the preposition that ties a quote to its cue, as in «يكلف فهد بإعداد…». */
+export function removePreposition(quote: string): string {
+  return quote.replace(/^لل/, 'ال').replace(/^[بل](?:ـ? |(?=\S{3}|ال))/, '')
+}

@@ -1,0 +1,92 @@
+import { foldSpelling, parsePhrase, type Phrase } from './phrase.ts'
+
+/** Token indexes. `endIndex` is exclusive. */
+export interface CueMatch {
+  startIndex: number
+  endIndex: number
+}
+
+/** Also matches nothing beside an omitted optional word. */
+const WORD_BOUNDARY = '(?: |(?<![^ ])|$)'
+
+const NOTATION: Record<string, string> = {
+  ' ': WORD_BOUNDARY,
+  '...': '(?:[^ ]+ ){0,5}?',
+  '*': '[^ ]*',
+  _: '[^ ]',
+  '#': '\\d[^ ]*',
+  '^': '(?<=^[وف]?)',
+  '(': '(?:',
+  '[': '(?:',
+  ']': ')?',
+  '{': '(?!(?:',
+  '}': ')(?![^ ]))',
+}
+
+function compileAlternatives(alternatives: readonly string[]): RegExp {
+  if (alternatives.length === 0) return /(?!)/g
+  const source = alternatives.join('|')
+  return new RegExp(`(?<![^ ])[وف]??(?:${source})(?:(?![^ ])|(?<= ))`, 'g')
+}
+
+/**
+ * Compiles cues, separated by commas or line breaks, that match whole words in any spelling that
+ * `foldSpelling` unifies, with or without a leading «و» or «ف».
+ *
+ * `(a|b)` is a choice, `[a|b]` is optional, `{a|b}` forbids those words at that position, `*` is
+ * any letters, `_` is one letter, `#` is a number in digits, `...` is up to five words, `@` is a
+ * person's name, and `^` and `$` are the ends of the phrase.
+ */
+export function compileCues(cueList: string): RegExp {
+  const cues = cueList.split(/[,،\n]/).map(foldSpelling)
+  return compileAlternatives(
+    cues
+      .filter(Boolean)
+      .map((cue) => cue.replace(/\.\.\.|[ *_#([\]{}^]/g, (symbol) => NOTATION[symbol] ?? symbol))
+  )
+}
+
+/** Turns a list of cues into one choice, for use inside another cue. */
+export function defineChoice(cueList: string): string {
+  const cues = cueList.split(/[,،\n]/).map((cue) => cue.trim())
+  return `(${cues.filter(Boolean).join('|')})`
+}
+
+/** Compiles literal phrases. Each word may take an Arabic article or clitic, or a plural ending. */
+export function compilePhrases(phrases: readonly string[]): RegExp {
+  const sources = phrases
+    .map((phrase) => parsePhrase(phrase).folded.replace(/[.$]/g, '\\$&'))
+    .filter(Boolean)
+    .toSorted((first, second) => second.length - first.length)
+    .map((phrase) =>
+      phrase
+        .replace(/(?:ال)?([ء-ي]{3,})/g, '(?:[بل]|ب?ال|لل)?$1')
+        .replace(/[a-z]{3,}$/, '$&(?:e?s)?')
+    )
+  return compileAlternatives(sources)
+}
+
+export function createWordSet(wordList: string): ReadonlySet<string> {
+  return new Set(foldSpelling(wordList).split(' '))
+}
+
+export function hasCue(phrase: Pick<Phrase, 'folded'> | undefined, cues: RegExp): boolean {
+  return phrase !== undefined && phrase.folded.search(cues) >= 0
+}
+
+function countWords(text: string): number {
+  return text.match(/[^ ]+/g)?.length ?? 0
+}
+
+export function findCues(phrase: Phrase, cues: RegExp): CueMatch[] {
+  const matches: CueMatch[] = []
+  let offset = 0
+  let startIndex = 0
+  cues.lastIndex = 0
+  for (let match = cues.exec(phrase.folded); match?.[0]; match = cues.exec(phrase.folded)) {
+    startIndex += countWords(phrase.folded.slice(offset, match.index))
+    offset = match.index
+    matches.push({ startIndex, endIndex: startIndex + countWords(match[0]) })
+  }
+  return matches
+}

@@ -1,0 +1,164 @@
+import {
+  CalendarDate,
+  endOfMonth,
+  endOfYear,
+  getDayOfWeek,
+  GregorianCalendar,
+  IslamicUmalquraCalendar,
+  startOfWeek,
+  toCalendar,
+} from '@internationalized/date'
+import type { NumberToken } from './spokenNumbers.ts'
+
+export interface DateMatch {
+  symbols: readonly NumberToken[]
+  today: CalendarDate
+  isArabic: boolean
+}
+
+interface DateRule {
+  /** A regular expression over the symbols of `convertToDateSymbols`, each followed by a space. */
+  pattern: string
+  /** Absent when the words name a period and not a day. */
+  resolve?: (match: DateMatch) => CalendarDate | undefined
+}
+
+/** A date spoken without a year is in the past when it is at most this many days ago. */
+const MAX_PAST_DAY_COUNT = 90
+
+const OF = '(OF |WITHIN )*'
+const DAY = '(NUMBER |ORDINAL )'
+const WEEKDAY = `(WEEKDAY (NEXT )?(OF |DAYS )*)?`
+
+function listNumbers({ symbols }: DateMatch, ...names: string[]): number[] {
+  return symbols.flatMap((symbol) => (names.includes(symbol.value) ? (symbol.number ?? []) : []))
+}
+
+function hasSymbol({ symbols }: DateMatch, name: string): boolean {
+  return symbols.some((symbol) => symbol.value === name)
+}
+
+/** An undefined `day` selects the last day of the month. */
+function resolveDayOfMonth(match: DateMatch, month = 0, day?: number, spokenYear?: number) {
+  const calendar = hasSymbol(match, 'HIJRI')
+    ? new IslamicUmalquraCalendar()
+    : new GregorianCalendar()
+  const earliest = toCalendar(match.today.subtract({ days: MAX_PAST_DAY_COUNT }), calendar)
+  const createDate = (year: number) => new CalendarDate(calendar, year, month, day ?? 31)
+  const inferredYear = earliest.year + (createDate(earliest.year).compare(earliest) < 0 ? 1 : 0)
+  const year = spokenYear ?? listNumbers(match, 'YEAR')[0] ?? inferredYear
+  if (Math.abs(year - inferredYear) > 50) return undefined
+  const date = createDate(year)
+  const isValid = date.month === month && date.day === (day ?? date.day)
+  return isValid ? toCalendar(date, new GregorianCalendar()) : undefined
+}
+
+function resolveNamedMonth(match: DateMatch) {
+  const [day] = listNumbers(match, 'NUMBER', 'ORDINAL')
+  return resolveDayOfMonth(match, listNumbers(match, 'MONTH', 'HIJRI')[0], day)
+}
+
+function resolveNumberedMonth(match: DateMatch) {
+  const numbers = listNumbers(match, 'NUMBER', 'ORDINAL')
+  return resolveDayOfMonth(match, numbers.at(-1), numbers.at(-2))
+}
+
+function resolveDigits(match: DateMatch) {
+  const parts = match.symbols.at(-1)?.value.split(/[/-]/).map(Number) ?? []
+  const isYearFirst = (parts[0] ?? 0) > 31
+  const [first = 0, second = 0, year] = isYearFirst ? parts.toReversed() : parts
+  if (second > 12) return resolveDayOfMonth(match, first, second, year)
+  const isAmbiguous = !match.isArabic && !isYearFirst && first <= 12 && first !== second
+  return isAmbiguous ? undefined : resolveDayOfMonth(match, second, first, year)
+}
+
+function resolveBareDay(match: DateMatch) {
+  const [day = 0] = listNumbers(match, 'NUMBER', 'ORDINAL')
+  const isNextMonth = hasSymbol(match, 'MONTHS') ? hasSymbol(match, 'NEXT') : day < match.today.day
+  const date = match.today.add({ months: isNextMonth ? 1 : 0 }).set({ day })
+  return date.day === day ? date : undefined
+}
+
+function resolveWeekday(match: DateMatch) {
+  const [weekday = 0] = listNumbers(match, 'WEEKDAY')
+  const findFrom = (date: CalendarDate) =>
+    date.add({ days: (weekday - getDayOfWeek(date, 'en-US') + 7) % 7 })
+  const nextWeek = startOfWeek(match.today, match.isArabic ? 'en-US' : 'en-GB').add({ weeks: 1 })
+  const isNext = hasSymbol(match, 'NEXT')
+  if (isNext && hasSymbol(match, 'WEEKS')) return findFrom(nextWeek)
+  const date = findFrom(match.today.add({ days: 1 }))
+  // On a Monday, "next Friday" can mean either of two Fridays, and so can "Monday" of two Mondays.
+  const isAmbiguous = isNext
+    ? !match.isArabic && date.compare(nextWeek) < 0 && match.symbols[0]?.value !== 'OF'
+    : date.compare(match.today) === 7
+  return isAmbiguous ? undefined : date
+}
+
+function resolveDuration(match: DateMatch) {
+  const [count = 1] = listNumbers(match, 'NUMBER', 'DAYS', 'WEEKS', 'MONTHS')
+  if (hasSymbol(match, 'MONTHS')) return match.today.add({ months: count })
+  return match.today.add({ days: hasSymbol(match, 'WEEKS') ? count * 7 : count })
+}
+
+function resolvePeriodEnd(match: DateMatch) {
+  const offset = hasSymbol(match, 'NEXT') ? 1 : 0
+  return hasSymbol(match, 'MONTHS')
+    ? endOfMonth(match.today.add({ months: offset }))
+    : endOfYear(match.today.add({ years: offset }))
+}
+
+function resolveOffset(match: DateMatch) {
+  return match.today.add({ days: listNumbers(match, 'OFFSET')[0] ?? 0 })
+}
+
+const DURATION = '(NUMBER |a )?(OF )?(DAYS |WEEKS |MONTHS )'
+
+/** In order of precedence: an earlier rule claims its words. */
+export const DATE_RULES: readonly DateRule[] = [
+  { pattern: `${WEEKDAY}(\\d+/\\d+(/\\d+)?|\\d+-\\d+-\\d+) `, resolve: resolveDigits },
+  {
+    pattern: `${WEEKDAY}${DAY}(OF )*(MONTHS )?(MONTH |HIJRI )((YEARS )?YEAR )?`,
+    resolve: resolveNamedMonth,
+  },
+  { pattern: `${WEEKDAY}MONTH (OF )?${DAY}(YEAR )?`, resolve: resolveNamedMonth },
+  { pattern: `END ${OF}(MONTHS (OF )?)?(MONTH |HIJRI )(YEAR )?`, resolve: resolveNamedMonth },
+  { pattern: `${WEEKDAY}(${DAY}|END )(OF )*MONTHS NUMBER `, resolve: resolveNumberedMonth },
+  {
+    pattern: `(WEEKDAY (NEXT )?|DAYS |ب?تاريخ |قبل |لغايه )NUMBER NUMBER `,
+    resolve: resolveNumberedMonth,
+  },
+  { pattern: `(PAST (WEEKDAY |WEEKS |MONTHS )|(END ${OF})?(WEEKDAY |DAYS |WEEKS |MONTHS )PAST )` },
+  {
+    pattern: `END ${OF}(NEXT )?(MONTHS |YEARS )(NEXT )?(?!الدراسي|المالي)`,
+    resolve: resolvePeriodEnd,
+  },
+  { pattern: `MONTHS END `, resolve: resolvePeriodEnd },
+  { pattern: `(WITHIN )?(NUMBER )?WORKDAYS (FROM_NOW )?` },
+  { pattern: `(WITHIN )?${DURATION}(NUMBER )?FROM_NOW `, resolve: resolveDuration },
+  { pattern: `(NUMBER |a )WEEKS TODAY `, resolve: resolveDuration },
+  {
+    pattern: `(WITHIN ${DURATION}|(NUMBER |a )(DAYS |WEEKS ))(OF |from |after |before |on |قبل )(?!most |latest )\\S+ `,
+  },
+  {
+    pattern: `WITHIN (OF NEXT (?=NUMBER ))?${DURATION}(?!NEXT |MONTH |HIJRI |WEEKDAY )`,
+    resolve: resolveDuration,
+  },
+  {
+    pattern: `${WEEKDAY}(ORDINAL (DAYS )?(OF )*|NUMBER (OF )+)(NEXT )?MONTHS (NEXT )?`,
+    resolve: resolveBareDay,
+  },
+  { pattern: `WEEKDAY (OF ${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
+  {
+    pattern: `(?<=(by|on|before|until|till|for|due|is|say) )OF ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
+    resolve: resolveBareDay,
+  },
+  { pattern: `(?<!NUMBER )(DAYS |ب?تاريخ )NUMBER (MONTHS (NEXT )?)?`, resolve: resolveBareDay },
+  { pattern: `WEEKDAY ${OF}(NEXT WEEKS |WEEKS NEXT )`, resolve: resolveWeekday },
+  { pattern: `(NEXT WEEKS |WEEKS NEXT )(on |by |DAYS )?WEEKDAY `, resolve: resolveWeekday },
+  { pattern: `OFFSET (WEEKDAY )?`, resolve: resolveOffset },
+  { pattern: `(?<!TODAY )((OF )?NEXT )?WEEKDAY (NEXT )?`, resolve: resolveWeekday },
+  { pattern: `TODAY (on )?WEEKDAY `, resolve: resolveWeekday },
+  { pattern: `TODAY (?!OFFSET |ORDINAL )`, resolve: resolveOffset },
+  { pattern: `(END ${OF})?(NEXT (WEEKS |MONTHS )|(WEEKS |MONTHS )NEXT )` },
+  { pattern: `(END ${OF}|OF )WEEKS ` },
+]

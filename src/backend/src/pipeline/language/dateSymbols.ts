@@ -1,0 +1,110 @@
+import { compileCues, findCues } from './cues.ts'
+import { createPhrase, type Phrase } from './phrase.ts'
+import { readNumber, type NumberToken } from './spokenNumbers.ts'
+
+/** International, Levantine and Iraqi, Moroccan, and Algerian and Tunisian names. */
+const MONTHS = [
+  'january, jan, [ب|ل]يناير, [ب|ل]كانون [ال]ثاني, جانفي',
+  'february, feb, [ب|ل]فبراير, [ب|ل]شباط, فيفري',
+  'march, [ب|ل]مارس, [ب|ل]آذار',
+  'april, [ب|ل]أبريل, [ب|ل]نيسان, أفريل',
+  'may {be|have|not|need|want|well|i|we}, [ب|ل]مايو, [ب|ل]أيار, ماي',
+  'june, [ب|ل]يوني(و|ه), [ب|ل]حزيران, جوان',
+  'july, [ب|ل]يولي(و|ه|وز), [ب|ل]تموز, جويلية',
+  'august, [ب|ل]أغسطس, آب, غشت, أوت',
+  'september, sept, [ب|ل]سبتمبر, [ب|ل]أيلول, شتنبر',
+  'october, oct, [ب|ل]أكتوبر, [ب|ل]تشرين [ال]أول',
+  'november, nov, [ب|ل]نوفمبر, [ب|ل]تشرين [ال]ثاني, نونبر',
+  'december, dec, [ب|ل]ديسمبر, [ب|ل]كانون [ال]أول, دجنبر',
+]
+// prettier-ignore
+const HIJRI_MONTHS = [
+  '[ال]محرم, muharram', 'صفر, safar', 'ربيع [ال]أول', 'ربيع [ال](آخر|ثاني)',
+  'جماد[ى] [ال]أول[ى]', 'جماد[ى] [ال](آخر|ثاني)[ة]', 'رجب, rajab', 'شعبان, shaban',
+  'رمضان, ramadan', 'شوال, shawwal', '[ذو|ذي] القعدة', '[ذو|ذي] الحجة',
+]
+/** «أحد» is Sunday only with the article: «أحد الأعضاء» is "one of the members". */
+const WEEKDAYS = [
+  'sunday, (ال|لل)أحد, [ل](يوم|نهار) (الحد|لحد), الحد {الأدنى|الأقصى|الأعلى|من|المسموح|المالي|الائتماني}',
+  'monday, (ال|لل)[ا]ثنين, (يوم|نهار) [ا|ل]ثنين {وعشرين|من}',
+  'tuesday, (ال|لل)ثلاثاء, [ل](يوم|نهار) الثلاث, الثلوث',
+  'wednesday, (ال|لل)أربعاء, [ل](يوم|نهار) (الأربع|الأربعة|لاربع), لاربعاء, الربوع',
+  'thursday, (ال|لل|ل)خميس',
+  'friday, (ال|لل)جمعة',
+  'saturday, (ال|لل)سبت',
+]
+
+/** The first entry that matches at a position wins. */
+const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
+  [
+    'OFFSET',
+    '[the] day after tomorrow, [ل](بعد|عقب|ورا|غير) (غد|الغد|غدا|غدوة|بكرة|بكرا|باكر|باجر), عكب باجر',
+    2,
+  ],
+  ['OFFSET', 'tomorrow, [ل](غدا|غدوة|بكرة|بكرا|باكر|باجر), الغد, يوم غد', 1],
+  [
+    'FROM_NOW',
+    'from (today|now), من (اليوم|الآن|الحين|النهاردة|دلوقتي|هلأ|هلق|هسة|هسا|دابا|توا|تاريخه)',
+  ],
+  [
+    'TODAY',
+    'today, tonight, this (afternoon|evening), end of [the] day, اليوم, الليلة, النهاردة, النهاردا',
+    0,
+  ],
+  ...WEEKDAYS.map((cueList, index): [string, string, number] => ['WEEKDAY', cueList, index]),
+  ...MONTHS.map((cueList, index): [string, string, number] => ['MONTH', cueList, index + 1]),
+  ...HIJRI_MONTHS.map((cueList, index): [string, string, number] => ['HIJRI', cueList, index + 1]),
+  ['WORKDAYS', '(working|business) day[s], (يوم|يومي|يومين|أيام) (عمل|دوام)'],
+  ['DAYS', '[ب]يومين, نهارين', 2],
+  ['WEEKS', '[ب][أ]سبوعين, جمعتين, سيمانتين, fortnight', 2],
+  ['MONTHS', '[ب]شهرين', 2],
+  ['DAYS', 'day[s], [ل|ب]يوم, يوما, [ت]أيام, تيام, نهار'],
+  ['WEEKS', "week[s|'s], [ال|بال|هال|لل|ب]أسبوع, أسابيع, [ال]سيمان(ة|ات)"],
+  ['MONTHS', 'month[s], [ال|بال|هال|لل|ب|فال]شهر, أشهر, [ت]شهور'],
+  ['YEARS', 'year, [ال|هال]سنة, [ال|ل]عام'],
+  ['NEXT', 'next, coming, ال(قادم|مقبل|جاي|ياي|ماجي)[ة], (اللي|الي) (جاي|ياي)[ة]'],
+  ['END', 'end, last day, [ل|ب]آخر [يوم], [ل|ب]نهاية, متم'],
+  ['PAST', 'last, ago, ال(ماضي|فائت|سابق|منصرم)[ة], (اللي|الي) (فات|راح|طاف|داز)[ت]'],
+  [
+    'WITHIN',
+    'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, (معك|معاك|عندك|قدامك|أمامك)[ي|م], (هنا|دابا) ل',
+  ],
+  ['OF', 'of, the, this, من, في, ديال, د, هذا, هذه, هاد, ده, دي, الجاري, الحالي, الموافق, ال'],
+]
+
+const SYMBOL_CUES = DATE_WORDS.map(([symbol, cueList, number]) => ({
+  symbol,
+  number,
+  cues: compileCues(cueList),
+}))
+
+/** Replaces numbers and date words by upper-case symbols, so that one grammar serves every dialect. */
+export function convertToDateSymbols(phrase: Phrase): Phrase<NumberToken> {
+  const matchesByIndex = new Map<number, { token: NumberToken; endIndex: number }>()
+  for (const { symbol, number, cues } of SYMBOL_CUES.toReversed()) {
+    for (const { startIndex, endIndex } of findCues(phrase, cues)) {
+      const start = phrase.tokens[startIndex]?.start ?? 0
+      const end = phrase.tokens[endIndex - 1]?.end ?? 0
+      matchesByIndex.set(startIndex, { token: { value: symbol, number, start, end }, endIndex })
+    }
+  }
+  const tokens: NumberToken[] = []
+  let nextIndex = 0
+  phrase.tokens.forEach((token, index) => {
+    if (index < nextIndex) return
+    const symbolMatch = matchesByIndex.get(index)
+    const numberMatch = symbolMatch ? undefined : readNumber(phrase.tokens, index)
+    if (numberMatch) {
+      tokens.push({ ...numberMatch.token, value: classifyNumber(numberMatch.token) })
+    } else tokens.push(symbolMatch?.token ?? token)
+    nextIndex = (symbolMatch ?? numberMatch)?.endIndex ?? 0
+  })
+  return createPhrase(tokens)
+}
+
+function classifyNumber({ number = 0, isOrdinal }: NumberToken): string {
+  if (!Number.isInteger(number) || number < 1) return 'AMOUNT'
+  if ((number >= 1400 && number < 1500) || (number >= 1990 && number < 2100)) return 'YEAR'
+  if (number > 366) return 'AMOUNT'
+  return isOrdinal ? 'ORDINAL' : 'NUMBER'
+}

@@ -1,0 +1,35 @@
+import { createWordSet } from './cues.ts'
+
+/** Common given names that are rarely ordinary words. They find names in text without capitals. */
+const GIVEN_NAMES = createWordSet(`
+  محمد أحمد محمود مصطفى إبراهيم إسماعيل يوسف يعقوب يونس إدريس إلياس عيسى موسى هارون داود سليمان سلمان زكريا أيوب
+  خالد وليد طارق زياد إياد عثمان حمزة حسين جعفر عباس كاظم حيدر مرتضى كرار مهدي قاسم جاسم هاشم هشام هيثم أسامة
+  فهد فيصل بندر تركي نايف نواف مشعل متعب سعود سعد مشاري طلال ثامر راشد حمد حمدان خلفان سلطان ناصر ماجد مازن
+  بدر منصور جابر عدنان غسان مروان رضوان سفيان عمار ياسر ياسين أنس أيمن أشرف شريف تامر عمرو حسام عصام
+  وائل رامي سامي سامر سمير منير نبيل فادي هاني باسم باسل بسام بشار بلال جورج طوني إيلي شربل ميشال نزار نضال
+  معاذ مهند مؤيد ليث قيس لؤي عدي قصي رائد رفعت مدحت عاطف مجدي حمدي فتحي صبري لطفي فوزي شوقي رمزي حاتم حازم
+  إيهاب عماد علاء بهاء فؤاد فاروق رشيد منصف معز مراد نعيم زهير صهيب يزن زيد سيف راكان فراس معتز معتصم عوض
+  فاطمة عائشة خديجة مريم زينب سارة نورة نورا هند ريم ريما رنا رانيا دينا دانة دانا لينا لمى ليلى سلمى سلوى لبنى
+  مها منال نوال دلال سعاد سناء هناء وفاء صفاء شيماء لمياء هيفاء نجلاء غادة عبير سمر سحر رشا ياسمين نسرين
+  نرمين شيرين نادية سامية سميرة نجوى حنان إيمان إيناس هالة هبة نهى مروة ماجدة منيرة لطيفة موزة شيخة العنود
+  الجوهرة مشاعل أروى خلود بشرى رغد روان رزان ديما تالا هديل أسيل زهراء رقية حليمة نعيمة كوثر سهام ابتسام
+
+  aaron adam ahmed aisha alan alex alice alison amanda amir amit amy ana andrea andrew andy angela anil anita ann
+  anna anne anthony arjun ashley barbara ben beth brenda brian carl carla carlos carol caroline catherine charles
+  charlie charlotte chen chloe chris christine claire colin craig dan dana daniel dave david debbie deborah deepa
+  deepak denise dennis derek diana diane diego donna doug duncan ed edward elena elizabeth ellen emily emma eric
+  ethan fatima fiona gareth gary gemma george gillian graham greg hannah harry hassan heather helen henry ian
+  imran isabel jack jacob jake james jamie jane janet jason jeff jen jennifer jenny jeremy jess jessica jill jim
+  joanna joe john jonathan jose joseph josh juan julia julie justin karen karim kate kathy katie kavita keith
+  kelly ken kevin khalid kim kyle lakshmi laura lauren layla leila leo liam linda lisa liz louise lucy luis luke
+  marcus margaret maria martin mary matt matthew maya meera megan melissa michael michelle miguel mike mohammed
+  monica nadia nancy naomi natalie nathan neha neil nick nicola nicole nigel nina noah oliver olivia omar owen
+  pam patricia patrick paul pete peter phil philip pooja priya rachel rahul raj rajesh ramesh ravi rebecca richard
+  rick rob robert roger rohan rohit ruth ryan sally sam samantha samir sandra sanjay sara sarah scott sean sharon
+  simon sofia sophie stephanie stephen steve steven stuart sunil suresh susan tariq ted teresa thomas tim tina
+  todd tom tony tracy trevor tyler victor victoria vikram wei wendy william yusuf zoe
+`)
+
+export function isGivenName(word: string): boolean {
+  return GIVEN_NAMES.has(word) || /^عبدال./.test(word)
+}

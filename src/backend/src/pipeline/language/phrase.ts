@@ -1,0 +1,66 @@
+import { normalizeText } from '@tadween/domain/text/normalize.ts'
+
+/** Character offsets into the original text. `end` is exclusive. */
+export interface TextSpan {
+  start: number
+  end: number
+}
+
+export interface Token extends TextSpan {
+  /** The word after `foldSpelling`, or a symbol that stands for one or more words. */
+  value: string
+}
+
+export interface Phrase<PhraseToken extends Token = Token> {
+  tokens: readonly PhraseToken[]
+  /** The token values joined by single spaces. Cues match against this. */
+  folded: string
+}
+
+const WORD_PATTERN =
+  /\p{N}+(?:[.,:/٫٬-]\p{N}+)*(?:(?:st|nd|rd|th)\b)?|\p{L}[\p{L}\p{M}\p{Cf}_]*(?:['’]\p{L}+)?|[%٪$£€]/gu
+
+// prettier-ignore
+const DIALECT_LETTERS: Record<string, string> = {
+  ث: 'ت', ذ: 'د', ظ: 'ض', چ: 'ج', گ: 'ق', ڭ: 'ق', ݣ: 'ق', ڨ: 'ق', ڤ: 'ف', پ: 'ب',
+  '٫': '.', '٬': ',', '٪': '%',
+}
+/** «ثم» (then) keeps its first letter, since «تم» (done) is another word. */
+const DIALECT_LETTER_PATTERN = /ث(?!م(?![ء-ي]))|[ذظچگڭݣڨڤپ٫٬٪]/g
+
+/** `normalizeText`, and also the letters that dialects and recognisers interchange. */
+export function foldSpelling(text: string): string {
+  return normalizeText(text)
+    .replace(DIALECT_LETTER_PATTERN, (letter) => DIALECT_LETTERS[letter] ?? letter)
+    .replace(/اء(?![ء-ي])/g, 'ا')
+}
+
+export function createPhrase<PhraseToken extends Token>(
+  tokens: readonly PhraseToken[]
+): Phrase<PhraseToken> {
+  return { tokens, folded: tokens.map((token) => token.value).join(' ') }
+}
+
+export function parsePhrase(text: string): Phrase {
+  const matches = [...text.matchAll(WORD_PATTERN)]
+  // One call for the whole text is several times faster than one for each word.
+  const values = foldSpelling(matches.join('|')).replaceAll(' ', '').split('|')
+  const tokens = matches.map((match, index) => ({
+    value: values[index] ?? '',
+    start: match.index,
+    end: match.index + match[0].length,
+  }))
+  return createPhrase(tokens.filter((token) => token.value))
+}
+
+export function slicePhrase<PhraseToken extends Token>(
+  phrase: Phrase<PhraseToken>,
+  startIndex: number,
+  endIndex?: number
+): Phrase<PhraseToken> {
+  return createPhrase(phrase.tokens.slice(Math.max(0, startIndex), endIndex))
+}
+
+export function isArabic(text: string): boolean {
+  return /[ء-ي]/.test(text)
+}

@@ -1,0 +1,66 @@
+import { compileCues, hasCue } from './cues.ts'
+import { createPhrase, foldSpelling, parsePhrase } from './phrase.ts'
+import { collapseNumbers } from './spokenNumbers.ts'
+
+const MORNING = 'am|a m|in the morning|صباحا|الصبح|الصباح|الفجر|فجرا|الضحى'
+const AFTERNOON =
+  'pm|p m|noon|in the afternoon|in the evening|at night|ظهرا|الظهر|عصرا|العصر|مساء|المساء|المغرب|بالليل|ليلا|العشية|الزوال|زوالا'
+const MORNING_CUES = compileCues(`(${MORNING}|morning|صباح)`)
+const AFTERNOON_CUES = compileCues(`(${AFTERNOON}|afternoon|evening|tonight|الليلة|العشاء)`)
+const NOON_CUES = compileCues('(at|by|before|until|till) (noon|midday), ^(noon|midday)$')
+
+const FRACTION_MINUTES: Record<string, number> = {
+  half: 30,
+  quarter: 15,
+  نص: 30,
+  نصف: 30,
+  ربع: 15,
+  ربعا: 15,
+  تلت: 20,
+}
+
+const TIME_PATTERN = new RegExp(
+  [
+    '(?<![^ ])(?<marker>(?:at|[وبع]?الساعه|للساعه|ساعه|مع) )?',
+    '(?:(?<lead>half|quarter|5|10|20|25) (?<direction>past|to|after) |(?<half>half) )?',
+    '(?<hour>\\d{1,2})(?:[:.](?<digits>\\d\\d)| (?<words>[1-5][05]))?',
+    '(?: (?<sign>و ?|الا )(?:ال)?(?<fraction>نصف?|ربعا?|تلت))?',
+    `(?<suffix> (?:o'clock|(?:بعد |من |في |ديال |د )?(?:${foldSpelling(`${MORNING}|${AFTERNOON}`)})))?(?![^ ])`,
+  ].join(''),
+  'g'
+)
+
+function convertTo24Hours(hour: number, context: string): number | undefined {
+  if (hour === 0 || hour > 12) return hour
+  if (hasCue({ folded: context }, AFTERNOON_CUES)) return (hour % 12) + 12
+  if (hasCue({ folded: context }, MORNING_CUES)) return hour
+  // Without a period of the day, office hours decide. Seven o'clock could be either.
+  if (hour === 7) return undefined
+  return hour < 7 ? hour + 12 : hour
+}
+
+/** Returns the unambiguous times of day in `text`, as `HH:mm`, in spoken order. */
+export function findSpokenTimes(text: string): string[] {
+  const tokens = parsePhrase(text).tokens.map((token, index, allTokens) =>
+    /^(ال)?وحده$/.test(token.value) && allTokens[index - 1]?.value.endsWith('ساعه')
+      ? { ...token, value: '1' }
+      : token
+  )
+  const phrase = collapseNumbers(createPhrase(tokens))
+  const times = [...phrase.folded.matchAll(TIME_PATTERN)].flatMap(({ groups = {} }) => {
+    const { marker, lead, direction, half, hour, digits, words, sign, fraction, suffix } = groups
+    const hasMarker = marker !== undefined && (marker !== 'مع ' || fraction !== undefined)
+    const hasColon = phrase.folded.includes(`${hour}:${digits}`)
+    if (!hasMarker && !suffix && !hasColon && direction !== 'past') return []
+    const isPadded = hasColon && hour?.startsWith('0')
+    const hour24 = isPadded
+      ? Number(hour)
+      : convertTo24Hours(Number(hour), suffix && suffix !== " o'clock" ? suffix : phrase.folded)
+    const offsetWord = lead ?? half ?? fraction ?? digits ?? words ?? '0'
+    const offset = FRACTION_MINUTES[offsetWord] ?? Number(offsetWord)
+    if (hour24 === undefined || hour24 > 23 || offset > 59) return []
+    const minuteCount = hour24 * 60 + (direction === 'to' || sign === 'الا ' ? -offset : offset)
+    return new Date(minuteCount * 60_000).toISOString().slice(11, 16)
+  })
+  return times.length === 0 && hasCue(phrase, NOON_CUES) ? ['12:00'] : times
+}
