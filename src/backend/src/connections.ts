@@ -13,7 +13,8 @@ async function prepareDirectory(directory: string): Promise<void> {
 /** Prepares the media directory, the database and the queue. End with `database.$client.end()`. */
 export async function openConnections(dependencies: SharedDependencies): Promise<Connections> {
   await attributeFailure('MEDIA_DIRECTORY', prepareDirectory(dependencies.mediaDirectory))
-  const database = openDatabase(dependencies.databaseUrl, dependencies.logger)
+  const { databaseUrl, logger, databasePoolSize } = dependencies
+  const database = openDatabase(databaseUrl, logger, databasePoolSize)
   const queue = new TaskQueue(database)
   try {
     await attributeFailure('DATABASE_URL', database.$client.query('select'))

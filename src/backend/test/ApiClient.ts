@@ -18,6 +18,15 @@ interface RequestOptions {
 
 type WaitOptions = Parameters<typeof waitUntil>[1]
 
+export class HttpError extends Error {
+  readonly status: number
+
+  constructor(requestLine: string, status: number, body: string) {
+    super(`${requestLine} returned ${status}: ${body}`)
+    this.status = status
+  }
+}
+
 export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex')
 }
@@ -50,7 +59,7 @@ export class ApiClient {
   async requestJson(method: string, path: string, options?: RequestOptions): Promise<unknown> {
     const response = await this.request(method, path, options)
     const text = await response.text()
-    if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`)
+    if (!response.ok) throw new HttpError(`${method} ${path}`, response.status, text)
     return text ? JSON.parse(text) : undefined
   }
 

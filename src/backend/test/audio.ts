@@ -19,10 +19,19 @@ export async function generateAudio(
 ): Promise<Buffer<ArrayBuffer>> {
   const directory = await mkdtemp(join(tmpdir(), 'tadween-audio-'))
   const outputPath = join(directory, `audio.${extension}`)
-  const source = isSilent ? 'anullsrc=r=8000:cl=mono' : `sine=f=${frequencyHz}:r=8000`
+  const source = isSilent
+    ? 'anullsrc=r=8000:cl=mono:n=8000'
+    : `sine=f=${frequencyHz}:r=8000:samples_per_frame=8000`
   const inputArguments = ['-v', 'error', '-f', 'lavfi', '-i', source]
+  const codecArguments = extension === 'flac' ? ['-frame_size', '8000'] : []
   try {
-    await promisify(execFile)('ffmpeg', [...inputArguments, '-t', `${durationSec}`, outputPath])
+    await promisify(execFile)('ffmpeg', [
+      ...inputArguments,
+      ...codecArguments,
+      '-t',
+      `${durationSec}`,
+      outputPath,
+    ])
     return await readFile(outputPath)
   } finally {
     await rm(directory, { recursive: true })

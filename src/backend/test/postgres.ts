@@ -114,3 +114,16 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     },
   }
 }
+
+/** Returns the rows of each of the server's own tables, by table name. */
+export async function dumpTables(databaseUrl: string): Promise<Record<string, unknown[]>> {
+  const tables = await executeSql<{ tablename: string }>(
+    databaseUrl,
+    "select tablename from pg_tables where schemaname = 'public' order by 1"
+  )
+  const columns = tables
+    .map(({ tablename }) => pg.escapeIdentifier(tablename))
+    .map((name) => `(select coalesce(json_agg(t), '[]') from ${name} t) as ${name}`)
+  const [dump = {}] = await executeSql(databaseUrl, `select ${columns.join(', ')}`)
+  return dump
+}

@@ -11,12 +11,14 @@ export type Transaction = QueryExecutor & { $client: pg.PoolClient }
 export const CONNECTION_OPTIONS = {
   application_name: 'tadween',
   connectionTimeoutMillis: 30_000,
+  // A frozen or unreachable process must not keep its locks.
+  idle_in_transaction_session_timeout: 30_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 30_000,
 } satisfies pg.ClientConfig
 
-export function openDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString: databaseUrl })
+export function openDatabase(databaseUrl: string, logger: Logger, poolSize?: number): Database {
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString: databaseUrl, max: poolSize })
   pool.on('error', (error) => logger.warn({ error }, 'idle database connection lost'))
   // A checked-out client emits `error` besides rejecting its query. Unhandled, it ends the process.
   pool.on('connect', (client) => client.on('error', () => {}))

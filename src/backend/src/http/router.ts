@@ -1,10 +1,11 @@
 import { OpenAPIHono } from '@hono/zod-openapi'
 import { errorResponseSchema } from '@tadween/domain/api/errors.ts'
-import type { z } from 'zod'
+import { z } from 'zod'
 import { ApiError } from './ApiError.ts'
 import type { ApiEnvironment } from './caller.ts'
 
 const MAX_REPORTED_ISSUES = 5
+const MAX_DIAGNOSED_BODY_LENGTH = 64 * 1024
 
 export function createRouter() {
   return new OpenAPIHono<ApiEnvironment>({
@@ -18,7 +19,14 @@ export function createRouter() {
   })
 }
 
-export function describeJsonBody<Schema extends z.ZodType>(schema: Schema) {
+/** Parsing collects every issue, which can exhaust memory; `validate` stops at the first. */
+export function describeJsonBody<Schema extends z.ZodType>(bodySchema: Schema) {
+  const schema = z.preprocess((body, context) => {
+    if (!bodySchema.validate(body) && JSON.stringify(body).length > MAX_DIAGNOSED_BODY_LENGTH) {
+      context.addIssue('The body does not match its schema in /openapi.json')
+    }
+    return body
+  }, bodySchema)
   return { required: true, content: { 'application/json': { schema } } }
 }
 

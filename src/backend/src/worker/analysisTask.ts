@@ -83,6 +83,7 @@ async function runRemainingSteps(attempt: TaskAttempt) {
       await finishPreviousStep?.(transaction)
       await startStep(transaction, attempt, step)
     })
+    attempt.context.logger.debug({ jobId: attempt.job.id, step }, 'step started')
     const execution = createExecutionContext(attempt, step)
     const output = await runAnalysisStep(step, { ...execution, input, outputs, analyzer })
     Object.assign(outputs, { [step]: output })

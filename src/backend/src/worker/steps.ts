@@ -30,7 +30,7 @@ export async function saveProgress(
     .where(eq(jobs.id, attempt.job.id))
 }
 
-export async function startStep(
+export async function insertStep(
   transaction: Transaction,
   attempt: TaskAttempt,
   step: JobStep
@@ -40,6 +40,14 @@ export async function startStep(
     .insert(jobSteps)
     .values({ jobId: attempt.job.id, step, state: 'running', startedAt })
     .onConflictDoNothing()
+}
+
+export async function startStep(
+  transaction: Transaction,
+  attempt: TaskAttempt,
+  step: JobStep
+): Promise<void> {
+  await insertStep(transaction, attempt, step)
   await saveProgress(transaction, attempt, step, 0)
 }
 

@@ -5,7 +5,7 @@ import { jobChunks, jobs } from '#src/features/jobs/tables.ts'
 import { getMediaPath } from '#src/features/media/storage.ts'
 import { PipelineError } from '#src/pipeline/PipelineError.ts'
 import type { JobUpdate, TaskAttempt } from './context.ts'
-import { finishStep, saveProgress, startStep } from './steps.ts'
+import { finishStep, insertStep, saveProgress } from './steps.ts'
 import { waitForModels } from './waitForModels.ts'
 
 /** The charge comes from the container's timestamps, which decoding must roughly confirm. */
@@ -46,7 +46,8 @@ function createNoSpeechError(): PipelineError {
 export async function planTranscription(attempt: TaskAttempt): Promise<JobUpdate> {
   const { context, job } = attempt
   const request = await prepareAudioRequest(attempt)
-  await attempt.saveCheckpoint((transaction) => startStep(transaction, attempt, 'transcribe'))
+  // The job stays queued, and free to cancel, until a worker takes its first chunk.
+  await attempt.saveCheckpoint((transaction) => insertStep(transaction, attempt, 'transcribe'))
   const chunks = await context.transcriber.planChunks(request)
   const speechEndMs = chunks.at(-1)?.windows.at(-1)?.at(-1)?.endMs
   if (speechEndMs === undefined) throw createNoSpeechError()
@@ -88,11 +89,15 @@ export async function transcribeChunk(attempt: TaskAttempt): Promise<JobUpdate> 
   const { context, job } = attempt
   const { chunkIndex = 0 } = attempt.payload
   const isTarget = matchChunk(job.id, chunkIndex)
-  await attempt.saveCheckpoint((transaction) => enqueueChunk(transaction, attempt, chunkIndex + 1))
+  const request = await prepareAudioRequest(attempt)
+  await attempt.saveCheckpoint(async (transaction) => {
+    await saveProgress(transaction, attempt, 'transcribe', 0)
+    await enqueueChunk(transaction, attempt, chunkIndex + 1)
+  })
   const [row] = await context.database.select().from(jobChunks).where(isTarget)
   if (!row) throw new Error(`Job ${job.id} has no chunk ${chunkIndex}`)
   const segments = await context.transcriber.transcribeChunk({
-    ...(await prepareAudioRequest(attempt)),
+    ...request,
     chunk: row.plan,
     languageHint: job.request.languageHint,
     vocabulary: job.request.vocabulary ?? [],

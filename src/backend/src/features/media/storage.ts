@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto'
 import { constants, createReadStream } from 'node:fs'
-import { open, rm } from 'node:fs/promises'
+import { open, rm, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
+import { getErrorCode } from '#src/db/errors.ts'
 
 export function getMediaPath(mediaDirectory: string, mediaId: string): string {
   return join(mediaDirectory, mediaId)
@@ -20,6 +21,15 @@ export async function writeBlock(path: string, block: Uint8Array, position: numb
     await file.datasync()
   } finally {
     await file.close()
+  }
+}
+
+export async function getStoredByteCount(path: string): Promise<number> {
+  try {
+    return (await stat(path)).size
+  } catch (error) {
+    if (getErrorCode(error) === 'ENOENT') return 0
+    throw error
   }
 }
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import type { ErrorCode } from '@tadween/domain/api/errors.ts'
-import { lte, sql } from 'drizzle-orm'
+import { eq, lte, sql } from 'drizzle-orm'
 import type { QueryExecutor } from '#src/db/database.ts'
 import { ApiError } from '#src/http/ApiError.ts'
 import { rateLimitCounters } from './tables.ts'
@@ -12,6 +12,10 @@ export interface RateLimit {
   windowSec: number
   /** Defaults to `rate_limited`. */
   errorCode?: ErrorCode
+}
+
+function hashKey(limit: RateLimit, key: string): string {
+  return createHash('sha256').update(`${limit.name}:${key}`).digest('hex')
 }
 
 /**
@@ -29,7 +33,7 @@ export async function consumeRateLimit(
   const [counter] = await executor
     .insert(rateLimitCounters)
     .values({
-      keyHash: createHash('sha256').update(`${limit.name}:${key}`).digest('hex'),
+      keyHash: hashKey(limit, key),
       count: 1,
       expiresAt: new Date(now.getTime() + limit.windowSec * 1000),
     })
@@ -49,6 +53,17 @@ export async function consumeRateLimit(
     `At most ${limit.maxCount} ${limit.name} are allowed in ${limit.windowSec} seconds`,
     { headers: { 'Retry-After': String(retryAfterSec) } }
   )
+}
+
+export async function refundRateLimit(
+  executor: QueryExecutor,
+  limit: RateLimit,
+  key: string
+): Promise<void> {
+  await executor
+    .update(rateLimitCounters)
+    .set({ count: sql`greatest(least(${rateLimitCounters.count}, ${limit.maxCount}) - 1, 0)` })
+    .where(eq(rateLimitCounters.keyHash, hashKey(limit, key)))
 }
 
 export async function deleteExpiredCounters(executor: QueryExecutor, now: Date): Promise<void> {
