@@ -12,6 +12,7 @@ export const clientMeeting = defineTemplate({
     'Record client needs and mutual commitments.',
   ],
   layout: 'brief',
+  title: ['محضر اجتماع[ {bodyName}]', 'Meeting minutes[: {bodyName}]'],
   decisionNoun: 'agreement',
   instructions:
     "These minutes are sent to the client: write courteously and give no assessment of the client. State needs in the client's own terms. A price or term that was only offered is proposed, not agreed. Give the party that makes each commitment.",

@@ -19,6 +19,7 @@ export const executiveReview = defineTemplate({
     'Compare performance with targets and correct course.',
   ],
   layout: 'brief',
+  title: ['محضر مراجعة الأداء[: {bodyName}]', 'Performance review minutes[: {bodyName}]'],
   instructions:
     'Keep every figure with its period, unit and currency as spoken. Keep forecasts apart from results. Never calculate a variance, and give its cause only when one was stated.',
   sections: [

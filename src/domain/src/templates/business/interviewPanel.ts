@@ -1,6 +1,6 @@
 import { defineFields, defineRole, defineTable, defineTemplate } from '../builders.ts'
 import { COLUMNS } from '../shared/columns.ts'
-import { CORE } from '../shared/coreSections.ts'
+import { CORE, HIDDEN_TOPIC_SECTIONS } from '../shared/coreSections.ts'
 import { ROLES } from '../shared/roles.ts'
 import { SECTIONS } from '../shared/sections.ts'
 
@@ -109,9 +109,7 @@ export const interviewPanel = defineTemplate({
         },
       },
     }),
-    { ...CORE.agenda, isHidden: true },
-    { ...CORE.discussions, isHidden: true },
-    { ...CORE.decisions, isHidden: true, isRequired: false },
+    ...HIDDEN_TOPIC_SECTIONS,
     CORE.actions,
     SECTIONS.reservations,
     SECTIONS.endorsement,

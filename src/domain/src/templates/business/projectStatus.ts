@@ -10,6 +10,7 @@ export const projectStatus = defineTemplate({
   name: ['متابعة مشروع', 'Project status'],
   description: ['متابعة التقدم والمخاطر والتغييرات.', 'Track progress, risks and changes.'],
   layout: 'brief',
+  title: ['محضر متابعة مشروع[: {bodyName}]', 'Project status minutes[: {bodyName}]'],
   instructions:
     'An issue has happened and a risk may happen; keep them apart. Record ratings only as stated, never from tone. Keep both the baseline and the forecast date of a milestone. A requested change is not an approved one.',
   sections: [

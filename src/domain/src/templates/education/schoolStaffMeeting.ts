@@ -20,6 +20,7 @@ export const schoolStaffMeeting = defineTemplate({
     'Organise school work and track attainment.',
   ],
   layout: 'form',
+  title: ['محضر اجتماع الهيئة التعليمية', 'Minutes of the school staff meeting'],
   decisionNoun: 'recommendation',
   instructions:
     'Every teacher reads and signs these minutes. Report results and conduct by class or for the whole school, and never name a student.',

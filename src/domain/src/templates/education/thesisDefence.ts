@@ -6,7 +6,7 @@ import {
   defineTemplate,
 } from '../builders.ts'
 import { COLUMNS } from '../shared/columns.ts'
-import { CORE } from '../shared/coreSections.ts'
+import { CORE, HIDDEN_TOPIC_SECTIONS } from '../shared/coreSections.ts'
 import { FORMULAS } from '../shared/formulas.ts'
 import { ROLES } from '../shared/roles.ts'
 import { SECTIONS } from '../shared/sections.ts'
@@ -178,9 +178,7 @@ export const thesisDefence = defineTemplate({
         correction: ['التعديل', 'Correction'],
       },
     }),
-    { ...CORE.agenda, isHidden: true },
-    { ...CORE.discussions, isHidden: true },
-    { ...CORE.decisions, isHidden: true, isRequired: false },
+    ...HIDDEN_TOPIC_SECTIONS,
     CORE.actions,
     SECTIONS.reservations,
     SECTIONS.endorsement,

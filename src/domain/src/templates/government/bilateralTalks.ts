@@ -20,7 +20,7 @@ export const bilateralTalks = defineTemplate({
   layout: 'council',
   decisionNoun: 'agreement',
   classification: 'restricted',
-  title: ['محضر مباحثات ثنائية', 'Minutes of bilateral talks'],
+  title: ['محضر مباحثات ثنائية[: {bodyName}]', 'Minutes of bilateral talks[: {bodyName}]'],
   opening: {
     ar: 'عقد الجانبان جلسة مباحثات {dateAndVenue}، تناولا فيها الموضوعات الآتية.',
     en: 'The two sides held talks {dateAndVenue}, on the following matters.',

@@ -11,7 +11,7 @@ export const interAgencyMeeting = defineTemplate({
   description: ['تنسيق المواقف والأدوار بين الجهات.', 'Align positions and roles across agencies.'],
   layout: 'council',
   decisionNoun: 'agreement',
-  title: ['محضر اجتماع تنسيقي', 'Minutes of an inter-agency meeting'],
+  title: ['محضر اجتماع تنسيقي[: {bodyName}]', 'Minutes of an inter-agency meeting[: {bodyName}]'],
   opening: {
     ar: 'اجتمع ممثلو الجهات المبيَّنة أدناه {dateAndVenue}[، بدعوة من {convener}].',
     en: 'Representatives of the agencies listed below met {dateAndVenue}[, at the invitation of {convener}].',

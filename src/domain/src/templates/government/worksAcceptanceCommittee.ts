@@ -1,7 +1,7 @@
 import { defineFields, defineList, defineRole, defineTable, defineTemplate } from '../builders.ts'
 import { CHOICES } from '../shared/choices.ts'
 import { COLUMNS } from '../shared/columns.ts'
-import { CORE } from '../shared/coreSections.ts'
+import { CORE, HIDDEN_TOPIC_SECTIONS } from '../shared/coreSections.ts'
 import { FORMULAS } from '../shared/formulas.ts'
 import { ROLES } from '../shared/roles.ts'
 import { SECTIONS } from '../shared/sections.ts'
@@ -169,9 +169,7 @@ export const worksAcceptanceCommittee = defineTemplate({
         },
       },
     }),
-    { ...CORE.agenda, isHidden: true },
-    { ...CORE.discussions, isHidden: true },
-    { ...CORE.decisions, isHidden: true, isRequired: false },
+    ...HIDDEN_TOPIC_SECTIONS,
     CORE.actions,
     SECTIONS.reservations,
     SECTIONS.endorsement,

@@ -53,3 +53,10 @@ export const CORE = {
     },
   },
 } satisfies Record<CoreSection['kind'], CoreSection>
+
+/** For a meeting about one matter, whose own sections replace the agenda and the decisions. */
+export const HIDDEN_TOPIC_SECTIONS: readonly CoreSection[] = [
+  CORE.agenda,
+  CORE.discussions,
+  CORE.decisions,
+].map((section) => ({ ...section, isHidden: true, isRequired: false }))

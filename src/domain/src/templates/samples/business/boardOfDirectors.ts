@@ -93,7 +93,7 @@ export const boardOfDirectors: Sample = {
           'To recommend that the general assembly authorise a one-year renewal for SAR 3.6 million.',
         ],
         outcome: 'referred',
-        vote: { result: 'unanimous', forCount: 4 },
+        vote: { result: 'unanimous' },
       },
       actions: [
         {

@@ -15,7 +15,7 @@ export const projectStatus: Sample = {
     ['مكتب إدارة المشروعات (PMO)', 'Project Management Office'],
   ],
   identity: {
-    bodyName: ['فريق مشروع نظام المستودعات', 'Warehouse System Project Team'],
+    bodyName: ['نظام المستودعات', 'Warehouse System'],
     sessionNumber: '14',
     gregorianDate: '2026-11-23',
     startTime: '14:00',

@@ -20,7 +20,7 @@ export const accreditationCommittee: Sample = {
     gregorianDate: '2026-11-16',
     startTime: '11:00',
     endTime: '12:30',
-    venue: ['قاعة الجودة', 'the Quality Office'],
+    venue: ['قاعة الجودة', 'Quality Office'],
     chairName: CHAIR,
     secretaryName: COORDINATOR,
   },

@@ -12,7 +12,7 @@ const GUEST_DELEGATE: TextPair = ['توماس ليندال', 'Tomas Lindal']
 export const bilateralTalks: Sample = {
   letterhead: [HOST, ['إدارة التعاون الدولي', 'International Cooperation']],
   identity: {
-    bodyName: ['مباحثات التعاون في قطاع المياه', 'Talks on Water Cooperation'],
+    bodyName: ['التعاون في قطاع المياه', 'Water Cooperation'],
     gregorianDate: '2026-12-01',
     startTime: '10:00',
     endTime: '12:30',

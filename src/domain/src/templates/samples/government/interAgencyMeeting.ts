@@ -13,7 +13,7 @@ export const interAgencyMeeting: Sample = {
   letterhead: [AUTHORITY, ['إدارة الشراكات الحكومية', 'Government Partnerships']],
   arabicConventions: { hasBasmala: true, decisionYearCalendar: 'hijri' },
   identity: {
-    bodyName: ['الفريق التنسيقي لمهرجان الشتاء', 'Winter Festival Coordination Group'],
+    bodyName: ['مهرجان الشتاء', 'Winter Festival'],
     sessionNumber: '2',
     gregorianDate: '2026-11-18',
     startTime: '10:00',
