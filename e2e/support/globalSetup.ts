@@ -1,0 +1,5 @@
+import { getPreviewBuild } from './stack.ts'
+
+export default async function setUpTests(): Promise<void> {
+  await getPreviewBuild()
+}
