@@ -6,6 +6,7 @@ import { OfflineBanner } from '#src/components/OfflineBanner.tsx'
 import { Screen } from '#src/components/Screen.tsx'
 import { Column } from '#src/components/Stack.tsx'
 import { SearchField } from '#src/components/TextField.tsx'
+import { SessionExpiredBanner } from '#src/features/auth/SessionExpiredBanner.tsx'
 import { UnsavedCaptureBanner } from '#src/features/recorder/UnsavedCaptureBanner.tsx'
 import { useRecorderState } from '#src/features/recorder/useRecorderState.ts'
 import { MinutesMeter } from '#src/features/recordings/MinutesMeter.tsx'
@@ -27,6 +28,7 @@ export function HomeScreen() {
     >
       <Column gap="sm" style={styles.header}>
         <OfflineBanner message={t('home.offline')} />
+        <SessionExpiredBanner />
         <UnsavedCaptureBanner />
         <SearchField label={t('home.search')} value={query} onChangeText={setQuery} />
       </Column>

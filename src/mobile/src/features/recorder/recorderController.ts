@@ -114,7 +114,7 @@ export function startRecorderController(core: AppCore) {
       if (await finalizeCapture(core, capture, new Date().toISOString()))
         savedRecordingId = capture.recordingId
       if (notice) notices.showNotice(notice)
-      else if (!savedRecordingId) notices.showDiscardNotice()
+      if (!savedRecordingId) notices.showDiscardNotice()
     } catch (error) {
       console.warn(error)
       notices.showNotice('saveFailed')

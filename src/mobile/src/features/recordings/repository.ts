@@ -2,15 +2,10 @@ import { getMinutesId } from '@tadween/domain/ids.ts'
 import { languageSchema } from '@tadween/domain/language.ts'
 import { and, desc, eq } from 'drizzle-orm'
 import type { Scope } from '#src/db/database.ts'
-import {
-  deleteRecord,
-  findUpdatedAt,
-  listRecords,
-  saveRecord,
-  type LocalRecord,
-} from '#src/db/records.ts'
-import { events, recordings, tasks } from '#src/db/schema.ts'
+import { deleteRecord, findUpdatedAt, type LocalRecord } from '#src/db/records.ts'
+import { recordings } from '#src/db/schema.ts'
 import { matchSearchQuery } from '#src/db/searchIndex.ts'
+import { unlinkRecordingItems } from '#src/features/backup/deletedRecordings.ts'
 import { queueJobCancellation, queueMediaDeletion } from '#src/features/processing/jobOutbox.ts'
 
 export type LocalRecording = LocalRecord<'recording'>
@@ -42,17 +37,7 @@ export async function deleteRecording(scope: Scope, recordingId: string): Promis
   for (const { kind, id } of ownedRecordKeys) {
     if (await findUpdatedAt(scope, kind, id)) await deleteRecord(scope, kind, id)
   }
-  for (const task of await listRecords(scope, 'task', eq(tasks.recordingId, recordingId))) {
-    await saveRecord(scope, 'task', {
-      ...task,
-      recordingId: null,
-      actionId: null,
-      sourceRange: null,
-    })
-  }
-  for (const event of await listRecords(scope, 'event', eq(events.recordingId, recordingId))) {
-    await saveRecord(scope, 'event', { ...event, recordingId: null, sourceRange: null })
-  }
+  await unlinkRecordingItems(scope, recordingId)
   await queueJobCancellation(scope, recordingId)
   await queueMediaDeletion(scope, recordingId)
 }
