@@ -37,8 +37,8 @@ export interface DecisionCandidate extends TextCandidate {
   referredTo?: string
   /** Withdraws or replaces a decision taken earlier in the same meeting. */
   isCorrection?: boolean
-  /** A correction that only withdraws, and so is not recorded itself. */
-  isCancellation?: boolean
+  /** Follows second thoughts, so it replaces an earlier decision if that has the same subject. */
+  isRevision?: boolean
 }
 
 export interface ActionCandidate extends TextCandidate {

@@ -124,7 +124,7 @@ export const DATE_RULES: readonly DateRule[] = [
   { pattern: `END ${OF}(MONTHS (OF )?)?(MONTH |HIJRI )(YEAR )?`, resolve: resolveNamedMonth },
   { pattern: `${WEEKDAY}(${DAY}|END )(OF )*MONTHS NUMBER `, resolve: resolveNumberedMonth },
   {
-    pattern: `(WEEKDAY (NEXT )?|DAYS |ب?تاريخ |قبل |لغايه )NUMBER NUMBER `,
+    pattern: `(WEEKDAY (NEXT )?|DAYS |ب?تاريخ |قبل |لغايه |لحد |اقصاه |حتي )NUMBER NUMBER `,
     resolve: resolveNumberedMonth,
   },
   { pattern: `(PAST (WEEKDAY |WEEKS |MONTHS )|(END ${OF})?(WEEKDAY |DAYS |WEEKS |MONTHS )PAST )` },
@@ -136,6 +136,10 @@ export const DATE_RULES: readonly DateRule[] = [
   { pattern: `(WITHIN )?(NUMBER )?WORKDAYS (FROM_NOW )?` },
   { pattern: `(WITHIN )?${DURATION}(NUMBER )?FROM_NOW `, resolve: resolveDuration },
   { pattern: `(NUMBER |a )WEEKS TODAY `, resolve: resolveDuration },
+  {
+    pattern: `a WEEKS (on |from )WEEKDAY `,
+    resolve: (match) => resolveWeekday(match)?.add({ weeks: 1 }),
+  },
   {
     pattern: `(WITHIN ${DURATION}|(NUMBER |a )(DAYS |WEEKS ))(OF |from |after |before |on |قبل )(?!most |latest )\\S+ `,
   },

@@ -8,11 +8,15 @@ const GIVEN_NAMES = createWordSet(`
   بدر منصور جابر عدنان غسان مروان رضوان سفيان عمار ياسر ياسين أنس أيمن أشرف شريف تامر عمرو حسام عصام
   وائل رامي سامي سامر سمير منير نبيل فادي هاني باسم باسل بسام بشار بلال جورج طوني إيلي شربل ميشال نزار نضال
   معاذ مهند مؤيد ليث قيس لؤي عدي قصي رائد رفعت مدحت عاطف مجدي حمدي فتحي صبري لطفي فوزي شوقي رمزي حاتم حازم
-  إيهاب عماد علاء بهاء فؤاد فاروق رشيد منصف معز مراد نعيم زهير صهيب يزن زيد سيف راكان فراس معتز معتصم عوض
+  إيهاب عماد علاء فؤاد فاروق رشيد منصف معز مراد نعيم زهير صهيب يزن زيد سيف راكان فراس معتز معتصم عوض
   فاطمة عائشة خديجة مريم زينب سارة نورة نورا هند ريم ريما رنا رانيا دينا دانة دانا لينا لمى ليلى سلمى سلوى لبنى
-  مها منال نوال دلال سعاد سناء هناء وفاء صفاء شيماء لمياء هيفاء نجلاء غادة عبير سمر سحر رشا ياسمين نسرين
+  مها منال نوال دلال سعاد سناء وفاء صفاء شيماء لمياء هيفاء نجلاء غادة عبير سمر سحر رشا ياسمين نسرين
   نرمين شيرين نادية سامية سميرة نجوى حنان إيمان إيناس هالة هبة نهى مروة ماجدة منيرة لطيفة موزة شيخة العنود
   الجوهرة مشاعل أروى خلود بشرى رغد روان رزان ديما تالا هديل أسيل زهراء رقية حليمة نعيمة كوثر سهام ابتسام
+  معن أمجد أكرم أنور بشير جلال حبيب حكيم خليل زكي ساجد سرمد شادي صفوت ضياء طه عدلي عزام عمران غازي غانم فارس فريد فواز
+  لقمان مجيد محسن مختار مصعب مطلق ممدوح منذر مهاب ناجي نادر نجيب نديم وسيم وديع وضاح يسري بسيم بكري جهاد حامد حميد رفيق زاهر سهيل
+  نوف ميثا ميثاء هيلة بدرية جواهر غدير شهد لولوة عهود أفنان أماني إسراء آلاء بسمة تهاني جمانة حسناء داليا رحاب رشيدة رولا زينة
+  سلمى سمية سها سهى سوسن شذى صابرين عزة عفاف علياء فدوى فريدة كريمة لارا لمياء مايا ميرا ميساء ميسون نبيلة ندى نهاد هاجر هيام وداد يارا
 
   aaron adam ahmed aisha alan alex alice alison amanda amir amit amy ana andrea andrew andy angela anil anita ann
   anna anne anthony arjun ashley barbara ben beth brenda brian carl carla carlos carol caroline catherine charles
@@ -28,6 +32,10 @@ const GIVEN_NAMES = createWordSet(`
   rick rob robert roger rohan rohit ruth ryan sally sam samantha samir sandra sanjay sara sarah scott sean sharon
   simon sofia sophie stephanie stephen steve steven stuart sunil suresh susan tariq ted teresa thomas tim tina
   todd tom tony tracy trevor tyler victor victoria vikram wei wendy william yusuf zoe
+  abby ananya anjali arun ashok becky bev bob brad bruce callum cathy cindy connor darren divya eleanor erin farhan fred gavin
+  geoff gordon harish holly hugh jackie jo joan joel jon jordan joyce judith karthik kiran larry leah lynn malcolm manish
+  marie marta meg mia molly nikhil nisha pradeep prakash preeti rita ron rosa ross russell sheila shreya sneha stacy tanya
+  terry tess toby val vanessa varun venkat vijay vivek walter wayne zach
 `)
 
 export function isGivenName(word: string): boolean {

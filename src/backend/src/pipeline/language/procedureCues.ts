@@ -6,7 +6,7 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
   [
     'excused',
     compileCues(`
-      [ب|ك](ا|ي|ت|م)عتذر*, اعتذار*, [ب]عذر[ه|ها] (مقبول|رسمي|مسبق), بعذر, (استأذن|مستأذن)[ت|ة], (في إجازة|بإجازة|مجاز[ة]|في رخصة)
+      [ب|ك][ا|ي|ت|م]عتذر*, اعتذار*, [ب]عذر[ه|ها] (مقبول|رسمي|مسبق), بعذر, (استأذن|مستأذن)[ت|ة], (في إجازة|بإجازة|مجاز[ة]|في رخصة)
       (ما|مش|لم|لن) (قدر*|قادر[ة]|_تمكن|_ستطع|_ستطيع) [من] (_حضر|_جي|_يجي|الحضور)
       apolog*, regrets, excused, (can't|couldn't|cannot|unable to) (make it|attend|join|be here|be with us|come)
       (is|are|@) (out|off|away) [today|sick], (is|are|@) on (leave|vacation|holiday|pto)
@@ -25,7 +25,7 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
     'remote',
     compileCues(`
       عن بعد, (أونلاين|أون لاين), [ال|بال|عال](زوم|زووم|تيمز|فيديو|فيزيو|ويبكس), [ال|بال]اتصال [ال]مرئي, (على|عبر|من) ال(خط|هاتف|تلفون|تليفون|شاشة|نت), (بال|عال)(خط|هاتف|تلفون|تليفون)
-      remote[ly], online, virtually, zoom, (on|via|over|through) teams, webex, (by|on|via|over) [the] (video|phone|call|line|screen|link|bridge), (dial*|calling|called) in
+      remote[ly], online, virtually, zoom, (on|via|over|through|على|عبر) teams, webex, (by|on|via|over) [the] (video|phone|call|line|screen|link|bridge), (dial*|calling|called) in
     `),
   ],
   [

@@ -1,5 +1,5 @@
 import { compileCues, hasCue } from './cues.ts'
-import { createPhrase, foldSpelling, parsePhrase } from './phrase.ts'
+import { foldSpelling, parsePhrase } from './phrase.ts'
 import { collapseNumbers } from './spokenNumbers.ts'
 
 const MORNING = 'am|a m|in the morning|صباحا|الصبح|الصباح|الفجر|فجرا|الضحى'
@@ -21,7 +21,7 @@ const FRACTION_MINUTES: Record<string, number> = {
 
 const TIME_PATTERN = new RegExp(
   [
-    '(?<![^ ])(?<marker>(?:at|[وبع]?الساعه|للساعه|ساعه|مع) )?',
+    '(?<![^ ])(?<marker>(?:at|[وبع]?الساعه|للساعه|ساعه) )?',
     '(?:(?<lead>half|quarter|5|10|20|25) (?<direction>past|to|after) |(?<half>half) )?',
     '(?<hour>\\d{1,2})(?:[:.](?<digits>\\d\\d)| (?<words>[1-5][05]))?',
     '(?: (?<sign>و ?|الا )(?:ال)?(?<fraction>نصف?|ربعا?|تلت))?',
@@ -39,19 +39,23 @@ function convertTo24Hours(hour: number, context: string): number | undefined {
   return hour < 7 ? hour + 12 : hour
 }
 
+/** Dialects leave out the word for "hour": «بالعشرة ونص», «عالوحدة», «مع الثلاثة». */
+function spellOutHour(folded: string): string {
+  return folded
+    .replace(
+      /(?<![^ ])(?:[بع]|علي |مع )ال(?=(?:وحده|تنتين|جوج|تلاته|اربعه|ربعه|خمسه|سته|سبعه|تمانيه|تسعه|تسعود|عشره|حداش|حدعش)(?: (?!من |وعشرين|ال[^صعضم])|$))/g,
+      'الساعه '
+    )
+    .replace(/ساعه (ال)?وحده/g, 'ساعه 1')
+}
+
 /** Returns the unambiguous times of day in `text`, as `HH:mm`, in spoken order. */
 export function findSpokenTimes(text: string): string[] {
-  const tokens = parsePhrase(text).tokens.map((token, index, allTokens) =>
-    /^(ال)?وحده$/.test(token.value) && allTokens[index - 1]?.value.endsWith('ساعه')
-      ? { ...token, value: '1' }
-      : token
-  )
-  const phrase = collapseNumbers(createPhrase(tokens))
+  const phrase = collapseNumbers(parsePhrase(spellOutHour(parsePhrase(text).folded)))
   const times = [...phrase.folded.matchAll(TIME_PATTERN)].flatMap(({ groups = {} }) => {
     const { marker, lead, direction, half, hour, digits, words, sign, fraction, suffix } = groups
-    const hasMarker = marker !== undefined && (marker !== 'مع ' || fraction !== undefined)
     const hasColon = phrase.folded.includes(`${hour}:${digits}`)
-    if (!hasMarker && !suffix && !hasColon && direction !== 'past') return []
+    if (!marker && !suffix && !hasColon && direction !== 'past') return []
     const isPadded = hasColon && hour?.startsWith('0')
     const hour24 = isPadded
       ? Number(hour)

@@ -29,6 +29,8 @@ function findReversed(correction: Ruling, rulings: Ruling[]): Ruling | undefined
     previous &&
     previous.agendaItemId === correction.agendaItemId &&
     getSegmentDistance(previous, correction) <= MAX_CORRECTION_DISTANCE
+  if (!correction.isCorrection)
+    return isSameDiscussion && match?.item === previous ? previous : undefined
   return match?.item ?? (isSameDiscussion ? previous : undefined)
 }
 
@@ -41,7 +43,8 @@ export function extractDecisions({ getOutput }: StepContext): Decision[] {
       stems: new Set([...collectStems(decision.text)].filter((stem) => !FORMULA_STEMS.has(stem))),
       agendaItemId: findAgendaItemId(topicStarts, decision.sourceRange),
     }
-    const reversed = ruling.isCorrection ? findReversed(ruling, rulings) : undefined
+    const reversed =
+      ruling.isCorrection || ruling.isRevision ? findReversed(ruling, rulings) : undefined
     if (reversed) {
       rulings.splice(rulings.lastIndexOf(reversed), 1)
       ruling.agendaItemId = reversed.agendaItemId
@@ -52,7 +55,7 @@ export function extractDecisions({ getOutput }: StepContext): Decision[] {
       const isFuller = ruling.stems.size > match.item.stems.size
       const hasNewOutcome = ruling.outcome && ruling.outcome !== match.item.outcome
       Object.assign(match.item, isFuller || hasNewOutcome ? ruling : {}, { vote })
-    } else if (!ruling.isCancellation) rulings.push(ruling)
+    } else rulings.push(ruling)
   }
   return removeDuplicateIds(
     rulings.map((ruling) => {

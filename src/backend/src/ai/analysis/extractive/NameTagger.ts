@@ -3,7 +3,7 @@ import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
 import { isGivenName } from '#src/pipeline/language/givenNames.ts'
 import { getNameKey, isTitle, listNameKeys } from '#src/pipeline/language/names.ts'
 import { NUMBER_WORDS } from '#src/pipeline/language/numberWords.ts'
-import { isArabic, type Token } from '#src/pipeline/language/phrase.ts'
+import { createPhrase, isArabic, type Token } from '#src/pipeline/language/phrase.ts'
 import { ATTENDANCE_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { AMBIGUOUS_NAMES, NON_NAME_WORDS } from './cues/meeting.ts'
 
@@ -36,7 +36,7 @@ function canBeName(word: string): boolean {
 
 /** Whether an unlisted Arabic word has the form of a verb, or carries an article or a clitic. */
 function isInflected(word: string): boolean {
-  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[بل]....)|..(نا|كم|هم|ها)$/.test(word)
+  return /^(ال|بال|لل|و|[هحسب][يت]...|[يت]...|[بل]....)|..(نا|كم|هم|ها)$/.test(word)
 }
 
 /** Finds people's names and learns them, so that a name introduced once is known everywhere. */
@@ -103,7 +103,7 @@ export class NameTagger {
     if (isFunctionWord(word)) {
       // «علي» and «منى» fold to prepositions, and "Will" to a verb.
       const isSpelledAsName =
-        /^(علي|منى|Will)$/.test(spelling) && tokens[index + 1]?.value !== 'you'
+        /^(علي|منى|هناء|بهاء|Will)$/.test(spelling) && tokens[index + 1]?.value !== 'you'
       const isPlacedAsName = isRollCall || (isKnown && index + 1 < tokens.length)
       return (
         AMBIGUOUS_NAMES.has(word) &&
@@ -113,13 +113,29 @@ export class NameTagger {
     if (isKnown) return true
     if (AMBIGUOUS_NAMES.has(word)) return isIntroduced || (isRollCall && !NON_NAME_WORDS.has(word))
     if (!(isIntroduced || isRollCall) || !canBeName(word)) return false
-    if (isTitle(previous) && !WEAK_TITLE.test(previous)) return isRollCall || !isInflected(word)
+    if (isTitle(previous) && !WEAK_TITLE.test(previous))
+      return isRollCall || previous.includes('ال')
+        ? !/^(ال|و|لل|بال)/.test(word) && (isRollCall || !isInflected(word))
+        : tokens[index - 2]?.value !== 'يا' && index <= 2 && !isInflected(word) && word.length > 3
     if (!isRollCall) return false
     if (isArabic(word)) {
       const followsName = [this.givenKeys, this.familyKeys].some((keys) =>
         keys.has(getNameKey(tokens[index - 1]?.value.replace(/^و/, '') ?? ''))
       )
-      return !isInflected(word) && clitic === 'و' && followsName
+      const isAttendanceCue = (start: number, end: number) =>
+        ATTENDANCE_CUES.some(([, cues]) =>
+          hasCue(createPhrase(tokens.slice(Math.max(0, start), end)), cues)
+        )
+      const next = tokens[index + 1]?.value ?? ''
+      const hasFamilyName = canBeName(next) && (next.startsWith('ال') || !isInflected(next))
+      const opensClause = clitic === 'و' || (index === 0 && !clitic)
+      const isSubject = opensClause && hasFamilyName && isAttendanceCue(index + 2, index + 5)
+      const isObject =
+        !clitic &&
+        hasFamilyName &&
+        next.startsWith('ال') &&
+        (/^(و?ان[اي]|معا?كم)$/.test(previous) || isAttendanceCue(index - 1, index))
+      return !isInflected(word) && ((clitic === 'و' && followsName) || isSubject || isObject)
     }
     const isOrganisation =
       /^(of|at|the|in|for|on|to|our|via|by|from)$/.test(previous) &&
@@ -130,6 +146,7 @@ export class NameTagger {
       index === 0 && !/^ (\p{Lu}\p{Ll}|is |has |sends )/u.test(text.slice(token.end))
     return (
       /^\p{Lu}\p{Ll}/u.test(spelling) &&
+      /^[A-Za-z]/.test(text) &&
       !/day$/.test(word) &&
       !isOrganisation &&
       !followsCapital &&

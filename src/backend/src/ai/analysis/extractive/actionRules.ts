@@ -1,28 +1,29 @@
-import { hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
-import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
+import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
-import { CONDITION_CUES } from './cues/discourse.ts'
-import { TOPIC_CUES, VOCATIVE_CUES } from './cues/meeting.ts'
+import { MOTION_CUES, OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
+import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
+import { TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
+import {
+  findAcceptance,
+  followsRefusal,
+  hasDeadline,
+  listAddressees,
+  listSpeaker,
+  mentionsWork,
+  type Exchange,
+} from './exchange.ts'
 import {
   countContentWords,
   countWordsOutside,
-  followsPunctuation,
   listNames,
   matchCues,
   matchesAny,
+  sumWeights,
 } from './matching.ts'
-import { findAsserted } from './modality.ts'
+import { findAsserted, isConcise } from './modality.ts'
 import type { Utterance } from './utterances.ts'
-
-export interface Exchange {
-  utterance: Utterance
-  /** The nearest first. */
-  preceding: Utterance[]
-  following: Utterance[]
-  meetingDate: string
-}
 
 export interface TaskStatement {
   /** The utterance that words the task, between these token indexes. */
@@ -33,155 +34,179 @@ export interface TaskStatement {
   reply?: Utterance
 }
 
-const MAX_REPLY_DISTANCE = 3
-
-function listSpeaker({ speaker }: Utterance): string[] {
-  return isNamedSpeaker(speaker) ? [speaker] : []
-}
-
-/** The reply that takes the task on. A bare "yes" does so only when `acceptsAffirmation`. */
-function findAcceptance(
-  { utterance, following, meetingDate }: Exchange,
-  acceptsAffirmation = false
-) {
-  const replies = following
-    .filter((reply) => !reply.speaker || reply.speaker !== utterance.speaker)
-    .slice(0, MAX_REPLY_DISTANCE)
-  for (const [position, reply] of replies.entries()) {
-    if (matchesAny(reply, cues.UNDERTAKING_CUES)) return reply
-    if (matchesAny(reply, cues.REFUSAL_CUES, cues.ASSIGNMENT_CUES, TOPIC_CUES)) return undefined
-    if (reply.isQuestion) continue
-    const isAffirmed = matchesAny(reply, cues.AFFIRMATION_CUES)
-    const isPromised = matchesAny(reply, cues.ENGLISH_PROMISE_CUES, cues.ARABIC_PROMISE_CUES)
-    if (acceptsAffirmation && (isPromised || (isAffirmed && position === 0))) return reply
-    if ((isAffirmed || isPromised || acceptsAffirmation) && findDeadline(reply, meetingDate))
-      return reply
-    if (matchesAny(reply, cues.REQUEST_CUES)) return undefined
-  }
-  return undefined
-}
-
-/** A name at either end of the utterance, after «يا», or set off by punctuation. */
-function listAddressees(utterance: Utterance | undefined, cue?: CueMatch): string[] {
-  if (!utterance) return []
-  const { tokens, bodyIndex } = utterance
-  const addressee = tokens.find(({ name }, index) => {
-    if (!name || tokens[index + 1]?.value === "'s") return false
-    const isBesideCue = cue && index >= cue.startIndex - 1 && index <= cue.endIndex
-    const isSetOff = followsPunctuation(utterance, index) || tokens[index - 1]?.value === 'يا'
-    return (
-      index === bodyIndex ||
-      isBesideCue ||
-      isSetOff ||
-      /^(you|انتي?)$/.test(tokens[index + 1]?.value ?? '')
-    )
-  })
-  const [vocative] = matchCues(utterance, VOCATIVE_CUES)
-  return addressee?.name ? [addressee.name] : vocative ? listNames(utterance, vocative) : []
-}
+/** No single sign, such as a name or a date, makes a task. */
+const MIN_TASK_WEIGHT = 3
 
 function selectOwners(...alternatives: string[][]): string[] {
   return alternatives.find((names) => names.length > 0) ?? []
 }
 
+/** «يكلف فهد بإعداد الجدول», "Priya will instruct the solicitors". */
 function readAssignment(exchange: Exchange): TaskStatement | undefined {
-  const { utterance: source, meetingDate } = exchange
+  const { utterance: source } = exchange
   if (!source.folded.includes('@')) return undefined
-  const createStatement = (cue: CueMatch, startIndex?: number) => ({
-    source,
-    startIndex,
-    owners: listNames(source, cue),
-    reply: findAcceptance(exchange),
-  })
   const assignment = findAsserted(source, cues.ASSIGNMENT_CUES)
-  if (assignment) return createStatement(assignment, assignment.endIndex)
   const handover =
     findAsserted(source, cues.HANDOVER_CUES) ?? findAsserted(source, cues.VERB_FIRST_TASK_CUES)
-  if (handover) return createStatement(handover)
-  const future = findAsserted(source, cues.FUTURE_TASK_CUES)
-  if (future) return createStatement(future, future.endIndex - 1)
-
-  const present = findAsserted(source, cues.PRESENT_TASK_CUES)
-  const weakCue = present ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
-  if (!weakCue || matchesAny(source, cues.REQUEST_CUES)) return undefined
-  const statement = createStatement(weakCue, present && present.endIndex - 1)
-  const isConfirmed =
-    statement.reply ??
-    findDeadline(source, meetingDate) ??
-    matchesAny(source, cues.REASSIGNMENT_CUES)
-  return isConfirmed ? statement : undefined
+  const future = handover ? undefined : findAsserted(source, cues.FUTURE_TASK_CUES)
+  const cue = assignment ?? handover ?? future
+  if (!cue) return undefined
+  return {
+    source,
+    startIndex: assignment?.endIndex ?? (future && future.endIndex - 1),
+    owners: listNames(source, cue),
+    reply: findAcceptance(exchange)?.reply,
+  }
 }
 
-function readAcceptedRequest(exchange: Exchange): TaskStatement | undefined {
+/** A request or instruction in any wording, recognised by the signs around it. */
+function readRequest(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source, preceding, following, meetingDate } = exchange
   const requests = matchCues(source, cues.REQUEST_CUES)
   const [call] = source.isQuestion ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
-  const addressees = listAddressees(source, requests[0])
-  if (!call && requests.length === 0 && addressees.length === 0) return undefined
-  if (matchesAny(source, TOPIC_CUES)) return undefined
+  const isRequested = call !== undefined || requests.length > 0
+  if (!isRequested && !source.folded.includes('@')) return undefined
+  if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES)) return undefined
+  const isOtherAct = () =>
+    source.isQuestion ||
+    matchesAny(
+      source,
+      CONDITION_CUES,
+      RECALL_CUES,
+      REPORT_CUES,
+      RULING_CUES,
+      cues.COMPLETION_CUES,
+      cues.REFUSAL_CUES
+    )
+  if (!isRequested && isOtherAct()) return undefined
 
-  const hasDeadline = findDeadline(source, meetingDate) !== undefined
-  const isDirected = requests.length > 0 && addressees.length > 0
-  const reply = findAcceptance(
-    exchange,
-    isDirected || (hasDeadline && (requests.length > 0 || !source.isQuestion))
+  const verb = findAsserted(source, cues.PRESENT_TASK_CUES)
+  const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
+  const names = selectOwners(
+    holder ? listNames(source, holder) : [],
+    listAddressees(source, requests[0])
   )
-  const isInstruction =
-    isDirected &&
-    hasDeadline &&
-    !matchesAny(following[0], cues.REFUSAL_CUES) &&
-    !matchesAny(source, CONDITION_CUES)
-  if (!reply && !isInstruction) return undefined
+  if (!isRequested && names.length === 0) return undefined
+  const acceptance = findAcceptance(exchange)
+  const isDated = hasDeadline(source, meetingDate)
+  const isHandedOn =
+    names.length > 0 &&
+    exchange.sinceLastTask &&
+    (followsRefusal(exchange) || matchesAny(source, cues.REASSIGNMENT_CUES))
+  const weight =
+    (acceptance?.weight ?? 0) +
+    sumWeights(
+      [names.length > 0, 1],
+      [isRequested || holder, 1],
+      [isDated, 1.5],
+      [mentionsWork(source), 1],
+      [isHandedOn, 2]
+    )
+  // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
+  const isAboutWork =
+    isDated ||
+    isHandedOn ||
+    mentionsWork(source) ||
+    (acceptance?.weight === 2 && (names.length > 0 || hasDeadline(acceptance.reply, meetingDate)))
+  if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
 
-  const cue = requests.findLast((match) => countContentWords(source, match.endIndex) >= 2)
-  const nearbyAddressees = call
-    ? []
-    : [following[following.indexOf(reply ?? source) + 1], ...preceding.slice(0, 2)].map(
-        (neighbour) => listAddressees(neighbour)
-      )
+  const reply = acceptance?.reply
+  const cue = requests.findLast(
+    (match) =>
+      countContentWords(source, match.endIndex) >= 1 &&
+      countContentWords(source, 0, match.startIndex) <= countContentWords(source, match.endIndex)
+  )
+  const neighbours = [
+    ...(call ? [] : preceding.slice(0, 2)),
+    reply && following[following.indexOf(reply) + 1],
+  ]
   return {
     source,
-    startIndex: cue?.endIndex ?? (source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
+    startIndex:
+      cue?.endIndex ??
+      (verb ? verb.endIndex - 1 : source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
     owners: selectOwners(
-      addressees,
-      reply ? listSpeaker(reply) : [],
-      ...nearbyAddressees.slice(1),
-      ...nearbyAddressees.slice(0, 1)
+      names,
+      listSpeaker(reply),
+      call ? listNames(reply) : [],
+      ...neighbours.map((neighbour) => listAddressees(neighbour))
     ),
     reply,
   }
 }
 
+/** The speaker takes on a task. Without speaker names, the person thanked for it owns it. */
 function readPromise({
   utterance: source,
   following,
   meetingDate,
 }: Exchange): TaskStatement | undefined {
   const english = findAsserted(source, cues.ENGLISH_PROMISE_CUES)
-  const cue = english ?? findAsserted(source, cues.ARABIC_PROMISE_CUES)
-  if (!cue || matchesAny(source, cues.REFUSAL_CUES)) return undefined
+  const cue =
+    english ??
+    findAsserted(source, cues.ARABIC_PROMISE_CUES) ??
+    findAsserted(source, cues.VOLUNTEER_CUES)
+  if (
+    !cue ||
+    !isConcise(source) ||
+    matchesAny(source, cues.REFUSAL_CUES, cues.COMPLETION_CUES, MOTION_CUES)
+  )
+    return undefined
   const startIndex = english ? cue.endIndex : cue.endIndex - 1
-  const isFollowThrough = hasCue(slicePhrase(source, startIndex), cues.FOLLOW_THROUGH_CUES)
-  if (!isFollowThrough && !findDeadline(source, meetingDate)) return undefined
-  const [thanks] = matchCues(following[0], VOCATIVE_CUES)
+  const [next] = following
+  const isThanks =
+    next &&
+    next.tokens.slice(0, 5).some((token) => token.name) &&
+    (countContentWords(next) <= 2 || matchesAny(next, cues.THANKS_CUES))
+  const weight = sumWeights(
+    [hasCue(slicePhrase(source, startIndex), cues.FOLLOW_THROUGH_CUES), 3],
+    [hasDeadline(source, meetingDate), 1],
+    [findDeadline(source, meetingDate), 2],
+    [mentionsWork(source), 1],
+    [isThanks, 2],
+    [matchesAny(source, cues.VOLUNTEER_CUES), 2]
+  )
+  if (weight < MIN_TASK_WEIGHT || countContentWords(source) < 2) return undefined
+  const selfNames = /(انا|اني) @/.test(source.folded) ? listNames(source).slice(0, 1) : []
+  const reply = isThanks ? next : undefined
   return {
     source,
     startIndex,
-    owners: selectOwners(listSpeaker(source), thanks ? listNames(following[0], thanks) : []),
+    reply,
+    owners: selectOwners(listSpeaker(source), selfNames, listNames(reply).slice(0, 1)),
   }
 }
 
-function readUnownedTask({ utterance, preceding }: Exchange): TaskStatement | undefined {
+/** Work that must be done and that nobody is given. */
+function readUnownedTask({
+  utterance,
+  preceding,
+  following,
+  sinceLastTask,
+}: Exchange): TaskStatement | undefined {
   const unowned = findAsserted(utterance, cues.UNOWNED_TASK_CUES)
   const record = findAsserted(utterance, cues.RECORD_TASK_CUES)
-  if (!unowned && !record) return undefined
+  const obligation = findAsserted(utterance, cues.OBLIGATION_CUES)
+  if (!(unowned ?? record ?? obligation) || !isConcise(utterance)) return undefined
+  if (!unowned && !record) {
+    const weight = sumWeights(
+      [mentionsWork(utterance), 1],
+      [matchesAny(utterance, cues.PASSIVE_OBLIGATION_CUES), 1],
+      [matchesAny(utterance, cues.ADDITION_CUES), 0.5],
+      [sinceLastTask, 1.5]
+    )
+    if (
+      weight < MIN_TASK_WEIGHT ||
+      matchesAny(following[0], OBJECTION_CUES) ||
+      matchesAny(utterance, RULING_CUES)
+    )
+      return undefined
+  }
   const isWordedHere =
-    unowned ??
-    (matchesAny(utterance, cues.OBLIGATION_CUES) ||
-      countWordsOutside(utterance, cues.RECORD_TASK_CUES) >= 3)
+    unowned ?? obligation ?? countWordsOutside(utterance, cues.RECORD_TASK_CUES) >= 2
   const source = isWordedHere ? utterance : preceding[0]
   if (!source) return undefined
-  const startIndex = (unowned ?? matchCues(source, cues.OBLIGATION_CUES)[0])?.endIndex
+  const startIndex = unowned?.endIndex
   const endsAtRecord =
     source === utterance && record && countContentWords(source, startIndex, record.startIndex) >= 2
   return { source, startIndex, endIndex: endsAtRecord ? record.startIndex : undefined, owners: [] }
@@ -190,7 +215,7 @@ function readUnownedTask({ utterance, preceding }: Exchange): TaskStatement | un
 export function readTask(exchange: Exchange): TaskStatement | undefined {
   return (
     readAssignment(exchange) ??
-    readAcceptedRequest(exchange) ??
+    readRequest(exchange) ??
     readPromise(exchange) ??
     readUnownedTask(exchange)
   )

@@ -11,6 +11,8 @@ export interface Deadline {
   /** The date as spoken, followed by any time of day. */
   spokenDate: string
   isResolved: boolean
+  isToday: boolean
+  hasTime?: boolean
   /** Where the utterance can be cut to leave out a deadline that ends it. */
   cutIndex?: number
 }
@@ -34,6 +36,7 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
       return {
         spokenDate: text.slice(date.start, date.end),
         isResolved: resolvedDate !== undefined,
+        isToday: resolvedDate === meetingDate,
         cutIndex:
           resolvedDate && isLast
             ? findTrailingIndex(slicePhrase(utterance, 0, startIndex), DEADLINE_LEAD_CUES)
@@ -45,5 +48,11 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
   const deadline = deadlines.sort((first, second) => first.rank - second.rank).at(-1)
   const time = findSpokenTimes(text).at(-1)
   if (!time) return deadline
-  return { isResolved: false, ...deadline, spokenDate: `${deadline?.spokenDate ?? ''} at ${time}` }
+  return {
+    isResolved: false,
+    isToday: true,
+    ...deadline,
+    hasTime: true,
+    spokenDate: `${deadline?.spokenDate ?? ''} at ${time}`,
+  }
 }

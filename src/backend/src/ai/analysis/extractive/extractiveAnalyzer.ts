@@ -16,8 +16,8 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
   async analyzeMeeting({ segments, template, vocabulary, meetingDate }) {
     const utterances = createUtterances(segments, vocabulary)
     const topics = findTopics(utterances)
-    const { followUps, sources } = findFollowUp(utterances, meetingDate)
     const { actions, claimed } = findActions(utterances, meetingDate)
+    const { followUps, sources } = findFollowUp(utterances, meetingDate, claimed)
     const decisions = findDecisions(utterances, new Set([...claimed, ...sources]))
     const quotedIndexes = new Set(
       [...topics, ...decisions, ...actions, ...followUps].flatMap((item) => item.segmentIndexes)

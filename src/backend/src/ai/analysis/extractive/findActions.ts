@@ -1,14 +1,17 @@
+import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { ActionCandidate } from '../candidates.ts'
-import { readTask, type Exchange, type TaskStatement } from './actionRules.ts'
+import { readTask, type TaskStatement } from './actionRules.ts'
 import {
   CANCELLATION_CUES,
   PRIORITY_CUES,
   REASSIGNMENT_CUES,
   REFUSAL_CUES,
 } from './cues/actions.ts'
+import { CONCLUSION_CUES } from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
+import { followsRefusal, type Exchange } from './exchange.ts'
 import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
@@ -49,6 +52,7 @@ function findDue(
   for (const remark of following.slice(replyPosition + 1, replyPosition + 3)) {
     if (
       remark.folded.includes('@') ||
+      (remark.isQuestion && !reply) ||
       matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, REFUSAL_CUES)
     )
       break
@@ -69,7 +73,7 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
   const actions: ActionCandidate[] = []
   const claimed = new Set<Utterance>()
   utterances.forEach((utterance, index) => {
-    if (claimed.has(utterance) || utterance.isRollCall) return
+    if (claimed.has(utterance)) return
     if (findAsserted(utterance, CANCELLATION_CUES)) {
       claimed.add(utterance)
       actions.push({
@@ -81,19 +85,19 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     }
     const preceding = listPreceding(utterances, index, EXCHANGE_LENGTH)
     const following = utterances.slice(index + 1, index + 1 + EXCHANGE_LENGTH)
-    const exchange = { utterance, preceding, following, meetingDate }
+    const lastTaskPosition = preceding.findIndex(
+      (earlier) => claimed.has(earlier) || matchesAny(earlier, TOPIC_CUES)
+    )
+    const lastTask = preceding[lastTaskPosition]
+    const sinceLastTask =
+      lastTask && claimed.has(lastTask) ? preceding.slice(0, lastTaskPosition) : undefined
+    const exchange = { utterance, preceding, following, meetingDate, sinceLastTask }
     const task = readTask(exchange)
     if (!task || claimed.has(task.source)) return
     const due = findDue(exchange, task)
-    if (!due && matchesAny(task.source, HOUSEKEEPING_CUES)) return
+    if (!due?.isResolved && (matchesAny(task.source, HOUSEKEEPING_CUES) || utterance.isRollCall))
+      return
 
-    const sinceLastTask = preceding.slice(
-      0,
-      Math.max(
-        0,
-        preceding.findIndex((earlier) => claimed.has(earlier))
-      )
-    )
     const sources = [task.source, utterance, task.reply, due?.source].filter((source) => !!source)
     for (const source of sources) claimed.add(source)
     const action = {
@@ -102,9 +106,14 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
       spokenDue: due?.spokenDate,
       priority: PRIORITY_CUES.find(([, cues]) => matchesAny(task.source, cues))?.[0],
     }
+    // The same task, given to someone else after a remark, has been moved.
+    const repeatsLastTask =
+      !!sinceLastTask?.length &&
+      countSharedStems(collectStems(action.text), collectStems(actions.at(-1)?.text ?? '')) >= 2 &&
+      matchesAny(utterance, CONCLUSION_CUES)
     const isCorrection =
       matchesAny(utterance, REASSIGNMENT_CUES) ||
-      sinceLastTask.some((reply) => matchesAny(reply, REFUSAL_CUES))
+      (task.owners.length > 0 && (followsRefusal(exchange) || repeatsLastTask))
     const [owner, ...otherOwners] = task.owners
     actions.push(
       { ...action, owner, isCorrection },

@@ -15,6 +15,8 @@ import { quoteWords } from './quote.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 const OPENING_UTTERANCE_COUNT = 15
+const CLOSING_UTTERANCE_COUNT = 5
+const MAX_IMPLIED_WORD_COUNT = 10
 /** "Before the next meeting" is a deadline, and «نؤجله للجلسة القادمة» a deferral. */
 const REFERRING_WORD = /^(before|by|until|till|at|to|for|قبل|حتي|الي|في|لحد)$/
 
@@ -59,7 +61,11 @@ export function findTitles(utterances: readonly Utterance[]): TextCandidate[] {
 }
 
 /** The last date announced for the next meeting, since a later one corrects an earlier one. */
-export function findFollowUp(utterances: readonly Utterance[], meetingDate: string) {
+export function findFollowUp(
+  utterances: readonly Utterance[],
+  meetingDate: string,
+  claimed: ReadonlySet<Utterance>
+) {
   let followUp: FollowUpCandidate | undefined
   const sources: Utterance[] = []
   utterances.forEach((utterance, index) => {
@@ -73,7 +79,16 @@ export function findFollowUp(utterances: readonly Utterance[], meetingDate: stri
         isAsserted({ ...utterance, isQuestion: false }, match)
       )
     })
-    if (!isAnnounced) return
+    // A day and an hour, said on their own as the meeting closes, also announce the next one.
+    const closingDate =
+      index >= utterances.length - CLOSING_UTTERANCE_COUNT && !followUp && !claimed.has(utterance)
+        ? findDeadline(utterance, meetingDate)
+        : undefined
+    const isImplied =
+      closingDate?.isToday === false &&
+      closingDate.hasTime &&
+      countContentWords(utterance) <= MAX_IMPLIED_WORD_COUNT
+    if (!isAnnounced && !isImplied) return
     const exchange = utterances.slice(index, index + 5)
     const offers = exchange.flatMap((source, position) => {
       const deadline = findDeadline(source, meetingDate)

@@ -1,5 +1,6 @@
 import type { TopicCandidate } from '../candidates.ts'
-import { OTHER_BUSINESS_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import { RULING_CUES, VOTE_CALL_CUES } from './cues/decisions.ts'
+import { NEXT_MEETING_CUES, OTHER_BUSINESS_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { countContentWords, followsPunctuation, matchCues, matchesAny } from './matching.ts'
 import { quoteWords, removePreposition } from './quote.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
@@ -32,6 +33,11 @@ export function findTopics(utterances: readonly Utterance[]): TopicCandidate[] {
   return utterances.flatMap((utterance, index) => {
     const [first, ...others] = matchCues(utterance, TOPIC_CUES)
     if (!first || countContentWords(utterance, 0, first.startIndex) > MAX_PRECEDING_WORD_COUNT)
+      return []
+    if (
+      matchesAny(utterance, RULING_CUES, NEXT_MEETING_CUES, VOTE_CALL_CUES) &&
+      !/بند|item/.test(utterance.folded)
+    )
       return []
     const { endIndex } = others.reduce(
       (last, match) => (match.startIndex - last.endIndex <= 1 ? match : last),

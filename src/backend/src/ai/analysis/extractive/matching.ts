@@ -48,3 +48,8 @@ export function listPreceding(utterances: readonly Utterance[], index: number, c
 export function followsPunctuation({ text, tokens }: Utterance, index: number): boolean {
   return index > 0 && /[,،;؛:—]/.test(text.slice(tokens[index - 1]?.end, tokens[index]?.start))
 }
+
+/** Adds the weights of the signs that are present. */
+export function sumWeights(...signs: [isPresent: unknown, weight: number][]): number {
+  return signs.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0)
+}

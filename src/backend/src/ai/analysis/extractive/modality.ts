@@ -8,9 +8,12 @@ import {
   NO_OBJECTION_CUES,
   RECALL_CUES,
   REPORT_CUES,
+  VAGUENESS_CUES,
 } from './cues/discourse.ts'
 import { followsPunctuation, matchCues } from './matching.ts'
 import type { Utterance } from './utterances.ts'
+
+const MAX_CONCISE_WORD_COUNT = 26
 
 /** How many words before a cue each kind of marker governs. */
 const SCOPES: [RegExp, number][] = [
@@ -50,6 +53,13 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
   )
 }
 
-export function findAsserted(utterance: Utterance, cues: RegExp): CueMatch | undefined {
-  return matchCues(utterance, cues).find((match) => isAsserted(utterance, match))
+export function findAsserted(utterance: Utterance, ...cueSets: RegExp[]): CueMatch | undefined {
+  return cueSets
+    .flatMap((cues) => matchCues(utterance, cues))
+    .find((match) => isAsserted(utterance, match))
+}
+
+/** Indirect signs count only in a short, firm sentence. In rambling speech they occur by chance. */
+export function isConcise(utterance: Utterance): boolean {
+  return utterance.tokens.length <= MAX_CONCISE_WORD_COUNT && !hasCue(utterance, VAGUENESS_CUES)
 }

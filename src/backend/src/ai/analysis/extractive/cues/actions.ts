@@ -30,7 +30,7 @@ export const ASSIGNMENT_CUES = compileCues(`
 export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|one's) (yours|on you)
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
 `)
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
@@ -47,9 +47,9 @@ export const PRESENT_TASK_CUES = compileCues(`
 export const VERB_FIRST_TASK_CUES = compileCues(`{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @`)
 
 export const REQUEST_CUES = compileCues(`
-  [هل|واش] ([ب]تقدر|تكدر|تنجم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
+  [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, نبيك, نبغاك, أريدك, (أريد|أبغى|أبي|بدي|بدنا|عايز|عايزة|محتاج|نحتاج|أطلب) منك*, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
-  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please, kindly, make sure [you], (can|could) @
+  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
 `)
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
@@ -57,18 +57,27 @@ export const VOLUNTEER_CALL_CUES = compileCues(`
   who (can|will|could|wants to|would like to), who's (going to|gonna|taking), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
 `)
 
+const VOLUNTEERING = defineChoice(`
+  (خل|سيب|اترك)* (علي|عليا|عندي|لي), أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) عليا
+  (leave|put) ... (with me|to me|me down), that's mine, i don't mind *ing, i volunteer, (i'm|i am) happy to
+`)
+export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
+export const THANKS_CUES = compileCues(
+  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, thanks, thank you, cheers, perfect, great, brilliant'
+)
+
 /** Words with which a person takes on a task. */
 export const UNDERTAKING_CUES = compileCues(`
-  أبشر[ي|وا], ^حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, ولا يهمك, (خلها|خله|خلهم|خليها|خليه|سيبها|سيبه|اتركها|اتركه|خلوها) (علي|عليا|عندي|لي), اعتبر(ه|ها|يه|يها), أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), ^(تم|صار|سم)$, (عندي|علي|عليا) (هذي|هاي|دي|أنا)
-  will do, (leave|put) (it|that|me) (with me|to me|down), [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, that's mine
+  أبشر[ي|وا], ^حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, ولا يهمك, ${VOLUNTEERING}, فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
+  will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
-  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما عليه|ما يخالف)
-  ^(yes|yeah|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
+  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد)
+  ^(yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
-  (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر)
-  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
+  (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر)
+  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
 `)
 
 /** The speaker's own promise. The task starts with the last word of an Arabic cue. */
@@ -92,9 +101,11 @@ export const UNOWNED_TASK_CUES = compileCues(`
 export const RECORD_TASK_CUES = compileCues(`
   *(سجل|كتب|حط|قيد|ضيف|دون|درج)* ... (مهمة|كمهمة|تكليف[ا]|كتكليف|[بال|فال|ال]مهام|التكليفات|المطلوب|أكشن|action|task)
   (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task), that's an action, (open|unassigned) action, ^action [item|point]
+  *(ثبت|سجل|كتب)*ها (بالمحضر|في المحضر), (بدون|بلا|من غير) (مسؤول|أونر|owner), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
 `)
 export const OBLIGATION_CUES = compileCues(`
   لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
+  مطلوب, ينراد, يبيله[ا], يحتاج, محتاج[ة|ين], عايزين, بدنا, نبي, نبغى, نبا, نريد, دايرين, (need|needs|has|have) to be, (need|needs) *ing, must be, should be
 `)
 
 export const REASSIGNMENT_CUES = compileCues(`
@@ -124,3 +135,24 @@ export const PRIORITY_CUES: [Priority, RegExp][] = [
     ),
   ],
 ]
+
+export const PASSIVE_OBLIGATION_CUES = compileCues(`
+  (يت|تت|ين|تن)___*, (يجب|يتعين|يلزم|ينبغي|مطلوب|ينراد) [كذلك|أيضا] (ت|إ)___*, (need|needs|has|have|must) [to] be *ed, (need|needs) *ing
+`)
+export const ADDITION_CUES = compileCues('^و__*, ^و, كذلك, أيضا, كمان, برضو, ^and, also, still')
+
+/** Work that is reported as done is not a task. */
+export const COMPLETION_CUES = compileCues(`
+  أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل|انتهي)(ت|نا|وا)*, كان[ت]
+  already, yesterday, (has|have|had|'s|i've|we've) (sent|done|finished|completed|submitted), (was|were) {going}
+`)
+
+/** Verbs of office work. Their stems also match other forms of the word. */
+export const TASK_WORDS = `
+  تحديث تجهيز إعداد يعد كتابة رفع إرسال يبعث يطرش يدز يصيفط مراجعة مخاطبة مراسلة تواصل حجز يجمع حصر جرد إحصاء تصليح إصلاح ترجمة صياغة
+  متابعة تنسيق تسليم طباعة توزيع تعميم تعديل فحص تصوير تعليق نشر شراء تركيب تغيير استبدال ترتيب تحضير إبلاغ اتصال يتصل تأكد تحقق تدقيق
+  تنظيم تصميم توثيق يسوي توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
+  send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
+  order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
+  finalise finalize investigate escalate upload document report
+`

@@ -11,7 +11,7 @@ const RULING_VERB = defineChoice(`
 const RULED =
   '(decided|agreed|resolved|approved|adopted|endorsed|ratified|voted|settled on|rejected|concluded)'
 const RULES =
-  '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|refer|recommend|authorise|authorize|appoint|award|confirm|require)[s]'
+  '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|refer|recommend|authorise|authorize|appoint|award|confirm)[s]'
 const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
 
 /** Cues that open the statement of a decision. */
@@ -25,6 +25,7 @@ export const RULING_CUES = compileCues(`
   (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), (resolved|agreed|decided) (that|to)
   (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
   (we're|we are) (going (with|ahead|for)|approving|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt), (we'll|we will) go for
+  تافقنا, (حصلت|صدرت) الموافقة, متفقين ${WE}__*, ${BODY} ([ب](ي|ت)نسب|(ي|ت)رى), (ي|ت)(نسب|رى) ${BODY}, ${CONCLUSION} ${WE}(ثبت|لغي|وقف|ؤجل|أجل|مدد|قبل|ختار|ستبعد)*
 `)
 
 /** Cues that follow, or stand for, the thing decided. */
@@ -32,13 +33,15 @@ export const CLOSURE_CUES = compileCues(`
   (هذا|هاد|هاذ|ده|هيدا|هذي|هاي) [هو] (المعتمد|القرار|قرارنا|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
   (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|deferred|endorsed|defeated), that's (final|a decision|the decision|our decision)
   (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost), ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
+  (هذا|هاد|ده|هيدا) (فاينل|final), (هذا|هاد|ده|هيدا) رأي ${BODY}, (^|من * )approved$, (got|have|has|gets|give it) (the|a) (green light|go ahead)
 `)
 
 /** Formulas with which a meeting adopts what was just said. */
 export const ADOPTION_CUES = compileCues(`
   ${NO_OBJECTION}, توكلنا على الله, على (بركة|خيرة) الله, هو كذلك, فليكن, ليكن, ${WE}مشي[و|وا|ها|ه] [على] (كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا|عليه[ا]|فيه[ا]|بيه[ا]|هالأساس)
   (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, صار$
-  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in, go for it, done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^* [*] it is [then]$, ^(sold|deal)
+  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in, go for it, done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^(sold|deal)
+  (الكل|كلنا|الجميع|كلهم|كلكم) (راضي*|يؤيد*|على), [ف]ليثبت, (حد|حدا|أحد|في|فيه|أكو) (معترض|اعتراض|عنده اعتراض) (لا|لأ|ماكو), (خلص|خلاص|صافي) (مشيت|مشت|مشي|تم)$
 `)
 
 /** Agreement that adopts only an explicit proposal. */
@@ -48,7 +51,7 @@ export const ASSENT_CUES = compileCues(`
 `)
 
 export const MOTION_CUES = compileCues(`
-  [أ|ن|ب|بن|كن]قترح, اقتراحي, مقترحي, عندي (اقتراح|مقترح|فكرة), (المقترح|الاقتراح) [هو], نصوت[و] على, التصويت على, [أ|ن]طرح ... للتصويت
+  [أ|ن|ب|بن|كن]قترح, اقتراحي, مقترحي, عندي (اقتراح|مقترح|فكرة), (المقترح|الاقتراح) [هو], نصوت[و] على, التصويت على, [أ|ن]طرح ... للتصويت, (i'm|i am|we're) (asking for|proposing|requesting)
   i [would|will] (propose|move|suggest|recommend) [that] [we], i'd [like to] (propose|move|suggest|recommend) [that] [we], (my|the) (proposal|suggestion|motion) is [that|to] [we], (can|may) i (suggest|propose) [that] [we]
 `)
 
@@ -58,11 +61,34 @@ export const PROPOSAL_CUES = compileCues(`
   let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we)
 `)
 
-/** A concluding word followed by what "we" will do. */
-export const RESOLVE_CUES = compileCues(`
-  ${CONCLUSION} [يا جماعة] {نعم|نفس*|نسبة|نسيت|نحن|نحنا|نقطة|نتيجة|نص|نهاية|نظام*|نسخة|ناقص*} ${WE}__*
-  (then|in that case|fine|okay so|right so|alright so) (we'll|we will|we're going to|we shall) {have|be|see|need|just|get|know|talk|look|all|do}
-  from now on, going forward, effective immediately, with immediate effect, من (الآن فصاعدا|اليوم ورايح|اليوم وطالع|هنا ورايح|الحين ورايح)
+export const CONCLUSION_CUES = compileCues(
+  `${CONCLUSION}, (okay|ok|right|fine|alright) so, ^(fine|so), (عكل|على كل) حال`
+)
+
+/** A statement of what "we" will do, or of how things are to be. */
+export const COURSE_OF_ACTION_CUES = compileCues(`
+  (^|${CONCLUSION} ){نعم|نفس*|نسب*|نسيت|نحن|نحنا|نقط*|نتيج*|نتائج|نتايج|نص*|نهاي*|نظام*|نسخ*|ناقص*|من*ه|منها|منهم|منذ|هنا*|سنة|سنين|سنوات|بنت*|بند|بنك|كنا|كنت} ${WE}__*
+  [ب|ه|ح](ي|ت)(صير|كون|بقى|تم|ولي), [س]يتم, (ي|ت)(منع|ؤجل|لغى|وقف|قبل|ستبعد|منح|خصص|حال), ل(ي|ت)كن, لازم
+  (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
+`)
+
+export const DECISION_WORD_CUES = compileCues(`
+  [ال]قرار[نا], متفقين, موافقين, (معتمد|مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|ألغي|لغي|استبعد)نا, نهائي[ا], رسمي[ا], رأي ${BODY}, اعتبارا من, ابتداء من, من (الآن فصاعدا|(اليوم|هنا|الحين|هلأ|هسة) (ورايح|وطالع))
+  approved, final, decision, decided, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
+`)
+
+/** The decision itself is in the next sentence. */
+export const ANNOUNCEMENT_CUES = compileCues(`
+  (making|make) (the|a) (call|decision)$, here's (the|my|our) (decision|call|plan)$, here's what we'll do$, (القرار|قرارنا|التوصية) (كالتالي|كالآتي|الآتي|التالي)$, ما (يلي|يأتي)$
+`)
+
+export const SECOND_THOUGHT_CUES = compileCues(`
+  ^(لحظة|استنى|استنوا|ثانية|دقيقة|أوه|عفوا|مهلا), نسيت, نسينا, فاتني, فاتنا, راحت عن بالي, (معك|معاك|عندك) [ال]حق, بدل, بدلا, بدال, تصحيح, أستدرك
+  ^(wait|hang on|hold on|oh|actually), i forgot, good catch, correction, instead, in that case
+`)
+
+export const REJECTION_CUES = compileCues(`
+  [ن|ي|ت]رفض[ت|نا], مرفوض[ة], [ب]عدم (الموافقة|قبول), سقط (الاقتراح|المقترح), reject[s|ed], decline[s|d], defeated, (motion|resolution|amendment|that|it) [is] (fails|falls|lost)
 `)
 
 export const OBJECTION_CUES = compileCues(`
@@ -79,17 +105,13 @@ export const PROCEDURE_CUES = compileCues(`
 export const REVERSAL_CUES = compileCues(`
   (نرجع|نتراجع|نعدل|رجعنا|تراجعنا|أتراجع|أرجع|منرجع|منتراجع|نتراجعو|نرجعو|العدول|يعدل|تعدل|عدلنا|الرجوع) [${BODY}] (عن|في|على) (كلام*|قرار*|القرار|اللي|ما|ذلك|توصيت*|التوصية|اتفاق*) [الأول*|السابق*|قلناه]
   *(لغي|لغاء|لغى|سحب|شطب|نسى|نسوا|نسو|نقض|غير|عدل|صحح|بدل)* [${BODY}] (القرار|قرار*|كلام*|الكلام|التوصية|توصيت*|التوجيه|اتفاق*|الاتفاق|رأي*|(اللي|ما) (قل|اتفق|قرر|حكي)*) [الأول*|السابق*|عليه], (القرار|الكلام|كلامنا|قرارنا|التوصية) [الأول*|السابق*] (ملغ*|لاغ*), (بدل|بدلا من|عوض|خلافا ل*) (القرار|قرار*|اللي|ما (قل|اتفق|قرر)*), نعيد النظر
-  (scratch|scrap|forget|strike|ignore|disregard|cancel) (that|what (i|we) [just] (said|agreed|decided)) [earlier], (rescind|revers|revok|overturn|supersed|undo)*, chang* (of plan[s]|(my|our) mind[s]), take (that|it) back, on second thought[s], (earlier|previous|first) (decision|resolution), after all, go[ing] back on
+  (scratch|scrap|forget|strike|ignore|disregard|cancel) (that|what (i|we) [just] (said|agreed|decided)) [earlier], (rescind|revok|overturn|supersed)*, (revers*|undo) (that|the|our|my), chang* (of plan[s]|(my|our) mind[s]), take (that|it) back, on second thought[s], (earlier|previous|first) (decision|resolution), after all$, go[ing] back on
+  (كنسل|الغ|انس|اشطب|امسح)(وا|و) [هال*|هذا|اللي]
 `)
 
 /** In order of precedence. */
 export const OUTCOME_CUES: [Outcome, RegExp][] = [
-  [
-    'rejected',
-    compileCues(
-      '[ن|ي|ت]رفض[ت|نا], مرفوض[ة], [ب]عدم (الموافقة|قبول), reject[s|ed], decline[s|d], defeated, motion (fails|falls)'
-    ),
-  ],
+  ['rejected', REJECTION_CUES],
   ['deferred', compileCues('[ب]تأجيل, [ب]إرجاء, *ن(ؤجل|أجل|رجئ)*, defer[s|red], postpone[s|d]')],
   ['referred', compileCues('[ب]إحالة, نحيل*, refer[s|red]')],
   [

@@ -30,16 +30,16 @@ export const TRAILING_CUES = compileCues(`
 
 /** A segment that ends with one of these continues in the next. */
 export const UNFINISHED_CUES = compileCues(`
-  (في|من|إلى|عن|مع|أن|إنه|إنو|بأن|و|ال|ب|ل|أو|خلال|قبل|بعد|حتى|لحد|لغاية|يوم|الساعة|الذي|التي|اللي|أقصاه|موعد|بتاريخ|بمبلغ|راح|رح|غادي|باش|لازم|سوف|عبد)$
+  (في|من|إلى|عن|أن|إنه|إنو|بأن|و|ال|ب|ل|أو|خلال|قبل|بعد|حتى|لحد|لغاية|الساعة|الذي|التي|اللي|أقصاه|موعد|بتاريخ|بمبلغ|راح|رح|غادي|باش|لازم|سوف|عبد)$
   (قرر|قررت|قررنا|اتفقنا على|نعتمد|يكلف|تكلف|نكلف|يتولى|تتولى|يوصي|توصي|وافق|وافقت) [${BODY}] [بالإجماع|بالأغلبية] [على]$
   ال(دكتور|أستاذ|مهندس|سيد)[ة]$, (يكلف|تكلف|نكلف|يتولى|تتولى) @$
-  (the|a|an|of|and|or|by|from|our|their|your|within|before|until|than)$, @ (will|to)$, (agreed|decided|resolves|resolved|going|needs|is) (to|that)$
+  (the|a|an|of|and|or|by|from|our|their|your|within|before|until|than)$, @ (will|to)$, (agreed|decided|resolves|resolved|going|needs|need|has|have|is) (to|that)$
 `)
 
 /** A segment that starts with one of these continues the previous one. */
 export const CONTINUATION_CUES = compileCues(`
   ^(خلال|في موعد|بموعد|أقصاه|بحد أقصى|بتاريخ|بمبلغ|على أن|وذلك|اعتبارا من|ابتداء من|قبل (يوم|نهاية|آخر|تاريخ))
-  ^(by {the way}|of {course}|within|no later than|until|than)
+  ^(by {the way|and}|from (the|next)|of {course}|within|no later than|until|than)
 `)
 
 /** Each of the following voids a cue that comes after it in the same clause. */
@@ -55,6 +55,7 @@ export const RECALL_CUES = compileCues(`
   (اجتماع*|الاجتماع|بالاجتماع|جلست*|الجلسة|بالجلسة|المرة|السنة|العام|الشهر|الأسبوع|الفصل|الترم|الدورة|دورت*|الجولة|اللقاء|الربع) (ال(ماضي|سابق|فائت|فايت|منصرم)[ة]|(اللي|الي|لي) (فات|راح|طاف|داز|قبل)*|الفات[ت])
   سابقا, سبق (أن|وأن|و*), من (زمان|سنة|سنتين|شهر|شهرين), قبل (سنة|سنتين|شهر|شهرين|عام|عامين|فترة|كده), وقتها, حينها, آنذاك, يومها, [ت|ب|بت|كت]تذكر(ون|وا|و|ين), فاكر[ين|ة], [أ]ذكركم, للتذكير, عقلتو, كما تعلمون, كنا قد, كان[ت] [${BODY}] قد
   last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter), (previous|earlier) (meeting|session), back in, ago, previously, originally, at the time, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
+  ^العام {القادم|المقبل|الجاي|الدراسي|المالي}, ${BODY} السابق[ة]
 `)
 export const REPORT_CUES = compileCues(`
   [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, قال[ت|وا], سمعت, سمعنا, إشاعة
@@ -80,3 +81,7 @@ export const HOUSEKEEPING_CUES = compileCues(`
   good (morning|afternoon|evening), thanks (everyone|everybody|all), thank you (all|everyone|everybody), adjourned, meeting [is] closed
   [un]mute[d], (hear|see) (me|us|you), speak up, (my|your) screen, (next|previous|that|this) slide, scroll, zoom in, pass [me] the, (close|shut|open|get) the (door|window|blinds|lights), coffee, tea, biscuit*, say that again, repeat that, (walk|take|talk) (us|me) through, (tell|remind|show) (us|me)
 `)
+
+export const VAGUENESS_CUES = compileCues(
+  "kind of, kinda, sort of, you know {the}, i mean, i guess, (it's|was|just|so|and) like, ^like, or (something|whatever), i don't know, dunno"
+)

@@ -1,0 +1,177 @@
+import { VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
+import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
+import { COMPLETION_CUES } from './cues/actions.ts'
+import * as cues from './cues/decisions.ts'
+import {
+  CONDITION_CUES,
+  HEDGE_CUES,
+  HOUSEKEEPING_CUES,
+  RECALL_CUES,
+  REPORT_CUES,
+} from './cues/discourse.ts'
+import { readTally } from './findVote.ts'
+import {
+  countContentWords,
+  countWordsOutside,
+  matchCues,
+  matchesAny,
+  sumWeights,
+} from './matching.ts'
+import { findAsserted, isConcise } from './modality.ts'
+import { quoteSentence } from './quote.ts'
+import type { Utterance } from './utterances.ts'
+
+export interface Deliberation {
+  utterance: Utterance
+  /** What was said since the last decision, task or topic, the nearest first. */
+  preceding: Utterance[]
+  next?: Utterance
+  /** A task or the next topic follows, so the utterance is the last word on its subject. */
+  isLastWord: boolean
+}
+
+export interface DecisionStatement {
+  text: string
+  sources: Utterance[]
+}
+
+const FORMULA_CUES = [
+  cues.RULING_CUES,
+  cues.CLOSURE_CUES,
+  cues.ADOPTION_CUES,
+  cues.ASSENT_CUES,
+  cues.REVERSAL_CUES,
+  cues.VOTE_CALL_CUES,
+  ...VOTE_RESULT_CUES.map(([, resultCues]) => resultCues),
+]
+/** How many utterances back each kind of antecedent may be. */
+const PROPOSAL_DISTANCE = 5
+const ADJACENT_DISTANCE = 3
+const MIN_DECISION_WEIGHT = 3
+
+/** The content words that say what was decided, as opposed to that it was decided. */
+export function countSubjectWords(utterance: Utterance): number {
+  const isTally =
+    readTally(utterance) && !matchesAny(utterance, cues.RULING_CUES, cues.CLOSURE_CUES)
+  return isTally ? 0 : countWordsOutside(utterance, ...FORMULA_CUES)
+}
+
+function isProcedural(utterance: Utterance): boolean {
+  return matchesAny(utterance, cues.PROCEDURE_CUES, HOUSEKEEPING_CUES)
+}
+
+/** «قررت اللجنة استبعاد العرض», "the lease is approved". */
+function readRuling({
+  utterance,
+  preceding: [previous],
+}: Deliberation): DecisionStatement | undefined {
+  const ruling = findAsserted(utterance, cues.RULING_CUES)
+  const reversal = findAsserted(utterance, cues.REVERSAL_CUES)
+  const isAnnounced =
+    previous &&
+    findAsserted(previous, cues.ANNOUNCEMENT_CUES, cues.REVERSAL_CUES) &&
+    !utterance.isQuestion
+  if (
+    !ruling &&
+    !(
+      (reversal ?? findAsserted(utterance, cues.CLOSURE_CUES) ?? isAnnounced) &&
+      isConcise(utterance)
+    )
+  )
+    return undefined
+  if (countSubjectWords(utterance) < 2) return undefined
+  const startIndex = [ruling?.startIndex, reversal?.endIndex].find(
+    (index) => index !== undefined && countContentWords(utterance, index) >= 4
+  )
+  return { text: quoteSentence(utterance, startIndex), sources: [utterance] }
+}
+
+/** "Agreed" after a proposal. The proposal supplies the wording. */
+function readAdoption({
+  utterance,
+  preceding,
+  isLastWord,
+}: Deliberation): DecisionStatement | undefined {
+  const isFormal = findAsserted(utterance, cues.RULING_CUES, cues.CLOSURE_CUES) !== undefined
+  const isAdopted = isFormal || findAsserted(utterance, cues.ADOPTION_CUES) !== undefined
+  if (!isAdopted && !(isLastWord && findAsserted(utterance, cues.ASSENT_CUES))) return undefined
+  if (!isConcise(utterance) || (!isAdopted && matchesAny(utterance, cues.OBJECTION_CUES)))
+    return undefined
+
+  const listWithin = (distance: number, proposalCues?: RegExp) =>
+    preceding
+      .slice(0, distance)
+      .filter((earlier) => (proposalCues ? matchesAny(earlier, proposalCues) : !earlier.isQuestion))
+      .filter(
+        (earlier) =>
+          (proposalCues === cues.MOTION_CUES && isFormal) ||
+          (isConcise(earlier) && !isProcedural(earlier))
+      )
+      .filter((earlier) => countSubjectWords(earlier) >= (proposalCues ? 2 : 3))
+  const stems = collectStems(utterance)
+  const statements = isFormal || isLastWord ? listWithin(isAdopted ? ADJACENT_DISTANCE : 1) : []
+  const proposal =
+    listWithin(isFormal ? preceding.length : PROPOSAL_DISTANCE, cues.MOTION_CUES)[0] ??
+    listWithin(isAdopted ? PROPOSAL_DISTANCE : 2, cues.PROPOSAL_CUES)[0] ??
+    statements.find((earlier) => countSharedStems(stems, collectStems(earlier)) > 0) ??
+    statements.find((earlier) => isAdopted || matchesAny(earlier, cues.COURSE_OF_ACTION_CUES))
+  if (!proposal) return undefined
+  const replies = preceding
+    .slice(0, preceding.indexOf(proposal))
+    .filter((reply) => reply.segmentIndexes[0] !== utterance.segmentIndexes[0])
+  if (!isFormal && replies.some((reply) => matchesAny(reply, cues.OBJECTION_CUES))) return undefined
+
+  const [cue] = [
+    ...matchCues(proposal, cues.MOTION_CUES),
+    ...matchCues(proposal, cues.PROPOSAL_CUES),
+  ]
+  const isLeadIn =
+    cue &&
+    countContentWords(proposal, 0, cue.startIndex) <= 1 &&
+    countContentWords(proposal, cue.endIndex) >= 2
+  const wording = quoteSentence(proposal, isLeadIn ? cue.endIndex : 0)
+  // The proposal's words alone would say the opposite of a refusal.
+  const isRefused = findAsserted(utterance, cues.REJECTION_CUES)
+  return {
+    text: isRefused ? `${quoteSentence(proposal)} ${quoteSentence(utterance)}` : wording,
+    sources: [proposal, utterance],
+  }
+}
+
+/** A decision with no formula, recognised by its form and its position in the discussion. */
+function readConclusion({
+  utterance,
+  preceding,
+  next,
+  isLastWord,
+}: Deliberation): DecisionStatement | undefined {
+  if (utterance.isQuestion || !isConcise(utterance)) return undefined
+  const weight = sumWeights(
+    [findAsserted(utterance, cues.DECISION_WORD_CUES), 1.5],
+    [findAsserted(utterance, cues.CONCLUSION_CUES), 0.5],
+    [findAsserted(utterance, cues.COURSE_OF_ACTION_CUES), 1],
+    [
+      [utterance, ...preceding.slice(0, 2)].some((recent) =>
+        matchesAny(recent, cues.VOTE_CALL_CUES)
+      ),
+      1.5,
+    ],
+    [isLastWord, 1.5]
+  )
+  if (weight < MIN_DECISION_WEIGHT || countSubjectWords(utterance) < 3) return undefined
+  const isVoid = matchesAny(
+    utterance,
+    CONDITION_CUES,
+    HEDGE_CUES,
+    RECALL_CUES,
+    REPORT_CUES,
+    COMPLETION_CUES,
+    cues.OBJECTION_CUES
+  )
+  if (isVoid || isProcedural(utterance) || matchesAny(next, cues.OBJECTION_CUES)) return undefined
+  return { text: quoteSentence(utterance), sources: [utterance] }
+}
+
+export function readDecision(deliberation: Deliberation): DecisionStatement | undefined {
+  return readRuling(deliberation) ?? readAdoption(deliberation) ?? readConclusion(deliberation)
+}

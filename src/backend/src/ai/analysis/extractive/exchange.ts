@@ -1,0 +1,106 @@
+import type { CueMatch } from '#src/pipeline/language/cues.ts'
+import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
+import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
+import * as cues from './cues/actions.ts'
+import { NEXT_MEETING_CUES, TOPIC_CUES, VOCATIVE_CUES } from './cues/meeting.ts'
+import { findDeadline } from './deadlines.ts'
+import { followsPunctuation, listNames, matchCues, matchesAny } from './matching.ts'
+import type { Utterance } from './utterances.ts'
+
+/** An utterance with its neighbours. */
+export interface Exchange {
+  utterance: Utterance
+  /** The nearest first. */
+  preceding: Utterance[]
+  following: Utterance[]
+  meetingDate: string
+  /** What was said since the last task, the nearest first. Absent when that task is not recent. */
+  sinceLastTask?: Utterance[]
+}
+
+export interface Acceptance {
+  reply: Utterance
+  /** 1 for a bare "yes", 2 for words that take the task on. */
+  weight: number
+}
+
+const MAX_REPLY_DISTANCE = 3
+const MAX_REPLY_WORD_COUNT = 20
+const TASK_STEMS = collectStems(cues.TASK_WORDS)
+
+export function mentionsWork(utterance: Utterance): boolean {
+  return countSharedStems(collectStems(utterance), TASK_STEMS) > 0
+}
+
+/** "Today" is too common in speech to show that a task is being set. */
+export function hasDeadline(utterance: Utterance, meetingDate: string): boolean {
+  return findDeadline(utterance, meetingDate)?.isToday === false
+}
+
+export function listSpeaker(utterance?: Utterance): string[] {
+  return isNamedSpeaker(utterance?.speaker) ? [utterance.speaker] : []
+}
+
+export function followsRefusal({ sinceLastTask = [] }: Exchange): boolean {
+  return sinceLastTask.some((reply) => matchesAny(reply, cues.REFUSAL_CUES))
+}
+
+export function findAcceptance({
+  utterance,
+  following,
+  meetingDate,
+}: Exchange): Acceptance | undefined {
+  const replies = following
+    .filter((reply) => !reply.speaker || reply.speaker !== utterance.speaker)
+    .slice(0, MAX_REPLY_DISTANCE)
+  let affirmation: Acceptance | undefined
+  for (const [position, reply] of replies.entries()) {
+    if (reply.tokens.length > MAX_REPLY_WORD_COUNT) break
+    if (matchesAny(reply, cues.UNDERTAKING_CUES)) return { reply, weight: 2 }
+    const isNewMatter =
+      reply.body.tokens[0]?.name !== undefined && reply.body.tokens.length > 3 && position > 0
+    if (
+      isNewMatter ||
+      matchesAny(
+        reply,
+        cues.REFUSAL_CUES,
+        cues.ASSIGNMENT_CUES,
+        cues.FUTURE_TASK_CUES,
+        TOPIC_CUES,
+        NEXT_MEETING_CUES
+      )
+    )
+      break
+    const isAffirmed = matchesAny(reply, cues.AFFIRMATION_CUES)
+    if (!isAffirmed && matchesAny(reply, cues.REQUEST_CUES)) break
+    if (reply.isQuestion) continue
+    const isFirstTurn = reply.segmentIndexes[0] === replies[0]?.segmentIndexes[0]
+    const isPromised = matchesAny(reply, cues.ENGLISH_PROMISE_CUES, cues.ARABIC_PROMISE_CUES)
+    const isDated = isAffirmed
+      ? findDeadline(reply, meetingDate)
+      : isFirstTurn && hasDeadline(reply, meetingDate)
+    if (isDated || (isFirstTurn && isPromised)) return { reply, weight: 2 }
+    if (isFirstTurn && isAffirmed) affirmation ??= { reply, weight: 1 }
+  }
+  return affirmation
+}
+
+/** A name that opens the utterance, stands beside `cue`, follows «يا» or is set off by punctuation. */
+export function listAddressees(utterance: Utterance | undefined, cue?: CueMatch): string[] {
+  if (!utterance) return []
+  const { tokens, bodyIndex } = utterance
+  const addressee = tokens.find(({ name }, index) => {
+    const nextWord = tokens[index + 1]?.value ?? ''
+    if (!name || nextWord === "'s") return false
+    const isBesideCue = cue && index >= cue.startIndex - 1 && index <= cue.endIndex
+    const isSetOff = followsPunctuation(utterance, index) || tokens[index - 1]?.value === 'يا'
+    const opensClause =
+      index <= bodyIndex ||
+      (index <= bodyIndex + 2 &&
+        /^(خلاص|خلص|لعد|عيل|اجل|ادن|يبقي|صافي|then)$/.test(tokens[index - 1]?.value ?? ''))
+    return opensClause || isBesideCue || isSetOff || /^(you|انتي?|نت[اي])$/.test(nextWord)
+  })
+  if (addressee?.name) return [addressee.name]
+  const [vocative] = matchCues(utterance, VOCATIVE_CUES)
+  return vocative ? listNames(utterance, vocative) : []
+}
