@@ -28,7 +28,12 @@ export interface LeasedTask {
 }
 
 /** The worker counts attempts and enforces timeouts, so pg-boss's own limits are out of reach. */
-const TASK_OPTIONS = { retryLimit: 1000, retryBackoff: true, expireInHours: 23 }
+const TASK_OPTIONS = {
+  retryLimit: 1000,
+  retryBackoff: true,
+  expireInHours: 23,
+  retentionDays: 36_500,
+}
 
 function toQueueConnection({ $client }: Database | Transaction): PgBoss.Db {
   return { executeSql: (text, values) => $client.query(text, values) }

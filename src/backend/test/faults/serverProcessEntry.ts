@@ -65,8 +65,11 @@ process.on('disconnect', () => process.exit())
 const port = role === 'api' ? (await createServer(dependencies)).port : 0
 if (role === 'worker') await createWorker(dependencies)
 
+// Sampled, because on Linux `maxRSS` starts from the parent's size at the fork.
+let peakMemoryBytes = process.memoryUsage.rss()
+setInterval(() => (peakMemoryBytes = Math.max(peakMemoryBytes, process.memoryUsage.rss())), 10)
+
 function sendStatus(): void {
-  const peakMemoryBytes = process.resourceUsage().maxRSS * 1024
   process.send?.({ port, peakMemoryBytes, pendingFault } satisfies ProcessStatus)
 }
 
