@@ -25,6 +25,8 @@ export interface NotificationService {
   /** The `url` of the notification whose tap launched the app. */
   getInitialUrl(): Promise<string | null>
   subscribeToTaps(listener: (url: string) => void): Unsubscribe
+  /** Android only. Until the user allows exact alarms, a scheduled notification can be late. */
+  exactAlarms?: { checkIsAllowed(): Promise<boolean>; openSettings(): Promise<void> }
 }
 
 export interface DeviceCalendarEvent {
