@@ -32,7 +32,7 @@ function listMentions(name: string, source: Source): Phrase[] {
     return /^[بل]/.test(word) && keys.includes(getNameKey(word.slice(1))) ? `${word[0]} @` : word
   }
   return source.contextText
-    .split(/[.!?؟]/)
+    .split(/[.!?؟](?!\s*(?:و|and ))/i)
     .filter((sentence) => keepHeardNameWords(name, sentence))
     .map((sentence) =>
       createPhrase(

@@ -27,7 +27,7 @@ interface DateRule {
 const MAX_PAST_DAY_COUNT = 90
 
 const OF = '(OF |WITHIN )*'
-const DAY = '(NUMBER |ORDINAL )'
+const DAY = '(NUMBER |ORDINAL |MIDDLE )'
 const WEEKDAY = `(WEEKDAY (NEXT )?(OF |DAYS )*)?`
 
 function listNumbers({ symbols }: DateMatch, ...names: string[]): number[] {
@@ -54,12 +54,12 @@ function resolveDayOfMonth(match: DateMatch, month = 0, day?: number, spokenYear
 }
 
 function resolveNamedMonth(match: DateMatch) {
-  const [day] = listNumbers(match, 'NUMBER', 'ORDINAL')
+  const [day] = listNumbers(match, 'NUMBER', 'ORDINAL', 'MIDDLE')
   return resolveDayOfMonth(match, listNumbers(match, 'MONTH', 'HIJRI')[0], day)
 }
 
 function resolveNumberedMonth(match: DateMatch) {
-  const numbers = listNumbers(match, 'NUMBER', 'ORDINAL')
+  const numbers = listNumbers(match, 'NUMBER', 'ORDINAL', 'MIDDLE')
   return resolveDayOfMonth(match, numbers.at(-1), numbers.at(-2))
 }
 
@@ -73,7 +73,7 @@ function resolveDigits(match: DateMatch) {
 }
 
 function resolveBareDay(match: DateMatch) {
-  const [day = 0] = listNumbers(match, 'NUMBER', 'ORDINAL')
+  const [day = 0] = listNumbers(match, 'NUMBER', 'ORDINAL', 'MIDDLE')
   const isNextMonth = hasSymbol(match, 'MONTHS') ? hasSymbol(match, 'NEXT') : day < match.today.day
   const date = match.today.add({ months: isNextMonth ? 1 : 0 }).set({ day })
   return date.day === day ? date : undefined
@@ -98,6 +98,11 @@ function resolveDuration(match: DateMatch) {
   const [count = 1] = listNumbers(match, 'NUMBER', 'DAYS', 'WEEKS', 'MONTHS')
   if (hasSymbol(match, 'MONTHS')) return match.today.add({ months: count })
   return match.today.add({ days: hasSymbol(match, 'WEEKS') ? count * 7 : count })
+}
+
+function resolveHours(match: DateMatch) {
+  const dayCount = (listNumbers(match, 'NUMBER')[0] ?? 0) / 24
+  return Number.isInteger(dayCount) ? match.today.add({ days: dayCount }) : undefined
 }
 
 function resolvePeriodEnd(match: DateMatch) {
@@ -132,6 +137,10 @@ export const DATE_RULES: readonly DateRule[] = [
     pattern: `END ${OF}(NEXT )?(MONTHS |YEARS )(NEXT )?(?!الدراسي|المالي)`,
     resolve: resolvePeriodEnd,
   },
+  {
+    pattern: `(WEEKDAY |WEEKS )(after |before |اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |OF |that )?(?!lunch |noon |NUMBER |we |close )`,
+  },
+  { pattern: `WITHIN NUMBER HOURS `, resolve: resolveHours },
   { pattern: `MONTHS END `, resolve: resolvePeriodEnd },
   { pattern: `(WITHIN )?(NUMBER )?WORKDAYS (FROM_NOW )?` },
   { pattern: `(WITHIN )?${DURATION}(NUMBER )?FROM_NOW `, resolve: resolveDuration },
@@ -148,12 +157,12 @@ export const DATE_RULES: readonly DateRule[] = [
     resolve: resolveDuration,
   },
   {
-    pattern: `${WEEKDAY}(ORDINAL (DAYS )?(OF )*|NUMBER (OF )+)(NEXT )?MONTHS (NEXT )?`,
+    pattern: `${WEEKDAY}((ORDINAL |MIDDLE )(DAYS )?(OF )*|NUMBER (OF )+)(NEXT )?MONTHS (NEXT )?`,
     resolve: resolveBareDay,
   },
   { pattern: `WEEKDAY (OF ${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
   {
-    pattern: `(?<=(by|on|before|until|till|for|due|is|say) )OF ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
+    pattern: `(?<=^|(by|on|before|until|till|for|due|say|that|that's) )OF ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
     resolve: resolveBareDay,
   },
   { pattern: `(?<!NUMBER )(DAYS |ب?تاريخ )NUMBER (MONTHS (NEXT )?)?`, resolve: resolveBareDay },

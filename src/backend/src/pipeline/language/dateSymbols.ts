@@ -55,6 +55,8 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ...MONTHS.map((cueList, index): [string, string, number] => ['MONTH', cueList, index + 1]),
   ...HIJRI_MONTHS.map((cueList, index): [string, string, number] => ['HIJRI', cueList, index + 1]),
   ['WORKDAYS', '(working|business) day[s], (يوم|يومي|يومين|أيام) (عمل|دوام)'],
+  ['HOURS', 'hours, ساعة'],
+  ['MIDDLE', '[ل|ب](منتصف|نص|نصف)', 15],
   ['DAYS', '[ب]يومين, نهارين', 2],
   ['WEEKS', '[ب][أ]سبوعين, جمعتين, سيمانتين, fortnight', 2],
   ['MONTHS', '[ب]شهرين', 2],
@@ -67,7 +69,7 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ['PAST', 'last, ago, ال(ماضي|فائت|سابق|منصرم)[ة], (اللي|الي) (فات|راح|طاف|داز)[ت]'],
   [
     'WITHIN',
-    'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, (معك|معاك|عندك|قدامك|أمامك)[ي|م], (هنا|دابا) ل',
+    'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, (معك|معاك|عندك|قدامك|أمامك)[ي|م], (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
   ],
   ['OF', 'of, the, this, من, في, ديال, د, هذا, هذه, هاد, ده, دي, الجاري, الحالي, الموافق, ال'],
 ]

@@ -7,7 +7,7 @@ const GIVEN_NAMES = createWordSet(`
   فهد فيصل بندر تركي نايف نواف مشعل متعب سعود سعد مشاري طلال ثامر راشد حمد حمدان خلفان سلطان ناصر ماجد مازن
   بدر منصور جابر عدنان غسان مروان رضوان سفيان عمار ياسر ياسين أنس أيمن أشرف شريف تامر عمرو حسام عصام
   وائل رامي سامي سامر سمير منير نبيل فادي هاني باسم باسل بسام بشار بلال جورج طوني إيلي شربل ميشال نزار نضال
-  معاذ مهند مؤيد ليث قيس لؤي عدي قصي رائد رفعت مدحت عاطف مجدي حمدي فتحي صبري لطفي فوزي شوقي رمزي حاتم حازم
+  معاذ مهند مؤيد قيس لؤي عدي قصي رائد رفعت مدحت عاطف مجدي حمدي فتحي صبري لطفي فوزي شوقي رمزي حاتم حازم
   إيهاب عماد علاء فؤاد فاروق رشيد منصف معز مراد نعيم زهير صهيب يزن زيد سيف راكان فراس معتز معتصم عوض
   فاطمة عائشة خديجة مريم زينب سارة نورة نورا هند ريم ريما رنا رانيا دينا دانة دانا لينا لمى ليلى سلمى سلوى لبنى
   مها منال نوال دلال سعاد سناء وفاء صفاء شيماء لمياء هيفاء نجلاء غادة عبير سمر سحر رشا ياسمين نسرين
@@ -17,6 +17,8 @@ const GIVEN_NAMES = createWordSet(`
   لقمان مجيد محسن مختار مصعب مطلق ممدوح منذر مهاب ناجي نادر نجيب نديم وسيم وديع وضاح يسري بسيم بكري جهاد حامد حميد رفيق زاهر سهيل
   نوف ميثا ميثاء هيلة بدرية جواهر غدير شهد لولوة عهود أفنان أماني إسراء آلاء بسمة تهاني جمانة حسناء داليا رحاب رشيدة رولا زينة
   سلمى سمية سها سهى سوسن شذى صابرين عزة عفاف علياء فدوى فريدة كريمة لارا لمياء مايا ميرا ميساء ميسون نبيلة ندى نهاد هاجر هيام وداد يارا
+  جاد ريتا مينا ماري كارلا نادين ميرنا بيتر فراس قتيبة كنان مرزوق مسعود مهيار نوري همام وجدي يامن
+  ألفة إنعام أميرة بثينة بتول جيهان حفصة خولة درة رباب رهف سندس سنية شروق صبا عفراء لجين مرام منار مي نغم نهلة
 
   aaron adam ahmed aisha alan alex alice alison amanda amir amit amy ana andrea andrew andy angela anil anita ann
   anna anne anthony arjun ashley barbara ben beth brenda brian carl carla carlos carol caroline catherine charles
@@ -32,6 +34,14 @@ const GIVEN_NAMES = createWordSet(`
   rick rob robert roger rohan rohit ruth ryan sally sam samantha samir sandra sanjay sara sarah scott sean sharon
   simon sofia sophie stephanie stephen steve steven stuart sunil suresh susan tariq ted teresa thomas tim tina
   todd tom tony tracy trevor tyler victor victoria vikram wei wendy william yusuf zoe
+  abdul aditi aditya adrian ajay alastair alistair amelia amina angus anand annie antonio arthur asha audrey barry bernard
+  bethany betty bianca bridget caleb cameron carmen carrie chandra cheryl clare claudia clive dale darius deirdre desmond
+  dinesh dominic dylan eileen elaine eli elliot erica esther eva evan felix frances gail ganesh gaurav gerald gina glen gloria
+  gwen harriet harvey hazel hector hilary howard ibrahim imogen irene isaac ivan jared jasmine javier jay jerome jerry jorge
+  kamal karl kathleen kavya keisha kirsty krishna lee lena leon lewis lily lorraine lydia madhu maggie mahesh manoj marco marion
+  maureen megha mohan moira murray nandini naveen nitin nora norman padma paula pauline rachael rakesh raymond rekha renee rhys
+  ricardo rita rory rosemary ruby rupert sachin sameer sandeep seth shalini shannon shaun shazia shirley sian simone sonia sridhar
+  srinivas stella sunita swati tamika tara tessa theo tiffany tobias travis troy uma valerie veronica vince vinay vinod walt yvonne zara
   abby ananya anjali arun ashok becky bev bob brad bruce callum cathy cindy connor darren divya eleanor erin farhan fred gavin
   geoff gordon harish holly hugh jackie jo joan joel jon jordan joyce judith karthik kiran larry leah lynn malcolm manish
   marie marta meg mia molly nikhil nisha pradeep prakash preeti rita ron rosa ross russell sheila shreya sneha stacy tanya

@@ -4,7 +4,7 @@ import { isArabic, parsePhrase } from './phrase.ts'
 const TITLES = createWordSet(`
   dr doctor mr mrs ms miss prof professor eng councillor councilor cllr sheikh
   د دكتور دكتورة أستاذ أستاذة مهندس مهندسة باشمهندس باشمهندسة بشمهندس بشمهندسة مستشار مستشارة
-  سيد سيدة آنسة شيخ شيخة أخ أخت أخوي أختي أخونا زميل زميلة زميلنا زميلتنا بروفيسور بروف
+  سيد سيدة آنسة شيخ أخ أخت أخوي أختي أخونا زميل زميلة زميلنا زميلتنا بروفيسور بروف
   ميس مس مستر مدام أبلة ست سي لالة حاج باحث باحثة محامي محامية كابتن عقيد لواء نقيب
 `)
 
@@ -22,7 +22,7 @@ export function isTitle(word: string): boolean {
 
 /** Whether `speaker` names a person, unlike "Speaker 2" or a label of the speaker model. */
 export function isNamedSpeaker(speaker: string | null | undefined): speaker is string {
-  return !!speaker?.trim() && !/\p{N}|^(speaker|unknown|(ال)?متحدث)/iu.test(speaker.trim())
+  return !!speaker?.trim() && !/\p{N}|^(speaker|unknown|(ال)?متحدث|مداخل)/iu.test(speaker.trim())
 }
 
 /** The comparison forms of the words of `text`, without titles, articles and possessives. */

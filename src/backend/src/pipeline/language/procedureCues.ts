@@ -6,7 +6,7 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
   [
     'excused',
     compileCues(`
-      [ب|ك][ا|ي|ت|م]عتذر*, اعتذار*, [ب]عذر[ه|ها] (مقبول|رسمي|مسبق), بعذر, (استأذن|مستأذن)[ت|ة], (في إجازة|بإجازة|مجاز[ة]|في رخصة)
+      [ب|ك][ا|ي|ت|م]عتذر*, اعتذار*, [ب]عذر[ه|ها] (مقبول|رسمي|مسبق), بعذر, مسافر[ة], [ي|ت]ستسمح, (sick|annual|maternity) leave, (واخد|ماخذ)[ة] (إجازة|off), (استأذن|مستأذن)[ت|ة], (في إجازة|بإجازة|مجاز[ة]|في رخصة)
       (ما|مش|لم|لن) (قدر*|قادر[ة]|_تمكن|_ستطع|_ستطيع) [من] (_حضر|_جي|_يجي|الحضور)
       apolog*, regrets, excused, (can't|couldn't|cannot|unable to) (make it|attend|join|be here|be with us|come)
       (is|are|@) (out|off|away) [today|sick], (is|are|@) on (leave|vacation|holiday|pto)
@@ -31,7 +31,7 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
   [
     'guest',
     compileCues(`
-      [ك|ال]ضيف[ة|نا|تنا|ا], ضيوف[نا], نستضيف, [ال]مدعو[ة|ا|ين|ون], بدعوة, بصفة مراقب
+      [ك]ضيف[ة|نا|تنا|ا], ضيوف[نا], نستضيف, [ال]مدعو[ة|ا|ين|ون], بدعوة, بصفة مراقب
       guest[s], invitee[s], by invitation, observer[s], observing, sitting in
     `),
   ],
@@ -40,7 +40,7 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
     compileCues(`
       [ي|ت|بي|بت|كي]حضر[ت|وا|ها], [ال]حاضر[ة|ين|ون|ات], [ال|ب]حضور, [ال](موجود|متواجد)[ة|ين|ون], كاين[ة|ين]
       معنا, معانا, ويانا, معايا, معاي, معي, وياي, [ي|ت]شارك[نا], بمشاركة, [ي|ت|ا]نضم[ت], وعضوية, برئاسة
-      present, in attendance, attend(ing|ees|ance), in the room, (is|are|@) here, here (are|is|today|we have), with (us|me), join(s|ed|ing), roll call
+      present, in attendance, attend(ing|ees|ance), in the room, (is|are|@) here, here (are|is|today|we have), with (us|me), join(s|ed|ing), roll [call]
       (we|i) [also] have, (we've|i've) [also] got, a[r]ound the table, round the table, with members, in the chair, chairing, presiding
     `),
   ],
@@ -48,8 +48,8 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
 
 /** Words with which a speaker introduces themselves or addresses someone in the room. */
 export const ADDRESS_CUES = compileCues(`
-  يا, [ا]تفضل[ي], شكرا, مشكور[ة], هلا, أهلا, مرحبا, حياك, أنا, معكم, معاكم, اسمي
-  hi, hello, hey, morning, afternoon, welcome, thanks, thank you, go ahead, over to, you, i'm, i am, my name, this is
+  يا, [ا]تفضل[ي], شكرا, مشكور[ة], هلا, أهلا, مرحبا, حياك, أنا, معكم, معاكم, وياكم, اسمي, آني, محدث[ت]كم
+  hi, hello, hey, morning, afternoon, welcome, thanks, thank you, go ahead, over to, you, i'm, i am, my name, this is, myself
 `)
 
 /** In order of precedence. */

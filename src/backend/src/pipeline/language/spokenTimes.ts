@@ -54,8 +54,11 @@ export function findSpokenTimes(text: string): string[] {
   const phrase = collapseNumbers(parsePhrase(spellOutHour(parsePhrase(text).folded)))
   const times = [...phrase.folded.matchAll(TIME_PATTERN)].flatMap(({ groups = {} }) => {
     const { marker, lead, direction, half, hour, digits, words, sign, fraction, suffix } = groups
+    const endsWithMinutes =
+      /^(15|30|45)$/.test(words ?? '') && phrase.folded.endsWith(`${hour} ${words}`)
     const hasColon = phrase.folded.includes(`${hour}:${digits}`)
-    if (!marker && !suffix && !hasColon && direction !== 'past') return []
+    if (!marker && !suffix && !hasColon && direction !== 'past' && !half && !endsWithMinutes)
+      return []
     const isPadded = hasColon && hour?.startsWith('0')
     const hour24 = isPadded
       ? Number(hour)

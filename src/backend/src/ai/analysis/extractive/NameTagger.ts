@@ -1,3 +1,4 @@
+import { detectTextDirection } from '@tadween/domain/text/direction.ts'
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
 import { isGivenName } from '#src/pipeline/language/givenNames.ts'
@@ -110,7 +111,7 @@ export class NameTagger {
         (isSpelledAsName ? isIntroduced || isPlacedAsName : isIntroduced && (isKnown || isRollCall))
       )
     }
-    if (isKnown) return true
+    if (isKnown) return isArabic(word) || /^\p{Lu}/u.test(spelling) || !/\p{Lu}/u.test(text)
     if (AMBIGUOUS_NAMES.has(word)) return isIntroduced || (isRollCall && !NON_NAME_WORDS.has(word))
     if (!(isIntroduced || isRollCall) || !canBeName(word)) return false
     if (isTitle(previous) && !WEAK_TITLE.test(previous))
@@ -141,12 +142,14 @@ export class NameTagger {
       /^(of|at|the|in|for|on|to|our|via|by|from)$/.test(previous) &&
       !/^apolog/.test(tokens[index - 2]?.value ?? '')
     const followsCapital =
-      index > 1 && /^\p{Lu}\p{Ll}+ $/u.test(text.slice(tokens[index - 1]?.start, token.start))
+      index > 1 &&
+      !this.familyKeys.has(getNameKey(previous)) &&
+      /^\p{Lu}\p{Ll}+ $/u.test(text.slice(tokens[index - 1]?.start, token.start))
     const isSentenceCase =
       index === 0 && !/^ (\p{Lu}\p{Ll}|is |has |sends )/u.test(text.slice(token.end))
     return (
       /^\p{Lu}\p{Ll}/u.test(spelling) &&
-      /^[A-Za-z]/.test(text) &&
+      detectTextDirection(text) === 'ltr' &&
       !/day$/.test(word) &&
       !isOrganisation &&
       !followsCapital &&
@@ -169,7 +172,8 @@ export class NameTagger {
       const isCapitalised = /^\p{Lu}/u.test(text.slice(token.start, token.end))
       const isListed = isGivenName(word) || this.givenKeys.has(getNameKey(word))
       const isUncasedFamilyName = isRollCall && index === startIndex + 1 && !/\p{Lu}/u.test(text)
-      const isNextPerson = isListed && !text.includes(',')
+      const isNextPerson =
+        !text.includes(',') && (index > startIndex + 1 || (isListed && !this.familyKeys.has(word)))
       return (
         !isArabic(previous.value) &&
         (isCapitalised || isUncasedFamilyName) &&

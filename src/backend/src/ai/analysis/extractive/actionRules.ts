@@ -1,9 +1,9 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
-import { MOTION_CUES, OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
+import { CLOSURE_CUES, MOTION_CUES, OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
 import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
-import { TOPIC_CUES } from './cues/meeting.ts'
+import { SELF_INTRODUCTION_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import {
   findAcceptance,
@@ -78,7 +78,10 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
       cues.COMPLETION_CUES,
       cues.REFUSAL_CUES
     )
-  if (!isRequested && isOtherAct()) return undefined
+  const leadsToRequest =
+    following[0]?.segmentIndexes[0] === source.segmentIndexes[0] &&
+    matchesAny(following[0], cues.REQUEST_CUES)
+  if (!isRequested && (leadsToRequest || isOtherAct())) return undefined
 
   const verb = findAsserted(source, cues.PRESENT_TASK_CUES)
   const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
@@ -155,8 +158,7 @@ function readPromise({
   const startIndex = english ? cue.endIndex : cue.endIndex - 1
   const [next] = following
   const isThanks =
-    next &&
-    next.tokens.slice(0, 5).some((token) => token.name) &&
+    next?.folded.includes('@') &&
     (countContentWords(next) <= 2 || matchesAny(next, cues.THANKS_CUES))
   const weight = sumWeights(
     [hasCue(slicePhrase(source, startIndex), cues.FOLLOW_THROUGH_CUES), 3],
@@ -167,7 +169,9 @@ function readPromise({
     [matchesAny(source, cues.VOLUNTEER_CUES), 2]
   )
   if (weight < MIN_TASK_WEIGHT || countContentWords(source) < 2) return undefined
-  const selfNames = /(انا|اني) @/.test(source.folded) ? listNames(source).slice(0, 1) : []
+  const selfNames = matchCues(source, SELF_INTRODUCTION_CUES).flatMap((match) =>
+    listNames(source, match)
+  )
   const reply = isThanks ? next : undefined
   return {
     source,
@@ -193,7 +197,7 @@ function readUnownedTask({
       [mentionsWork(utterance), 1],
       [matchesAny(utterance, cues.PASSIVE_OBLIGATION_CUES), 1],
       [matchesAny(utterance, cues.ADDITION_CUES), 0.5],
-      [sinceLastTask, 1.5]
+      [sinceLastTask ?? matchesAny(preceding[0], RULING_CUES, CLOSURE_CUES), 1.5]
     )
     if (
       weight < MIN_TASK_WEIGHT ||

@@ -1,3 +1,4 @@
+import { isArabic } from '#src/pipeline/language/phrase.ts'
 import { VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import { COMPLETION_CUES } from './cues/actions.ts'
@@ -104,8 +105,7 @@ function readAdoption({
       .filter((earlier) => (proposalCues ? matchesAny(earlier, proposalCues) : !earlier.isQuestion))
       .filter(
         (earlier) =>
-          (proposalCues === cues.MOTION_CUES && isFormal) ||
-          (isConcise(earlier) && !isProcedural(earlier))
+          isConcise(earlier) && (!isProcedural(earlier) || matchesAny(earlier, cues.VOTE_CALL_CUES))
       )
       .filter((earlier) => countSubjectWords(earlier) >= (proposalCues ? 2 : 3))
   const stems = collectStems(utterance)
@@ -148,11 +148,11 @@ function readConclusion({
   if (utterance.isQuestion || !isConcise(utterance)) return undefined
   const weight = sumWeights(
     [findAsserted(utterance, cues.DECISION_WORD_CUES), 1.5],
-    [findAsserted(utterance, cues.CONCLUSION_CUES), 0.5],
-    [findAsserted(utterance, cues.COURSE_OF_ACTION_CUES), 1],
+    [findAsserted(utterance, cues.CONCLUSION_CUES), 1.5],
+    [findAsserted(utterance, cues.COURSE_OF_ACTION_CUES), isArabic(utterance.folded) ? 1.5 : 1],
     [
-      [utterance, ...preceding.slice(0, 2)].some((recent) =>
-        matchesAny(recent, cues.VOTE_CALL_CUES)
+      [utterance, ...preceding.slice(0, 2)].some(
+        (recent) => readTally(recent) ?? matchesAny(recent, cues.VOTE_CALL_CUES)
       ),
       1.5,
     ],

@@ -2,6 +2,7 @@ import type { CueMatch } from '#src/pipeline/language/cues.ts'
 import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/actions.ts'
+import { ASSENT_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES, VOCATIVE_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { followsPunctuation, listNames, matchCues, matchesAny } from './matching.ts'
@@ -24,7 +25,7 @@ export interface Acceptance {
   weight: number
 }
 
-const MAX_REPLY_DISTANCE = 3
+const MAX_REPLY_DISTANCE = 2
 const MAX_REPLY_WORD_COUNT = 20
 const TASK_STEMS = collectStems(cues.TASK_WORDS)
 
@@ -52,7 +53,11 @@ export function findAcceptance({
 }: Exchange): Acceptance | undefined {
   const replies = following
     .filter((reply) => !reply.speaker || reply.speaker !== utterance.speaker)
-    .slice(0, MAX_REPLY_DISTANCE)
+    .filter(
+      (reply) =>
+        (reply.segmentIndexes[0] ?? 0) - (utterance.segmentIndexes.at(-1) ?? 0) <=
+        MAX_REPLY_DISTANCE
+    )
   let affirmation: Acceptance | undefined
   for (const [position, reply] of replies.entries()) {
     if (reply.tokens.length > MAX_REPLY_WORD_COUNT) break
@@ -80,7 +85,8 @@ export function findAcceptance({
       ? findDeadline(reply, meetingDate)
       : isFirstTurn && hasDeadline(reply, meetingDate)
     if (isDated || (isFirstTurn && isPromised)) return { reply, weight: 2 }
-    if (isFirstTurn && isAffirmed) affirmation ??= { reply, weight: 1 }
+    if (isFirstTurn && isAffirmed && !matchesAny(reply, ASSENT_CUES))
+      affirmation ??= { reply, weight: 1 }
   }
   return affirmation
 }

@@ -49,7 +49,7 @@ export function findTopics(utterances: readonly Utterance[]): TopicCandidate[] {
     const quote = quoteTopic(source, hasTopic ? endIndex : 0)
     const followsVerb =
       hasTopic &&
-      /^[ولسبهحم]?ن(?!قطه)|^(الان|الحين|اولا|هلا|هلق|هسه|دلوقتي|دابا|توا|بقي)$/.test(
+      /^[ولسبهحم]?ن(?!قطه)|نسبه$|^(يتعلق|اعمالنا|الان|الحين|اولا|هلا|هلق|هسه|دلوقتي|دابا|توا|بقي)$/.test(
         utterance.tokens[endIndex - 1]?.value ?? ''
       )
     return {

@@ -1,5 +1,7 @@
 import type { Segment } from '@tadween/domain/records/transcript.ts'
 import { findCues, hasCue } from '#src/pipeline/language/cues.ts'
+import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
+import { isGivenName } from '#src/pipeline/language/givenNames.ts'
 import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
 import {
   createPhrase,
@@ -17,7 +19,12 @@ import {
   QUESTION_CUES,
   UNFINISHED_CUES,
 } from './cues/discourse.ts'
-import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import {
+  AMBIGUOUS_NAMES,
+  NEXT_MEETING_CUES,
+  SELF_INTRODUCTION_CUES,
+  TOPIC_CUES,
+} from './cues/meeting.ts'
 import { isAsserted } from './modality.ts'
 import { NameTagger, type NameToken } from './NameTagger.ts'
 
@@ -42,6 +49,19 @@ const MAX_UTTERANCE_WORD_COUNT = 80
 const MAX_PAUSE_MS = 2500
 const MIN_CLAUSE_WORD_COUNT = 4
 
+/** A speaker gives their own name, or several people are named in one breath. */
+function hasIntroduction(phrase: Phrase): boolean {
+  const words = phrase.tokens.map(({ value }) =>
+    isGivenName(value) || isGivenName(value.replace(/^و/, '')) ? '@' : value
+  )
+  const folded = words
+    .map((word) => (AMBIGUOUS_NAMES.has(word) && !isFunctionWord(word) ? '@' : word))
+    .join(' ')
+  return (
+    words.filter((word) => word === '@').length >= 3 || hasCue({ folded }, SELF_INTRODUCTION_CUES)
+  )
+}
+
 function splitSentences(segments: readonly Segment[]): Draft[] {
   const drafts: Draft[] = []
   let hasAgendaStarted = false
@@ -55,7 +75,10 @@ function splitSentences(segments: readonly Segment[]): Draft[] {
       const isOpening = index < ROLL_CALL_SEGMENT_COUNT && !hasAgendaStarted
       const continuesList = drafts.at(-1)?.isRollCall === true && /^(و|and )/.test(phrase.folded)
       const isRollCall =
-        isOpening && (continuesList || ATTENDANCE_CUES.some(([, cues]) => hasCue(phrase, cues)))
+        isOpening &&
+        (continuesList ||
+          hasIntroduction(phrase) ||
+          ATTENDANCE_CUES.some(([, cues]) => hasCue(phrase, cues)))
       if (isOpening && !isRollCall && drafts.some((draft) => draft.isRollCall)) {
         hasAgendaStarted = hasCue(phrase, TOPIC_CUES)
       }

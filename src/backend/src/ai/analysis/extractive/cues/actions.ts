@@ -21,7 +21,7 @@ export const ASSIGNMENT_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, ${TAKE_ON} [*] @ [و @]
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
-  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {${NON_TASK}}, @ (is|'s|are|you're) (going to|gonna|to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
+  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
   @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
   action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @
 `)
@@ -31,10 +31,13 @@ export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
   (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
+  @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
-export const WEAK_HANDOVER_CUES = compileCues('(عند|على) @, (عليك|عندك|عليكي|عليج) يا @')
+export const WEAK_HANDOVER_CUES = compileCues(
+  '(عند|على) @, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @'
+)
 
 /** The task starts with the last word of the cue. */
 export const FUTURE_TASK_CUES = compileCues(`
@@ -48,7 +51,7 @@ export const VERB_FIRST_TASK_CUES = compileCues(`{${ARABIC_NON_TASK}} (س|سوف
 
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, نبيك, نبغاك, أريدك, (أريد|أبغى|أبي|بدي|بدنا|عايز|عايزة|محتاج|نحتاج|أطلب) منك*, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, نبيك, نبغاك, أريدك, (أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
   (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
 `)
 
@@ -58,12 +61,12 @@ export const VOLUNTEER_CALL_CUES = compileCues(`
 `)
 
 const VOLUNTEERING = defineChoice(`
-  (خل|سيب|اترك)* (علي|عليا|عندي|لي), أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) عليا
+  (خل|سيب|اترك|حط|عوف)* (علي|عليا|عليه أني|عندي|لي), ازهل*, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) عليا
   (leave|put) ... (with me|to me|me down), that's mine, i don't mind *ing, i volunteer, (i'm|i am) happy to
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
 export const THANKS_CUES = compileCues(
-  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, thanks, thank you, cheers, perfect, great, brilliant'
+  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
 )
 
 /** Words with which a person takes on a task. */
@@ -72,12 +75,12 @@ export const UNDERTAKING_CUES = compileCues(`
   will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
-  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد)
+  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد|إشطا|قشطة|مريقل|وخا|إي نعم|طيب|ولا يهمك)
   ^(yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
-  (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر)
-  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
+  (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
+  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
 `)
 
 /** The speaker's own promise. The task starts with the last word of an Arabic cue. */
@@ -85,7 +88,7 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
   (i'll|i will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (أتعهد|ألتزم|نتعهد|نلتزم) *
+  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (أتعهد|ألتزم|نتعهد|نلتزم) *
 `)
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
@@ -101,11 +104,12 @@ export const UNOWNED_TASK_CUES = compileCues(`
 export const RECORD_TASK_CUES = compileCues(`
   *(سجل|كتب|حط|قيد|ضيف|دون|درج)* ... (مهمة|كمهمة|تكليف[ا]|كتكليف|[بال|فال|ال]مهام|التكليفات|المطلوب|أكشن|action|task)
   (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task), that's an action, (open|unassigned) action, ^action [item|point]
-  *(ثبت|سجل|كتب)*ها (بالمحضر|في المحضر), (بدون|بلا|من غير) (مسؤول|أونر|owner), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
+  *(ثبت|سجل|كتب|قيد)*ها (بالمحضر|في المحضر|في التكاليف), *(ثبت|سجل|كتب|قيد|دون)(وها|يها)$, (تسمى|تحدد|يحدد|يسمى) ... لاحقا, (find|assign|sort out) (an|the) owner, (بدون|بلا|من غير) (مسؤول|أونر|owner|assignee), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
 `)
 export const OBLIGATION_CUES = compileCues(`
   لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
   مطلوب, ينراد, يبيله[ا], يحتاج, محتاج[ة|ين], عايزين, بدنا, نبي, نبغى, نبا, نريد, دايرين, (need|needs|has|have) to be, (need|needs) *ing, must be, should be
+  بدها, بده, يلزمنا, يبغى ل*, يبي ل*, (we|we'll) [also|still] need
 `)
 
 export const REASSIGNMENT_CUES = compileCues(`
@@ -137,13 +141,13 @@ export const PRIORITY_CUES: [Priority, RegExp][] = [
 ]
 
 export const PASSIVE_OBLIGATION_CUES = compileCues(`
-  (يت|تت|ين|تن)___*, (يجب|يتعين|يلزم|ينبغي|مطلوب|ينراد) [كذلك|أيضا] (ت|إ)___*, (need|needs|has|have|must) [to] be *ed, (need|needs) *ing
+  (يت|تت|ين|تن)___*, (لازم|يجب|يتعين|يلزم|ينبغي|مطلوب|ينراد) [كذلك|أيضا] (ت|إ)___*, (need|needs|has|have|must) [to] be *ed, (need|needs) *ing
 `)
-export const ADDITION_CUES = compileCues('^و__*, ^و, كذلك, أيضا, كمان, برضو, ^and, also, still')
+export const ADDITION_CUES = compileCues('^و*, كذلك, أيضا, كمان, برضو, ^and, also, still')
 
 /** Work that is reported as done is not a task. */
 export const COMPLETION_CUES = compileCues(`
-  أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل|انتهي)(ت|نا|وا)*, كان[ت]
+  أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل|انتهي)(ت|نا|وا)[ه|ها|هم], كان[ت]
   already, yesterday, (has|have|had|'s|i've|we've) (sent|done|finished|completed|submitted), (was|were) {going}
 `)
 
@@ -151,7 +155,7 @@ export const COMPLETION_CUES = compileCues(`
 export const TASK_WORDS = `
   تحديث تجهيز إعداد يعد كتابة رفع إرسال يبعث يطرش يدز يصيفط مراجعة مخاطبة مراسلة تواصل حجز يجمع حصر جرد إحصاء تصليح إصلاح ترجمة صياغة
   متابعة تنسيق تسليم طباعة توزيع تعميم تعديل فحص تصوير تعليق نشر شراء تركيب تغيير استبدال ترتيب تحضير إبلاغ اتصال يتصل تأكد تحقق تدقيق
-  تنظيم تصميم توثيق يسوي توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
+  تنظيم تصميم توثيق يسوي يجيب يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
   send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
   order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
   finalise finalize investigate escalate upload document report

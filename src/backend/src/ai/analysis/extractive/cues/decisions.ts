@@ -6,7 +6,7 @@ import { BODY, CONCLUSION, NO_OBJECTION } from './discourse.ts'
 const WE = '[راح|رح|غادي|باش|سوف] [س|ب|ه|ح|م|غ|غا|ك]ن'
 const RULING_VERB = defineChoice(`
   [ي|ت]قرر[ت], [ي|ت]وافق[ت], (أوصى|أوصت|يوصي|توصي), (ا|ي|ت)عتمد[ت], (أ|ي|ت)قر[ت], [ي|ت]صادق[ت], (ا|ي|ت)تفق[ت], [ي|ت]رفض[ت], [ي|ت]فوض[ت], ارتأ(ى|ت)
-  (بي|بت|كي|كت)(قرر|وافق|وصي|عتمد|صادق|رفض), (انتهى|انتهت|خلص|خلصت), صوت[ت]
+  (بي|بت|كي|كت)(قرر|وافق|وصي|عتمد|صادق|رفض), (انتهى|انتهت|خلص|خلصت), صوت[ت], (أجاز|أجمع|اختار|استبعد|أيد|فوض|أجل|أرجأ|استقر|حسم|أمن)[ت], (ي|ت)(جيز|ؤيد|ستبعد|ؤجل|رجئ|قبل|رشح), قبلت
 `)
 const RULED =
   '(decided|agreed|resolved|approved|adopted|endorsed|ratified|voted|settled on|rejected|concluded)'
@@ -18,30 +18,34 @@ const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
 export const RULING_CUES = compileCues(`
   ${RULING_VERB} ${BODY}, ${BODY} ${RULING_VERB}
   قررنا, اتفقنا, تفقنا, اتفاهمنا, تفاهمنا, توافقنا, اعتمدنا*, وافقنا, صادقنا, أقررنا, أقرينا, استقرينا, استقر (الرأي|رأي*), رسينا, حسمنا*, تقرر, متفقين (على|إن*)
-  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, ${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع), يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
   (تم|تمت|جرى|صار) (الاتفاق|الموافقة|المصادقة|التصديق|اعتماد|الاعتماد|إقرار|رفض|قبول|انتخاب|تأجيل)
   (قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), (القرار|التوصية|التوجيه|الاتفاق) (هو|هي|النهائي[ة]|إن*|أن|ن*|كالتالي|الآتي), (^|${CONCLUSION} )(القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
   (we|we've|we have|${BODY} [has|have]) ${ADVERB} ${RULED}, (we|${BODY}) ${ADVERB} ${RULES}, (we're|we are|everyone's|everybody's) [all] (agreed|decided|in agreement)
   (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), (resolved|agreed|decided) (that|to)
   (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
-  (we're|we are) (going (with|ahead|for)|approving|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt), (we'll|we will) go for
   تافقنا, (حصلت|صدرت) الموافقة, متفقين ${WE}__*, ${BODY} ([ب](ي|ت)نسب|(ي|ت)رى), (ي|ت)(نسب|رى) ${BODY}, ${CONCLUSION} ${WE}(ثبت|لغي|وقف|ؤجل|أجل|مدد|قبل|ختار|ستبعد)*
+  وقع (اختيار*|الاختيار), فوضنا, أجمعنا, أجزنا, ارتأينا, (خلصنا|انتهينا|توصلنا) [إذن] إلى, (رسى|رسا|استقر) (الأمر|الاختيار|العطاء), انعقد (الرأي|الإجماع), ^(أقر|اعتمد|أجيز|يقر|يجاز|يصادق)[ت] {على}
+  (we have|we've got|there's|there is|we've reached) [a] (consensus|agreement|deal), (we've|we have) (landed on|chosen|opted|picked|selected), (we|we're|we are|${BODY} [is|are]) (content|minded) to
 `)
 
-/** Cues that follow, or stand for, the thing decided. */
+/** Cues that follow or stand for the thing decided, or that have other senses in long speech. */
 export const CLOSURE_CUES = compileCues(`
-  (هذا|هاد|هاذ|ده|هيدا|هذي|هاي) [هو] (المعتمد|القرار|قرارنا|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
+  (هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي|هذاكا) [هو] (المعتمد|هو القرار|القرار$|القرار النهائي|قرار[نا|ي]$|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
   (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|deferred|endorsed|defeated), that's (final|a decision|the decision|our decision)
-  (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost), ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
+  (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, consider (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried)$, ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
   (هذا|هاد|ده|هيدا) (فاينل|final), (هذا|هاد|ده|هيدا) رأي ${BODY}, (^|من * )approved$, (got|have|has|gets|give it) (the|a) (green light|go ahead)
+  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, ${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع), يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
+  (we're|we are) (going (with|ahead|for)|approving|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt), (we'll|we will) go for
 `)
 
 /** Formulas with which a meeting adopts what was just said. */
 export const ADOPTION_CUES = compileCues(`
   ${NO_OBJECTION}, توكلنا على الله, على (بركة|خيرة) الله, هو كذلك, فليكن, ليكن, ${WE}مشي[و|وا|ها|ه] [على] (كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا|عليه[ا]|فيه[ا]|بيه[ا]|هالأساس)
-  (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, صار$
+  (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, ^[*] [*] [*] [*] [*] صار$
   nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in, go for it, done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^(sold|deal)
   (الكل|كلنا|الجميع|كلهم|كلكم) (راضي*|يؤيد*|على), [ف]ليثبت, (حد|حدا|أحد|في|فيه|أكو) (معترض|اعتراض|عنده اعتراض) (لا|لأ|ماكو), (خلص|خلاص|صافي) (مشيت|مشت|مشي|تم)$
+  (محل|موضع) (اتفاق|إجماع), أجيز$, (ما في|مافي|ماكو|مفيش) (زول|حد|حدا|أحد) (معترض|ضد), (كلنا|الكل) (أوكي|ok|okay|تمام|معاك|معك|وياك), (الناس|الجماعة) (الكل|كلها|كلهم) (موافق|متفق|متفاهم)*, متفاهمين
+  (lock|locking) (it|that) in, (that's|it's) (a go|unanimous|sorted|locked), (that|which) settles (it|that), (all|everyone|everybody) (agree[s|d]|(is|are) (fine|okay|ok|good|aligned|happy)), we're aligned, (let's|we'll) (run|proceed) with (that|it)
 `)
 
 /** Agreement that adopts only an explicit proposal. */
@@ -62,7 +66,7 @@ export const PROPOSAL_CUES = compileCues(`
 `)
 
 export const CONCLUSION_CUES = compileCues(
-  `${CONCLUSION}, (okay|ok|right|fine|alright) so, ^(fine|so), (عكل|على كل) حال`
+  `^[*] [*] ${CONCLUSION}, then$, (okay|ok|right|fine|alright) so we, ^fine, (عكل|على كل) حال, الخلاصة, الزبدة, بالمحصلة, آخر الكلام, bottom line`
 )
 
 /** A statement of what "we" will do, or of how things are to be. */
@@ -70,11 +74,13 @@ export const COURSE_OF_ACTION_CUES = compileCues(`
   (^|${CONCLUSION} ){نعم|نفس*|نسب*|نسيت|نحن|نحنا|نقط*|نتيج*|نتائج|نتايج|نص*|نهاي*|نظام*|نسخ*|ناقص*|من*ه|منها|منهم|منذ|هنا*|سنة|سنين|سنوات|بنت*|بند|بنك|كنا|كنت} ${WE}__*
   [ب|ه|ح](ي|ت)(صير|كون|بقى|تم|ولي), [س]يتم, (ي|ت)(منع|ؤجل|لغى|وقف|قبل|ستبعد|منح|خصص|حال), ل(ي|ت)كن, لازم
   (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
+  ${CONCLUSION} {عندنا|علينا|معانا|كلنا|إحنا} ___*نا, (بن|من|هن|حن|سن)___*(ه|ها|هم|هن), (باش|راح|رح|غادي) ن__*
 `)
 
 export const DECISION_WORD_CUES = compileCues(`
   [ال]قرار[نا], متفقين, موافقين, (معتمد|مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|ألغي|لغي|استبعد)نا, نهائي[ا], رسمي[ا], رأي ${BODY}, اعتبارا من, ابتداء من, من (الآن فصاعدا|(اليوم|هنا|الحين|هلأ|هسة) (ورايح|وطالع))
-  approved, final, decision, decided, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
+  approved, final, decided, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
+  ^${BODY} {الجاي*|القادم*} (___*ت|[ب](ي|ت)___*), (اختيار|رأي|موقف)نا, [بال]إجماع, بالأغلبية, consensus, unanimous[ly], sign[ed|ing] off, (lock|locking) in, greenlit
 `)
 
 /** The decision itself is in the next sentence. */
@@ -83,12 +89,12 @@ export const ANNOUNCEMENT_CUES = compileCues(`
 `)
 
 export const SECOND_THOUGHT_CUES = compileCues(`
-  ^(لحظة|استنى|استنوا|ثانية|دقيقة|أوه|عفوا|مهلا), نسيت, نسينا, فاتني, فاتنا, راحت عن بالي, (معك|معاك|عندك) [ال]حق, بدل, بدلا, بدال, تصحيح, أستدرك
+  ^(لحظة|استنى|استنوا|ثانية|دقيقة|أوه|عفوا|مهلا), نسيت, نسينا, فاتني, فاتنا, راحت عن بالي, (معك|معاك|عندك)[ي] [ال]حق, ^(صادق|صادقة|صدقت|صج), بدل, بدلا, بدال, تصحيح, أستدرك
   ^(wait|hang on|hold on|oh|actually), i forgot, good catch, correction, instead, in that case
 `)
 
 export const REJECTION_CUES = compileCues(`
-  [ن|ي|ت]رفض[ت|نا], مرفوض[ة], [ب]عدم (الموافقة|قبول), سقط (الاقتراح|المقترح), reject[s|ed], decline[s|d], defeated, (motion|resolution|amendment|that|it) [is] (fails|falls|lost)
+  [ن|ي|ت]رفض[ت|نا], مرفوض[ة], [ب]عدم (الموافقة|قبول), سقط (الاقتراح|المقترح), reject[s|ed], decline[s|d], defeated, (motion|resolution|amendment|that|it) [is] (fails|falls|lost) {to|on}
 `)
 
 export const OBJECTION_CUES = compileCues(`
@@ -107,6 +113,7 @@ export const REVERSAL_CUES = compileCues(`
   *(لغي|لغاء|لغى|سحب|شطب|نسى|نسوا|نسو|نقض|غير|عدل|صحح|بدل)* [${BODY}] (القرار|قرار*|كلام*|الكلام|التوصية|توصيت*|التوجيه|اتفاق*|الاتفاق|رأي*|(اللي|ما) (قل|اتفق|قرر|حكي)*) [الأول*|السابق*|عليه], (القرار|الكلام|كلامنا|قرارنا|التوصية) [الأول*|السابق*] (ملغ*|لاغ*), (بدل|بدلا من|عوض|خلافا ل*) (القرار|قرار*|اللي|ما (قل|اتفق|قرر)*), نعيد النظر
   (scratch|scrap|forget|strike|ignore|disregard|cancel) (that|what (i|we) [just] (said|agreed|decided)) [earlier], (rescind|revok|overturn|supersed)*, (revers*|undo) (that|the|our|my), chang* (of plan[s]|(my|our) mind[s]), take (that|it) back, on second thought[s], (earlier|previous|first) (decision|resolution), after all$, go[ing] back on
   (كنسل|الغ|انس|اشطب|امسح)(وا|و) [هال*|هذا|اللي]
+  (رجعت|رجعنا|تراجعت) (في|عن|ب) كلام*, (رجعت|رجعنا) بكلام*, (غيرت|غيرنا|بدلت|بدلنا) (رأي*|الرأي), (بلاش|انسوا|انسى|خلوا عنكم|سيبكم من) (اللي|الكلام), ^(scratch|scrap|forget) {it}, i stand corrected, let me (reverse|walk) (that|myself), (withdraw|retract) (that|the|our) (decision|resolution|approval)
 `)
 
 /** In order of precedence. */

@@ -38,8 +38,8 @@ export const UNFINISHED_CUES = compileCues(`
 
 /** A segment that starts with one of these continues the previous one. */
 export const CONTINUATION_CUES = compileCues(`
-  ^(خلال|في موعد|بموعد|أقصاه|بحد أقصى|بتاريخ|بمبلغ|على أن|وذلك|اعتبارا من|ابتداء من|قبل (يوم|نهاية|آخر|تاريخ))
-  ^(by {the way|and}|from (the|next)|of {course}|within|no later than|until|than)
+  ^(خلال|في موعد|بموعد|أقصاه|بحد أقصى|بتاريخ|بمبلغ|على أن|وذلك|إلى حين|لحين|بشرط|شريطة|لمدة|اعتبارا من|ابتداء من|قبل (يوم|نهاية|آخر|تاريخ))
+  ^(by {the way|and}|subject to|provided that|from (the|next)|of {course}|within|no later than|until|than)
 `)
 
 /** Each of the following voids a cue that comes after it in the same clause. */

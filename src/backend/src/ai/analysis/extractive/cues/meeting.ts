@@ -1,6 +1,6 @@
 import { compileCues, createWordSet, defineChoice } from '#src/pipeline/language/cues.ts'
 
-const ITEM = '(بند|نقطة|موضوع|محور|فقرة|ملف|مسألة)'
+const ITEM = '(بند|نقطة|موضوع|محور|فقرة|ملف|مسألة|جند|topic|item|point)'
 const THING = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة)`
 const ORDINAL =
   '(أول|أولى|لولى|لول|أولاني|ثاني|ثالث|رابع|خامس|سادس|سابع|ثامن|تاسع|عاشر|أخير|آخر|تالي|موالي|جاي)[ة]'
@@ -14,19 +14,21 @@ const ENGLISH_LINK =
 
 /** The topic follows the cue. */
 export const TOPIC_CUES = compileCues(`
-  (ال|بال|لل|فال|عال)${ITEM} (ال${ORDINAL}|اللي بعد*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
-  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا] {{ب*|ل*}}
+  (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|اللي (بعد|عقب|ورا)*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
+  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا] {{ب*|ل*}}
   ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^(باقي|بقي|فاضل|ضل|ظل) [عندنا|لنا|عنا] ${ITEM}
   [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, (^|to )(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
   (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to, (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
   ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نستهل (أعمالنا|اجتماعنا|جلستنا), (switching|shifting) [gears] to, ^now for
+  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[*] [*] [ل]موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] {{ل*}}
+  top of the agenda [is], moving (along|right along), ^to the (question|matter) of, (one|the) (remaining|other|last) (matter|item) is, that leaves, ^(next|now) we have, let's (take up|get into|go to|jump to|dive into)
 `)
 export const OTHER_BUSINESS_CUES = compileCues('ما يستجد [من] [أعمال], any other business, aob')
 
 const NEXT = '(ال(قادم|مقبل|جاي|ياي|تالي|ماجي)[ة]|اللي (جاي[ة]|بعد*))'
 export const NEXT_MEETING_CUES = compileCues(`
-  [ال|لل](اجتماع|جلسة|جلست|لقاء|لقاؤ|لقائ|لقا|دورة|دورت|جولة|جولت|موعد|ميتنج|ميتنغ|meeting|قعدة|إحاطة)[نا] ${NEXT}, [س|ب|ه|ح|م|غ]ن(لتقي|جتمع|تقابل|تلاقى|تلاقا|شوفكم)[و|وا], موعدنا, (اجتماع|جلسة) [ال]متابعة, (يجتمع|تجتمع|ينعقد|تنعقد) (المجلس|اللجنة)
-  date of the next, (تعقد|يعقد) (الجلسة|الاجتماع), (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
+  [ال|لل](اجتماع|جلسة|جلست|لقاء|لقاؤ|لقائ|لقا|دورة|دورت|جولة|جولت|موعد|ميتنج|ميتنغ|meeting|sync|قعدة|إحاطة)[نا] ${NEXT}, [س|ب|ه|ح|م|غ]ن(لتقي|جتمع|تقابل|تلاقى|تلاقا|شوفكم)[و|وا], موعدنا, (اجتماع|جلسة) [ال]متابعة, (يجتمع|تجتمع|ينعقد|تنعقد) (المجلس|اللجنة)
+  date of the next, back here, same time (next|on|in), (تعقد|يعقد) (الجلسة|الاجتماع), (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
 `)
 
 const PLACE = defineChoice(`
@@ -62,7 +64,7 @@ export const OFFICE_CUES = {
   `),
 }
 export const SELF_INTRODUCTION_CUES = compileCues(
-  "(أنا|آني|معكم|معاكم|وياكم|اسمي|محدثكم) @, (i'm|i am|my name is|my name's|this is|myself) @"
+  "(أنا|آني|معكم|معاكم|وياكم|اسمي|محدثكم|محدثتكم|شخصي) @, (i'm|i am|my name is|my name's|this is|myself) @"
 )
 export const VOCATIVE_CUES = compileCues(`
   يا @, ([ا]تفضل[ي]|شكرا|مشكور[ة]|هلا|أهلا|أهلين|مرحبا|حياك|الخير|النور|تسلم[ي]) @, @ [ا]تفضل[ي]
@@ -83,12 +85,12 @@ export const NON_NAME_WORDS = createWordSet(`
   عميد عميدة مشرف مشرفة مناقش مسؤول مسؤولة منسق منسقة مرشد مرشدة موجه موجهة معلم معلمة محاسب مراقب مراجع مدقق استشاري مقاول أخصائي أخصائية خبير
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
-  اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
+  شخصي كيل كيلة سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
   chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 
 /** Given names that are also ordinary words. They are names only after a title or in a roll call. */
 export const AMBIGUOUS_NAMES = createWordSet(`
-  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع حصة فاضل رياض
-  will mark bill grace frank sue pat rose joy dawn
+  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع حصة فاضل رياض ماهر هادي آمنة رحمة نجاة فهمي إخلاص الطيب الفاتح الهادي المنصف الحبيب الصادق الطاهر المصطفى الحسين الحسن
+  will mark bill grace frank sue pat rose joy dawn ray rob jack nick faith hope jean penny
 `)
