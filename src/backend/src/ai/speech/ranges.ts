@@ -1,0 +1,30 @@
+import type { SourceRange } from '@tadween/domain/primitives.ts'
+import { findPauseMs } from './findPauseMs.ts'
+import { SAMPLES_PER_MS } from './SpeechRecognizer.ts'
+
+export function getDurationMs({ startMs, endMs }: SourceRange): number {
+  return endMs - startMs
+}
+
+export function getFullRange(samples: Float32Array): SourceRange {
+  return { startMs: 0, endMs: Math.floor(samples.length / SAMPLES_PER_MS) }
+}
+
+export function shiftRange<Range extends SourceRange>(range: Range, offsetMs: number): Range {
+  return { ...range, startMs: range.startMs + offsetMs, endMs: range.endMs + offsetMs }
+}
+
+export function sliceSamples(samples: Float32Array, { startMs, endMs }: SourceRange): Float32Array {
+  return samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS)
+}
+
+/** Cuts `range` in two at the quietest moment of its middle half. */
+export function splitAtPause(samples: Float32Array, range: SourceRange): SourceRange[] {
+  const { startMs, endMs } = range
+  const marginMs = getDurationMs(range) / 4
+  const cutMs = findPauseMs(samples, { startMs: startMs + marginMs, endMs: endMs - marginMs })
+  return [
+    { startMs, endMs: cutMs },
+    { startMs: cutMs, endMs },
+  ]
+}

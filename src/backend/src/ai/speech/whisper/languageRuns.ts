@@ -1,0 +1,53 @@
+import { getOtherLanguage, type Language } from '@tadween/domain/language.ts'
+import type { SourceRange } from '@tadween/domain/primitives.ts'
+import { findPauseMs } from '../findPauseMs.ts'
+import { getFullRange } from '../ranges.ts'
+
+/** In log odds. It keeps a borrowed term or a misjudged slice inside the surrounding run. */
+const SWITCH_COST = 9
+
+export interface LanguageRun extends SourceRange {
+  language: Language
+}
+
+/**
+ * Decoding as Arabic keeps English phrases, while decoding as English drops or translates Arabic.
+ * Evidence of Arabic therefore counts more.
+ */
+function weighEvidence(arabicLogOdds: number): number {
+  const evidence = arabicLogOdds + 1
+  return evidence > 0 ? 2 * evidence : evidence
+}
+
+/** The Viterbi path through the slices. */
+function selectLanguages(arabicLogOdds: number[]): Language[] {
+  const emptyPath = { score: 0, languages: [] as Language[] }
+  let paths = { ar: emptyPath, en: emptyPath }
+  for (const logOdds of arabicLogOdds) {
+    const extendBestPath = (language: Language, gain: number) => {
+      const other = paths[getOtherLanguage(language)]
+      const switched = { ...other, score: other.score - SWITCH_COST }
+      const best = switched.score > paths[language].score ? switched : paths[language]
+      return { score: best.score + gain, languages: [...best.languages, language] }
+    }
+    paths = { ar: extendBestPath('ar', weighEvidence(logOdds)), en: extendBestPath('en', 0) }
+  }
+  return (paths.ar.score > paths.en.score ? paths.ar : paths.en).languages
+}
+
+/** Divides a window where its language changes. `arabicLogOdds` describes equal slices of it. */
+export function findLanguageRuns(samples: Float32Array, arabicLogOdds: number[]): LanguageRun[] {
+  const { endMs } = getFullRange(samples)
+  const sliceMs = endMs / arabicLogOdds.length
+  const runs: LanguageRun[] = []
+  selectLanguages(arabicLogOdds).forEach((language, index) => {
+    const previousRun = runs.at(-1)
+    if (previousRun?.language === language) return
+    if (previousRun) {
+      const searchRange = { startMs: (index - 0.5) * sliceMs, endMs: (index + 0.5) * sliceMs }
+      previousRun.endMs = findPauseMs(samples, searchRange)
+    }
+    runs.push({ startMs: previousRun?.endMs ?? 0, endMs, language })
+  })
+  return runs
+}

@@ -1,0 +1,67 @@
+import type { SourceRange } from '@tadween/domain/primitives.ts'
+import { getDurationMs } from '#src/ai/speech/ranges.ts'
+import type { TranscriptionChunk } from '../Transcriber.ts'
+
+/** Detectors clip soft onsets and endings, and a recogniser needs pauses to end its sentences. */
+const PADDING_MS = 300
+const WINDOWS_PER_CHUNK = 8
+
+/** The harm of ending a window in a pause of `pauseMs`, relative to the cost of one more window. */
+function getCutCost(pauseMs: number): number {
+  return 0.8 / (1 + pauseMs / 100)
+}
+
+function mergeAdjacentSpans(spans: SourceRange[]): SourceRange[] {
+  const merged: SourceRange[] = []
+  for (const span of spans) {
+    const previous = merged.at(-1)
+    if (previous?.endMs === span.startMs) previous.endMs = span.endMs
+    else merged.push({ ...span })
+  }
+  return merged
+}
+
+/**
+ * Groups speech spans into windows of at most `maxWindowMs`, leaving out long silences. Dynamic
+ * programming finds the cuts that best combine few windows with long pauses.
+ */
+export function packWindows(spans: SourceRange[], maxWindowMs: number): SourceRange[][] {
+  const getPauseBeforeMs = (index: number) =>
+    (spans[index]?.startMs ?? Infinity) - (spans[index - 1]?.endMs ?? -Infinity)
+  const getPaddingMs = (index: number) => Math.min(PADDING_MS, getPauseBeforeMs(index) / 2)
+  const paddedSpans = spans.map(({ startMs, endMs }, index) => ({
+    startMs: Math.max(0, Math.round(startMs - getPaddingMs(index))),
+    endMs: Math.round(endMs + getPaddingMs(index + 1)),
+  }))
+
+  // packings[n] is the cheapest packing of the first n spans, with the start of its last window.
+  const packings = [{ cost: 0, startIndex: 0 }]
+  for (let endIndex = 1; endIndex <= spans.length; endIndex++) {
+    let best = { cost: Infinity, startIndex: endIndex - 1 }
+    let windowMs = 0
+    for (let startIndex = endIndex - 1; startIndex >= 0; startIndex--) {
+      windowMs += getDurationMs(paddedSpans[startIndex]!)
+      if (windowMs > maxWindowMs) break
+      const cost = packings[startIndex]!.cost + 1 + getCutCost(getPauseBeforeMs(startIndex))
+      if (cost < best.cost) best = { cost, startIndex }
+    }
+    packings.push(best)
+  }
+
+  const windows: SourceRange[][] = []
+  for (let endIndex = spans.length; endIndex > 0; endIndex = packings[endIndex]!.startIndex) {
+    windows.push(mergeAdjacentSpans(paddedSpans.slice(packings[endIndex]!.startIndex, endIndex)))
+  }
+  return windows.reverse()
+}
+
+/** A recording of several chunks starts with a single window, so that its first lines come early. */
+export function groupIntoChunks(windows: SourceRange[][]): TranscriptionChunk[] {
+  const pendingWindows = [...windows]
+  const chunks: TranscriptionChunk[] = []
+  if (windows.length > WINDOWS_PER_CHUNK) chunks.push({ windows: pendingWindows.splice(0, 1) })
+  while (pendingWindows.length > 0) {
+    chunks.push({ windows: pendingWindows.splice(0, WINDOWS_PER_CHUNK) })
+  }
+  return chunks
+}
