@@ -61,6 +61,7 @@ export interface Table {
   minRowHeightPt?: number
   /** The whole table stays on one page. */
   isUnsplit: boolean
+  keepsWithNext?: boolean
 }
 
 export type Block = Paragraph | Table

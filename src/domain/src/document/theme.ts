@@ -71,8 +71,8 @@ const TYPE_SCALES = {
   ar: {
     display: [24, 38],
     title: [19, 32],
-    heading: [14, 23],
-    body: [13, 22],
+    heading: [14, 22],
+    body: [13, 21],
     table: [11.5, 18],
     small: [10, 15],
   },
@@ -108,7 +108,7 @@ function createParagraphStyles(layout: Layout, language: Language) {
     subtitle: isBrief
       ? defineStyle('table', { color: 'muted' })
       : defineStyle('heading', { alignment, spaceAfterPt: 10 }),
-    heading1: defineStyle('heading', { ...heading, spaceBeforePt: 14, spaceAfterPt: 4 }),
+    heading1: defineStyle('heading', { ...heading, spaceBeforePt: 12, spaceAfterPt: 4 }),
     heading2: defineStyle('body', { ...heading, color: 'text', spaceBeforePt: 9 }),
     body: defineStyle('body', {
       alignment: layout === 'council' ? 'justify' : undefined,
@@ -143,7 +143,7 @@ export function createTheme(layout: Layout, language: Language): Theme {
         horizontalBorder: HAIRLINE,
         verticalBorder: layout === 'brief' ? undefined : HAIRLINE,
         horizontalPaddingPt: 5.5,
-        verticalPaddingPt: language === 'ar' ? 2.5 : 3.5,
+        verticalPaddingPt: language === 'ar' ? 2 : 3.5,
       },
       borderless: { horizontalPaddingPt: 0, verticalPaddingPt: 0 },
     },

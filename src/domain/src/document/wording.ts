@@ -23,6 +23,10 @@ export const WORDING = {
   hijriDate: { ar: '[{date}هـ]', en: '[{date}\u00A0AH]' },
   letterheadFirstDate: { ar: '[التاريخ: {hijriDate}]', en: '[{gregorianDate}]' },
   letterheadSecondDate: { ar: '[الموافق: {gregorianDate}]', en: '[{hijriDate}]' },
+  classification: {
+    ar: '[درجة السرية: {classification}]',
+    en: '[Classification: {classification}]',
+  },
   physicalVenue: { ar: '[في {venue}]', en: '[in {venue}]' },
   onlineVenue: { ar: 'عبر الاتصال المرئي', en: 'by video conference' },
   quorumMet: {

@@ -1,3 +1,5 @@
+import type { Language } from '../language.ts'
+
 /** The forms that an Arabic noun takes after a number. */
 export interface ArabicCountedNoun {
   singular: string
@@ -127,6 +129,10 @@ export const CURRENCIES: Record<string, Currency> = {
 /** Accepted in typed input and printed as a code. */
 export const OTHER_CURRENCY_CODES = `DZD IQD LBP LYD MRU SDG SOS SYP TND YER DJF KMF AUD BRL CAD CHF
   CNY DKK HKD IDR INR JPY KES KRW MXN MYR NGN NOK NZD PHP PKR PLN RUB SEK SGD TRY ZAR`.split(/\s+/)
+
+export function getCurrencyName(currencyCode: string, language: Language): string {
+  return (language === 'ar' && CURRENCIES[currencyCode]?.major.ar.singular) || currencyCode
+}
 
 /** Splits a canonical `money` value. `currencyCode` is empty when the value names no currency. */
 export function splitMoney(value: string): { amount: number; currencyCode: string } {

@@ -4,7 +4,7 @@ import type { Choice, Column } from '../templates/types.ts'
 import { normalizeText } from '../text/normalize.ts'
 import { formatCalendarDate, formatClockTime } from '../time/format.ts'
 import { calendarDateSchema, clockTimeSchema } from '../primitives.ts'
-import { CURRENCIES } from './currencies.ts'
+import { CURRENCIES, getCurrencyName } from './currencies.ts'
 import { parseDate, parseTime } from './parseDateTime.ts'
 import { parseNumber } from './parseNumber.ts'
 import { rejectInput, type ParseResult } from './parseResult.ts'
@@ -28,7 +28,7 @@ function formatNumber(value: string, suffix: string, language: Language): string
   const currency = CURRENCIES[currencyCode]
   const paddedFraction = fraction && fraction.padEnd(1 + (currency?.fractionDigitCount ?? 2), '0')
   return language === 'ar'
-    ? `${groupedInteger}${paddedFraction} ${currency?.major.ar.singular ?? currencyCode}`
+    ? `${groupedInteger}${paddedFraction} ${getCurrencyName(currencyCode, language)}`
     : `${currencyCode}\u00A0${groupedInteger}${paddedFraction}`
 }
 

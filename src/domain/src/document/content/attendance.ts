@@ -7,7 +7,7 @@ import type { Block, Span } from '../model.ts'
 import { ATTENDANCE_GROUP_LABELS } from '../wording.ts'
 import type { DocumentContext } from './context.ts'
 import { createDataTable, type DataColumn } from './dataTable.ts'
-import { createOfficerSpans, OFFICER_KEYS } from './frontMatter.ts'
+import { createIdentitySpans, OFFICER_KEYS } from './frontMatter.ts'
 import { createLabelledSpans, createParagraph, joinSpans } from './paragraphs.ts'
 import { createSignatureColumn, SIGNATURE_ROW_HEIGHT_PT } from './signatures.ts'
 
@@ -58,7 +58,7 @@ function buildUnlistedOfficers(context: DocumentContext, attendees: Attendee[]):
       !template.opening?.en.includes(`{${key}}`) &&
       !listedNames.includes(normalizeText(values[key] ?? ''))
   )
-  const spans = layout === 'council' ? createOfficerSpans(context, keys) : []
+  const spans = layout === 'council' ? createIdentitySpans(context, keys) : []
   return spans.length > 0 ? [createParagraph('formula', spans)] : []
 }
 
@@ -76,7 +76,15 @@ function buildQuorum({ template, minutes, layout, formatWording }: DocumentConte
 }
 
 export function buildAttendance(context: DocumentContext, section: AttendanceSection): Block[] {
-  const attendees = context.minutes.attendees.filter((attendee) => attendee.name.trim())
+  const secretaryName = normalizeText(context.values.secretaryName ?? '')
+  const attendees = context.minutes.attendees
+    .filter((attendee) => attendee.name.trim())
+    .map((attendee): Attendee => {
+      // A secretary who is not a member is a guest only for the quorum.
+      const isSecretary =
+        attendee.status === 'guest' && normalizeText(attendee.name) === secretaryName
+      return isSecretary ? { ...attendee, status: 'present' } : attendee
+    })
   return [
     ...(context.layout === 'brief'
       ? buildLines(context, section, attendees)

@@ -1,4 +1,5 @@
 import { computeTotalCells } from '../../minutes/computedValues.ts'
+import { getCurrencyName, splitMoney } from '../../minutes/currencies.ts'
 import { getFieldValue, hasText, listRowCells } from '../../minutes/sectionValues.ts'
 import { formatValue, listChoices } from '../../minutes/values.ts'
 import { ATTENDANCE_COLUMN_LABELS, DECISION_NOUN_LABELS } from '../../templates/labels.ts'
@@ -67,11 +68,35 @@ function buildFields(context: DocumentContext, section: ColumnSection): Block[] 
   return createFieldGrid(fields, theme)
 }
 
+/** A currency that the whole column shares is named once, in its title. */
+function createMoneyColumn(
+  { language }: DocumentContext,
+  column: Column,
+  values: string[]
+): DataColumn {
+  const currencyCodes = new Set(
+    values.filter(Boolean).map((value) => splitMoney(value).currencyCode)
+  )
+  const [sharedCode] = currencyCodes.size === 1 ? currencyCodes : []
+  const unit = sharedCode
+    ? ` (${getCurrencyName(sharedCode, language).replace(' ', '\u00A0')})`
+    : ''
+  return {
+    label: column.label[language] + unit,
+    values: values.map((value) =>
+      formatValue(column, sharedCode ? value.replace(` ${sharedCode}`, '') : value, language)
+    ),
+    alignment: 'center',
+  }
+}
+
 function buildTable(context: DocumentContext, section: ColumnSection): Block {
   const rows = listRowCells(context.minutes, section.id)
   const totalCells = computeTotalCells(section.id, context.minutes)
   const columns = section.columns.map((column, index): DataColumn => {
-    const values = rows.map((cells) => createValueSpan(context, column, cells[column.key] ?? ''))
+    const rawValues = rows.map((cells) => cells[column.key] ?? '')
+    if (column.type === 'money') return createMoneyColumn(context, column, rawValues)
+    const values = rawValues.map((value) => createValueSpan(context, column, value))
     if (totalCells) {
       const total = index === 0 ? context.formatWording('total') : (totalCells[column.key] ?? '')
       values.push({ ...createValueSpan(context, column, total), isBold: true })

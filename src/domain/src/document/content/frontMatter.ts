@@ -12,14 +12,14 @@ export const OFFICER_KEYS: IdentityKey[] = ['chairName', 'secretaryName']
 const GRID_KEYS: IdentityKey[] = ['bodyName', 'sessionNumber', 'venue', 'gregorianDate', 'hijriDate', 'startTime', 'endTime', ...OFFICER_KEYS]
 const SEPARATOR = '\u00A0 · \u00A0'
 
-export function createOfficerSpans(
+export function createIdentitySpans(
   { values, language }: DocumentContext,
   keys: IdentityKey[]
 ): Span[] {
-  const officers = keys.flatMap((key) =>
+  const fields = keys.flatMap((key) =>
     values[key] ? [createLabelledSpans(IDENTITY_COLUMNS[key].label[language], values[key])] : []
   )
-  return joinSpans(officers, SEPARATOR)
+  return joinSpans(fields, SEPARATOR)
 }
 
 function buildIdentity(context: DocumentContext): Block[] {
@@ -43,9 +43,8 @@ function buildIdentity(context: DocumentContext): Block[] {
     formatWording('shortSession'),
     formatWording('dateLine'),
     [values.startTime, values.endTime].filter(Boolean).join(' – '),
-    values.venue,
   ].flatMap((text) => (text ? [[{ text }]] : []))
-  return [joinSpans(facts, SEPARATOR), createOfficerSpans(context, OFFICER_KEYS)]
+  return [joinSpans(facts, SEPARATOR), createIdentitySpans(context, ['venue', ...OFFICER_KEYS])]
     .filter((spans) => spans.length > 0)
     .map((spans) => createParagraph('subtitle', spans))
 }

@@ -68,7 +68,7 @@ function buildLetterhead(context: DocumentContext): Block[] {
 }
 
 export function buildHeader(context: DocumentContext): Block[] {
-  const { classification } = context.values
+  const classification = context.formatWording('classification')
   const letterhead = buildLetterhead(context)
   return classification
     ? [createParagraph('classification', classification), ...letterhead]

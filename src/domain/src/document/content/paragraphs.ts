@@ -32,6 +32,10 @@ export function createList(
   items: { text: string }[]
 ): Paragraph[] {
   return items.map(({ text }, index) =>
-    createParagraph('listItem', text, { marker: { listId, format, number: index + 1 } })
+    createParagraph('listItem', text, {
+      marker: { listId, format, number: index + 1 },
+      // Neither the first item nor the last stands alone at a page break.
+      keepsWithNext: items.length > 1 && (index === 0 || index === items.length - 2),
+    })
   )
 }

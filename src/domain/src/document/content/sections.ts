@@ -83,9 +83,18 @@ export function buildSections(context: DocumentContext): Block[] {
   const sections = listExportedSections(context)
   const annexIndex = sections.findIndex(({ id }) => id === context.template.firstAnnexSectionId)
   const mainSectionCount = annexIndex < 0 ? sections.length : annexIndex
+  const mainBlocks = buildSectionRange(
+    context,
+    sections.slice(0, mainSectionCount),
+    getHeadingFormat(context)
+  )
+  const closingBlocks = buildClosing(context)
+  const lastMainBlock = mainBlocks[mainBlocks.length - 1]
+  // A page of signatures alone could be attached to any document.
+  if (lastMainBlock && closingBlocks.length > 0) lastMainBlock.keepsWithNext = true
   return [
-    ...buildSectionRange(context, sections.slice(0, mainSectionCount), getHeadingFormat(context)),
-    ...buildClosing(context),
+    ...mainBlocks,
+    ...closingBlocks,
     ...buildSectionRange(context, sections.slice(mainSectionCount)),
   ]
 }

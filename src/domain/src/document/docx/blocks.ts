@@ -61,7 +61,8 @@ function renderTable(table: Table, document: MinutesDocument): docx.Table {
   function renderRow(row: Row, rowIndex: number): docx.TableRow {
     const isHeader = row === headerRow
     // Word keeps a table together only through the paragraphs of every row but the last.
-    const keepsWithNext = isHeader || (table.isUnsplit && rowIndex < rows.length - 1)
+    const keepsWithNext =
+      isHeader || (rowIndex < rows.length - 1 ? table.isUnsplit : table.keepsWithNext)
     return new docx.TableRow({
       tableHeader: isHeader || undefined,
       cantSplit: !canSplitRow(row) || undefined,

@@ -59,8 +59,10 @@ function renderSpan(span: Span, context: HtmlContext): string {
 }
 
 export function keepsWithNext(block: Block, { theme }: HtmlContext): boolean {
-  if (block.kind === 'table') return false
-  return Boolean(block.keepsWithNext ?? theme.paragraphs[block.style].keepsWithNext)
+  return Boolean(
+    block.keepsWithNext ??
+    (block.kind === 'paragraph' && theme.paragraphs[block.style].keepsWithNext)
+  )
 }
 
 function renderParagraph(paragraph: Paragraph, context: HtmlContext): string {
@@ -100,7 +102,11 @@ function renderTable(table: Table, context: HtmlContext): string {
   )
   const head = table.headerRow ? `<thead>${renderRow(table.headerRow, context)}</thead>` : ''
   const rows = table.rows.map((row) => renderRow(row, context, table.minRowHeightPt))
-  const classAttribute = formatClassAttribute(table.style, table.isUnsplit && 'unsplit')
+  const classAttribute = formatClassAttribute(
+    table.style,
+    table.isUnsplit && 'unsplit',
+    table.keepsWithNext && 'keepsWithNext'
+  )
   return `<table${classAttribute}><colgroup>${columns.join('')}</colgroup>${head}<tbody>${rows.join('')}</tbody></table>`
 }
 

@@ -16,7 +16,11 @@ function splitTable(table: Table): Table[] {
     groups[groups.length - 1]?.push(row)
     groupHeightPt += row.estimatedHeightPt
   }
-  return groups.map((rows) => ({ ...table, rows }))
+  return groups.map((rows, index) => ({
+    ...table,
+    rows,
+    keepsWithNext: table.keepsWithNext && index === groups.length - 1,
+  }))
 }
 
 /**
