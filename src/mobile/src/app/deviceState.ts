@@ -15,13 +15,17 @@ export function createDeviceStateStore({
     timeZone: device.getTimeZone(),
   }))
   network.subscribe((isOnline) => store.setState({ isOnline }))
-  device.subscribeToForeground((isForeground) =>
-    store.setState({ isForeground, timeZone: device.getTimeZone() })
-  )
-  setInterval(() => {
+
+  function refreshTimeZone() {
     const timeZone = device.getTimeZone()
     if (timeZone !== store.getState().timeZone) store.setState({ timeZone })
-  }, TIME_ZONE_POLL_INTERVAL_MS)
+  }
+  let pollTimer = setInterval(refreshTimeZone, TIME_ZONE_POLL_INTERVAL_MS)
+  device.subscribeToForeground((isForeground) => {
+    clearInterval(pollTimer)
+    if (isForeground) pollTimer = setInterval(refreshTimeZone, TIME_ZONE_POLL_INTERVAL_MS)
+    store.setState({ isForeground, timeZone: device.getTimeZone() })
+  })
   return store
 }
 

@@ -98,6 +98,7 @@ const useStyles = createStylesHook((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: {
     minHeight: 56,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
