@@ -45,8 +45,8 @@ export function countVoters(template: Template, minutes: Minutes): number {
   if (template.quorum?.rule === 'shares') {
     return Number(getShareField(minutes, 'representedShares')) || 0
   }
-  return minutes.attendees.filter(({ name, status, proxyName }) => {
-    if (!name.trim() || status === 'guest') return false
+  return minutes.attendees.filter(({ name, status, proxyName, isNonMember }) => {
+    if (!name.trim() || status === 'guest' || isNonMember) return false
     const isRepresented = template.quorum?.countsProxies && proxyName?.trim()
     return status === 'present' || status === 'remote' || isRepresented
   }).length

@@ -21,6 +21,8 @@ const provenanceShape = {
   needsReview: z.boolean().optional(),
   /** Copied from the other language's minutes because the server could not translate it. */
   needsTranslation: z.boolean().optional(),
+  /** The counterpart in the other language's minutes was changed or deleted. */
+  isOutOfDate: z.boolean().optional(),
 }
 const itemShape = { id: z.string().min(1).max(64), ...provenanceShape }
 const textItemShape = { ...itemShape, text: z.string() }
@@ -35,6 +37,8 @@ export const attendeeSchema = defineExtensibleObject({
   status: attendanceStatusSchema,
   /** Chosen by the user. Selects the feminine Arabic forms of the status and signature role. */
   isFeminine: z.boolean().optional(),
+  /** Attends without a seat, as many secretaries do, and never counts for the quorum. */
+  isNonMember: z.boolean().optional(),
   jobTitle: z.string().optional(),
   entity: z.string().optional(),
   absenceReason: z.string().optional(),

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Screen } from '#src/components/Screen.tsx'
 import { SegmentedControl } from '#src/components/SegmentedControl.tsx'
 import { Column } from '#src/components/Stack.tsx'
+import { MinutesTab } from '#src/features/minutes/MinutesTab.tsx'
 import { PlayerBar } from '#src/features/player/PlayerBar.tsx'
 import { PlayerProvider, usePlayer } from '#src/features/player/PlayerProvider.tsx'
 import { RecordingFooter } from '#src/features/recordings/RecordingFooter.tsx'
@@ -54,6 +55,7 @@ function RecordingDetail({ recording, route, navigation }: Props & { recording: 
       </Column>
       {tab === 'transcript' && <TranscriptTab recording={recording} initialQuery={query} />}
       {tab === 'summary' && <SummaryTab recording={recording} />}
+      {tab === 'minutes' && <MinutesTab recording={recording} />}
     </Screen>
   )
 }
