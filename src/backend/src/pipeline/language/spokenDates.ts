@@ -8,6 +8,7 @@ export interface SpokenDate extends TextSpan {
   /** False for a period such as "next week". */
   isSpecific: boolean
   isPast: boolean
+  isBareWeekday: boolean
   /** Returns `YYYY-MM-DD`, or undefined when the words are ambiguous or contradict each other. */
   resolve(meetingDate: string): string | undefined
 }
@@ -33,6 +34,7 @@ export function findSpokenDates(text: string): SpokenDate[] {
         end: symbols.at(-1)?.end ?? 0,
         isSpecific: resolve !== undefined,
         isPast: symbols.some((symbol) => symbol.value === 'PAST'),
+        isBareWeekday: weekday !== undefined && symbols.length === 1,
         resolve(meetingDate) {
           const date = resolve?.({
             symbols,

@@ -20,12 +20,13 @@ export interface Sentence {
 }
 
 /** Titles that are also ordinary words, such as «ست» (six), do not make the next word a name. */
-const WEAK_TITLE = /^و?(ال|لل|ل)?(د|ست|مس|باحته?|اخت?|زميله?|حاج|لوا|miss|doctor)$/
+const WEAK_TITLE =
+  /^و?(ال|لل|ل)?(د|ست|مس|باحته?|اخت?|زميله?|حاج|لوا|محاميه?|اخوي|اختي|شيخ|miss|doctor)$/
 const NAME_PARTICLE = /^(عبد|ابو|بو|بن|بنت|ال|ولد|al|el|bin|van|de|o)$/
 
 function canBeName(word: string): boolean {
   return (
-    /^\p{L}{2}/u.test(word) &&
+    /^\p{L}{3}|^[a-z]{2}/u.test(word) &&
     !isFunctionWord(word) &&
     !isTitle(word) &&
     !NUMBER_WORDS.has(word) &&
@@ -95,7 +96,12 @@ export class NameTagger {
     const word = token.value.slice(clitic.length).replace(/'(s|ll)$/, '')
     const previous = clitic ? '' : (tokens[index - 1]?.value ?? '')
     const spelling = text.slice(token.start + clitic.length, token.end)
-    if (isGivenName(word) || (/^(عبد|ابو)$/.test(word) && index + 1 < tokens.length)) return true
+    if (clitic === 'و' && /^و(جود|كيل|زير|لي|الد|فد)/.test(token.value)) return false
+    if (
+      (isGivenName(word) && (word.length > 3 || !/[بل]/.test(clitic))) ||
+      (/^(عبد|ابو)$/.test(word) && index + 1 < tokens.length)
+    )
+      return true
 
     const isKnown = this.givenKeys.has(
       word.startsWith('ال') && !isTitle(previous) ? word : getNameKey(word)
@@ -115,7 +121,7 @@ export class NameTagger {
     if (AMBIGUOUS_NAMES.has(word)) return isIntroduced || (isRollCall && !NON_NAME_WORDS.has(word))
     if (!(isIntroduced || isRollCall) || !canBeName(word)) return false
     if (isTitle(previous) && !WEAK_TITLE.test(previous))
-      return isRollCall || previous.includes('ال')
+      return isRollCall || /ال(دكتور|استاد|مهندس|مستشار)/.test(previous)
         ? !/^(ال|و|لل|بال)/.test(word) && (isRollCall || !isInflected(word))
         : tokens[index - 2]?.value !== 'يا' && index <= 2 && !isInflected(word) && word.length > 3
     if (!isRollCall) return false

@@ -1,7 +1,13 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
-import { CLOSURE_CUES, MOTION_CUES, OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
+import {
+  CLOSURE_CUES,
+  MOTION_CUES,
+  OBJECTION_CUES,
+  PROCEDURE_CUES,
+  RULING_CUES,
+} from './cues/decisions.ts'
 import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
 import { SELF_INTRODUCTION_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
@@ -55,7 +61,7 @@ function readAssignment(exchange: Exchange): TaskStatement | undefined {
     source,
     startIndex: assignment?.endIndex ?? (future && future.endIndex - 1),
     owners: listNames(source, cue),
-    reply: findAcceptance(exchange)?.reply,
+    reply: findAcceptance(exchange, true)?.reply,
   }
 }
 
@@ -66,7 +72,8 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
   const [call] = source.isQuestion ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
   const isRequested = call !== undefined || requests.length > 0
   if (!isRequested && !source.folded.includes('@')) return undefined
-  if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES)) return undefined
+  if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES))
+    return undefined
   const isOtherAct = () =>
     source.isQuestion ||
     matchesAny(
@@ -76,7 +83,8 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
       REPORT_CUES,
       RULING_CUES,
       cues.COMPLETION_CUES,
-      cues.REFUSAL_CUES
+      cues.REFUSAL_CUES,
+      cues.PERSONAL_CUES
     )
   const leadsToRequest =
     following[0]?.segmentIndexes[0] === source.segmentIndexes[0] &&
@@ -90,8 +98,13 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     listAddressees(source, requests[0])
   )
   if (!isRequested && names.length === 0) return undefined
-  const acceptance = findAcceptance(exchange)
-  const isDated = hasDeadline(source, meetingDate)
+  // A name and a reply alone are an ordinary conversation, unless the reply takes something on.
+  const acceptance = findAcceptance(
+    exchange,
+    isRequested || holder !== undefined || mentionsWork(source)
+  )
+  const deadline = findDeadline(source, meetingDate)
+  const isDated = deadline?.isToday === false
   const isHandedOn =
     names.length > 0 &&
     exchange.sinceLastTask &&
@@ -101,7 +114,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     sumWeights(
       [names.length > 0, 1],
       [isRequested || holder, 1],
-      [isDated, 1.5],
+      [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
       [mentionsWork(source), 1],
       [isHandedOn, 2]
     )

@@ -2,7 +2,7 @@ import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { findSpokenDates } from '#src/pipeline/language/spokenDates.ts'
 import { findSpokenTimes } from '#src/pipeline/language/spokenTimes.ts'
-import { DEADLINE_LEAD_CUES } from './cues/actions.ts'
+import { DEADLINE_LEAD_CUES, TIME_LIMIT_CUES } from './cues/actions.ts'
 import { countContentWords } from './matching.ts'
 import { findTrailingIndex } from './quote.ts'
 import type { Utterance } from './utterances.ts'
@@ -12,6 +12,8 @@ export interface Deadline {
   spokenDate: string
   isResolved: boolean
   isToday: boolean
+  /** How firmly the words set a time limit: from a bare weekday, which may be past, to "by" a date. */
+  weight: number
   hasTime?: boolean
   /** Where the utterance can be cut to leave out a deadline that ends it. */
   cutIndex?: number
@@ -28,21 +30,19 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
       const startIndex = tokens.findIndex((token) => token.end > offset + date.start)
       const endIndex = tokens.findLastIndex((token) => token.start < offset + date.end) + 1
       const resolvedDate = date.resolve(meetingDate)
-      const hasLead = hasCue(
-        slicePhrase(utterance, startIndex - 2, startIndex + 1),
-        DEADLINE_LEAD_CUES
-      )
+      const isLimit = hasCue(slicePhrase(utterance, startIndex - 3, endIndex + 2), TIME_LIMIT_CUES)
       const isLast = countContentWords(utterance, endIndex) === 0
       return {
         spokenDate: text.slice(date.start, date.end),
         isResolved: resolvedDate !== undefined,
         isToday: resolvedDate === meetingDate,
+        weight: isLimit ? 2 : resolvedDate === meetingDate ? 0 : date.isBareWeekday ? 0.5 : 1.5,
         cutIndex:
           resolvedDate && isLast
             ? findTrailingIndex(slicePhrase(utterance, 0, startIndex), DEADLINE_LEAD_CUES)
             : undefined,
         rank:
-          (date.isSpecific ? 4 : 0) + (resolvedDate === meetingDate ? 0 : 2) + (hasLead ? 1 : 0),
+          (date.isSpecific ? 4 : 0) + (resolvedDate === meetingDate ? 0 : 2) + (isLimit ? 1 : 0),
       }
     })
   const deadline = deadlines.sort((first, second) => first.rank - second.rank).at(-1)
@@ -51,6 +51,7 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
   return {
     isResolved: false,
     isToday: true,
+    weight: 0,
     ...deadline,
     hasTime: true,
     spokenDate: `${deadline?.spokenDate ?? ''} at ${time}`,

@@ -1,4 +1,3 @@
-import { isArabic } from '#src/pipeline/language/phrase.ts'
 import { VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import { COMPLETION_CUES } from './cues/actions.ts'
@@ -48,6 +47,7 @@ const FORMULA_CUES = [
 /** How many utterances back each kind of antecedent may be. */
 const PROPOSAL_DISTANCE = 5
 const ADJACENT_DISTANCE = 3
+const MAX_PROPOSAL_WORD_COUNT = 30
 const MIN_DECISION_WEIGHT = 3
 
 /** The content words that say what was decided, as opposed to that it was decided. */
@@ -91,6 +91,7 @@ function readRuling({
 function readAdoption({
   utterance,
   preceding,
+  next,
   isLastWord,
 }: Deliberation): DecisionStatement | undefined {
   const isFormal = findAsserted(utterance, cues.RULING_CUES, cues.CLOSURE_CUES) !== undefined
@@ -105,11 +106,16 @@ function readAdoption({
       .filter((earlier) => (proposalCues ? matchesAny(earlier, proposalCues) : !earlier.isQuestion))
       .filter(
         (earlier) =>
-          isConcise(earlier) && (!isProcedural(earlier) || matchesAny(earlier, cues.VOTE_CALL_CUES))
+          earlier.tokens.length <= MAX_PROPOSAL_WORD_COUNT &&
+          (proposalCues ?? isConcise(earlier)) &&
+          (!isProcedural(earlier) || matchesAny(earlier, cues.VOTE_CALL_CUES))
       )
       .filter((earlier) => countSubjectWords(earlier) >= (proposalCues ? 2 : 3))
   const stems = collectStems(utterance)
-  const statements = isFormal || isLastWord ? listWithin(isAdopted ? ADJACENT_DISTANCE : 1) : []
+  const statements =
+    isFormal || isLastWord || matchesAny(next, cues.ADOPTION_CUES)
+      ? listWithin(isAdopted ? ADJACENT_DISTANCE : 1)
+      : []
   const proposal =
     listWithin(isFormal ? preceding.length : PROPOSAL_DISTANCE, cues.MOTION_CUES)[0] ??
     listWithin(isAdopted ? PROPOSAL_DISTANCE : 2, cues.PROPOSAL_CUES)[0] ??
@@ -148,8 +154,14 @@ function readConclusion({
   if (utterance.isQuestion || !isConcise(utterance)) return undefined
   const weight = sumWeights(
     [findAsserted(utterance, cues.DECISION_WORD_CUES), 1.5],
-    [findAsserted(utterance, cues.CONCLUSION_CUES), 1.5],
-    [findAsserted(utterance, cues.COURSE_OF_ACTION_CUES), isArabic(utterance.folded) ? 1.5 : 1],
+    [
+      findAsserted(utterance, cues.CONCLUSION_CUES),
+      matchesAny(utterance, cues.FINALITY_CUES) ? 2 : 1.5,
+    ],
+    [
+      findAsserted(utterance, cues.COURSE_OF_ACTION_CUES),
+      matchesAny(utterance, cues.COMMITMENT_CUES) ? 1.5 : 1,
+    ],
     [
       [utterance, ...preceding.slice(0, 2)].some(
         (recent) => readTally(recent) ?? matchesAny(recent, cues.VOTE_CALL_CUES)
@@ -158,7 +170,11 @@ function readConclusion({
     ],
     [isLastWord, 1.5]
   )
-  if (weight < MIN_DECISION_WEIGHT || countSubjectWords(utterance) < 3) return undefined
+  if (
+    weight < MIN_DECISION_WEIGHT ||
+    countSubjectWords(utterance) < (weight > MIN_DECISION_WEIGHT + 1 ? 2 : 3)
+  )
+    return undefined
   const isVoid = matchesAny(
     utterance,
     CONDITION_CUES,
@@ -166,7 +182,8 @@ function readConclusion({
     RECALL_CUES,
     REPORT_CUES,
     COMPLETION_CUES,
-    cues.OBJECTION_CUES
+    cues.OBJECTION_CUES,
+    cues.MOTION_CUES
   )
   if (isVoid || isProcedural(utterance) || matchesAny(next, cues.OBJECTION_CUES)) return undefined
   return { text: quoteSentence(utterance), sources: [utterance] }

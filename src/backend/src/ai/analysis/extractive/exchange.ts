@@ -46,11 +46,10 @@ export function followsRefusal({ sinceLastTask = [] }: Exchange): boolean {
   return sinceLastTask.some((reply) => matchesAny(reply, cues.REFUSAL_CUES))
 }
 
-export function findAcceptance({
-  utterance,
-  following,
-  meetingDate,
-}: Exchange): Acceptance | undefined {
+export function findAcceptance(
+  { utterance, following, meetingDate }: Exchange,
+  isExpected: boolean
+): Acceptance | undefined {
   const replies = following
     .filter((reply) => !reply.speaker || reply.speaker !== utterance.speaker)
     .filter(
@@ -84,7 +83,8 @@ export function findAcceptance({
     const isDated = isAffirmed
       ? findDeadline(reply, meetingDate)
       : isFirstTurn && hasDeadline(reply, meetingDate)
-    if (isDated || (isFirstTurn && isPromised)) return { reply, weight: 2 }
+    if ((isExpected || isAffirmed) && (isDated || (isFirstTurn && isPromised)))
+      return { reply, weight: 2 }
     if (isFirstTurn && isAffirmed && !matchesAny(reply, ASSENT_CUES))
       affirmation ??= { reply, weight: 1 }
   }

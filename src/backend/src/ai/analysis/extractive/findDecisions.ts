@@ -36,7 +36,7 @@ export function findDecisions(
       )
     const isLastWord = nextMatter
       ? claimed.has(nextMatter) || matchesAny(nextMatter, TOPIC_CUES)
-      : !next
+      : false
     const statement = readDecision({ utterance, preceding, next, isLastWord })
     if (!statement) return
 

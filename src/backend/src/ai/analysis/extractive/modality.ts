@@ -33,7 +33,8 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
   )
   // «إذًا» (therefore) folds to «إذا» (if), but it does not precede a past-tense verb directly.
   const isTherefore =
-    /^\s*إذ(ًا|اً)/.test(utterance.text) || (startIndex === 1 && /^ادا [نيت]/.test(utterance.folded))
+    /^\s*ف?إذ(ًا|اً)/.test(utterance.text) ||
+    (startIndex === 1 && /^ادا [نيت]/.test(utterance.folded))
   const scopeStart = formula?.endIndex ?? (isTherefore ? 1 : 0)
   const getPreceding = (count: number) =>
     slicePhrase(utterance, Math.max(scopeStart, startIndex - count), startIndex)

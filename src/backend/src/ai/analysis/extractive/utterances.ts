@@ -44,7 +44,8 @@ type Draft = Pick<Utterance, 'text' | 'tokens' | 'segmentIndexes' | 'speaker' | 
 
 const SENTENCE_BOUNDARY = /(?<=[.!?؟])(?<!(?:^|\s)(?:Dr|Mrs?|Ms|Prof|Eng|[ap]\.m|\p{L})\.)\s+/u
 const SENTENCE_END = /[.!?؟]["»”]?\s*$/
-const ROLL_CALL_SEGMENT_COUNT = 30
+/** A roll call starts within this many words of the recording. */
+const ROLL_CALL_WORD_COUNT = 250
 const MAX_UTTERANCE_WORD_COUNT = 80
 const MAX_PAUSE_MS = 2500
 const MIN_CLAUSE_WORD_COUNT = 4
@@ -65,6 +66,7 @@ function hasIntroduction(phrase: Phrase): boolean {
 function splitSentences(segments: readonly Segment[]): Draft[] {
   const drafts: Draft[] = []
   let hasAgendaStarted = false
+  let wordCount = 0
   segments.forEach((segment, index) => {
     for (const text of segment.text.split(SENTENCE_BOUNDARY)) {
       const phrase = createPhrase(
@@ -72,7 +74,8 @@ function splitSentences(segments: readonly Segment[]): Draft[] {
           ({ value }, position) => position === 0 || !HESITATIONS.has(value)
         )
       )
-      const isOpening = index < ROLL_CALL_SEGMENT_COUNT && !hasAgendaStarted
+      const isOpening = wordCount < ROLL_CALL_WORD_COUNT && !hasAgendaStarted
+      wordCount += phrase.tokens.length
       const continuesList = drafts.at(-1)?.isRollCall === true && /^(و|and )/.test(phrase.folded)
       const isRollCall =
         isOpening &&

@@ -4,12 +4,12 @@ import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
 const YOU = '[أنت|أنتي|نتا|نتي|حضرتك]'
 const FUTURE = '(راح|رح|غادي|غادية|باش|سوف|بده|بدو|بدها)'
 /** Verbs of speaking in the meeting, of perception and of state, which assign no work. */
-const ARABIC_NON_TASK = `*(ي|ت|أ|ن)${defineChoice(`
-  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي*, عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون {مسؤول*}, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, متنع, تحفظ, صوت, درى, دري*
+const ARABIC_NON_TASK = `[س|ب|ه|ح|غ|ك](ي|ت|أ|ن)${defineChoice(`
+  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, متنع, تحفظ, صوت, درى, دري*
 `)}`
 const NON_TASK = defineChoice(`
-  be {(doing|working|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)}, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
-  (walk|take|talk|run) (us|you) through, present {the * to}, explain, speak {to|with}, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on}, begin, go {through|back to|and}, now, abstain, second, vote, move {the}, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up}
+  be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
+  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up} *, receive, get$
 `)
 const NOT_VERB =
   '{يا|يعني|يوم|يمكن|يلا|يالله|تمام|ترى|تقريبا|تحت|تاني*|تالت*|تلات*|تسع*|تمان*|تقرير*|توه|توها|تبع*}'
@@ -17,18 +17,18 @@ const TAKE_ON = '[س|ه|ح|ب|غ|غا|ك](ي|ت)(تولى|تولي|تكفل|تك
 
 /** The task follows the cue, and `@` is its owner. */
 export const ASSIGNMENT_CUES = compileCues(`
-  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|يسند|تسند|نسند|نوكل) (إلى|ل) @, [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
+  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, ${TAKE_ON} [*] @ [و @]
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
   @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
   @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
-  action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @
+  action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
 `)
 
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
-  (من مسؤولية|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
+  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
   (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
@@ -36,7 +36,7 @@ export const HANDOVER_CUES = compileCues(`
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  '(عند|على) @, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @'
+  "(عند|على|مع|يم) @, @ you've got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @"
 )
 
 /** The task starts with the last word of the cue. */
@@ -47,11 +47,13 @@ export const PRESENT_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} [ب](ي|ت)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
 `)
 /** In formal Arabic the verb precedes its subject. */
-export const VERB_FIRST_TASK_CUES = compileCues(`{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @`)
+export const VERB_FIRST_TASK_CUES = compileCues(
+  `{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @, the (clerk|secretary|treasurer|chair) (will|is to) {${NON_TASK}}`
+)
 
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, نبيك, نبغاك, أريدك, (أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, أباك, أريدج, نبيك, نبغاك, أريدك, (أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
   (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
 `)
 
@@ -61,12 +63,12 @@ export const VOLUNTEER_CALL_CUES = compileCues(`
 `)
 
 const VOLUNTEERING = defineChoice(`
-  (خل|سيب|اترك|حط|عوف)* (علي|عليا|عليه أني|عندي|لي), ازهل*, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) عليا
-  (leave|put) ... (with me|to me|me down), that's mine, i don't mind *ing, i volunteer, (i'm|i am) happy to
+  (خل|سيب|اترك|حط|عوف)* (علي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) عليا
+  (leave|put) ... (with me|to me|me down), that's mine, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
 export const THANKS_CUES = compileCues(
-  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
+  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
 )
 
 /** Words with which a person takes on a task. */
@@ -88,7 +90,7 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
   (i'll|i will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (أتعهد|ألتزم|نتعهد|نلتزم) *
+  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*|ساد*|سائ*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (أتعهد|ألتزم|نتعهد|نلتزم) *
 `)
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
@@ -108,7 +110,7 @@ export const RECORD_TASK_CUES = compileCues(`
 `)
 export const OBLIGATION_CUES = compileCues(`
   لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
-  مطلوب, ينراد, يبيله[ا], يحتاج, محتاج[ة|ين], عايزين, بدنا, نبي, نبغى, نبا, نريد, دايرين, (need|needs|has|have) to be, (need|needs) *ing, must be, should be
+  مطلوب, ينراد, يبيله[ا], يحتاج, محتاج[ة|ين], عايزين, بدنا, نبي, نبغى, نبا, نريد, دايرين, (need|needs|has|have) to (be|go out), (need|needs) *ing, must be, should be
   بدها, بده, يلزمنا, يبغى ل*, يبي ل*, (we|we'll) [also|still] need
 `)
 
@@ -123,6 +125,11 @@ export const CANCELLATION_CUES = compileCues(`
 export const DEADLINE_LEAD_CUES = compileCues(`
   [في|ب]موعد[ه|ها|ك], الموعد, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, لا يتجاوز, ال, deadline, الديدلاين
   by, before, on, for, until, due, no later than, this, latest, the
+`)
+
+export const TIME_LIMIT_CUES = compileCues(`
+  قبل, لحد, لغاية, بحلول, خلال, غضون, [ب]ظرف, أقصاه, أقصى, بالكثير, مهلة, آخر[ك], نهاية, يتجاوز, جاهز[ة], الديدلاين
+  by, before, due, within, later than, latest, deadline, ready
 `)
 
 export const PRIORITY_CUES: [Priority, RegExp][] = [
@@ -141,7 +148,7 @@ export const PRIORITY_CUES: [Priority, RegExp][] = [
 ]
 
 export const PASSIVE_OBLIGATION_CUES = compileCues(`
-  (يت|تت|ين|تن)___*, (لازم|يجب|يتعين|يلزم|ينبغي|مطلوب|ينراد) [كذلك|أيضا] (ت|إ)___*, (need|needs|has|have|must) [to] be *ed, (need|needs) *ing
+  (يت|تت|ين|تن)___*, (لازم|يجب|يتعين|يلزم|ينبغي|مطلوب|ينراد) [كذلك|أيضا] (ت|إ)___*, (need|needs|has|have|must) [to] (be *ed|be sent|be done|go out), (need|needs) *ing, get ... *ed, (يبي|يبغى) (لنا|له|لها)
 `)
 export const ADDITION_CUES = compileCues('^و*, كذلك, أيضا, كمان, برضو, ^and, also, still')
 
@@ -151,6 +158,10 @@ export const COMPLETION_CUES = compileCues(`
   already, yesterday, (has|have|had|'s|i've|we've) (sent|done|finished|completed|submitted), (was|were) {going}
 `)
 
+export const PERSONAL_CUES = compileCues(
+  'مسافر[ة], [ب]إجازة, إجازت*, عرس*, زواج*, ميلاد*, [ب]ترقية, يتقاعد, holiday, vacation, birthday, wedding, retir*, leaving, away'
+)
+
 /** Verbs of office work. Their stems also match other forms of the word. */
 export const TASK_WORDS = `
   تحديث تجهيز إعداد يعد كتابة رفع إرسال يبعث يطرش يدز يصيفط مراجعة مخاطبة مراسلة تواصل حجز يجمع حصر جرد إحصاء تصليح إصلاح ترجمة صياغة
@@ -158,5 +169,5 @@ export const TASK_WORDS = `
   تنظيم تصميم توثيق يسوي يجيب يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
   send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
   order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
-  finalise finalize investigate escalate upload document report
+  finalise finalize investigate sign mail escalate upload document report
 `

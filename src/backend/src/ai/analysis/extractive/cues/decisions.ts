@@ -11,38 +11,39 @@ const RULING_VERB = defineChoice(`
 const RULED =
   '(decided|agreed|resolved|approved|adopted|endorsed|ratified|voted|settled on|rejected|concluded)'
 const RULES =
-  '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|refer|recommend|authorise|authorize|appoint|award|confirm)[s]'
+  '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|recommend|authorise|authorize|appoint|award|confirm)[s]'
 const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
 
 /** Cues that open the statement of a decision. */
 export const RULING_CUES = compileCues(`
   ${RULING_VERB} ${BODY}, ${BODY} ${RULING_VERB}
-  قررنا, اتفقنا, تفقنا, اتفاهمنا, تفاهمنا, توافقنا, اعتمدنا*, وافقنا, صادقنا, أقررنا, أقرينا, استقرينا, استقر (الرأي|رأي*), رسينا, حسمنا*, تقرر, متفقين (على|إن*)
+  قررنا, اتفقنا, تفقنا, اتفاهمنا, تفاهمنا, توافقنا, اعتمدنا*, وافقنا, صادقنا, أقررنا, أقرينا, استقرينا, استقر (الرأي|رأي*), رسينا[ه|ها], حسمنا*, (أخذنا|خذينا|خدنا|اتخذنا) [ال]قرار[ا], أنا (اعتمدت|قررت|وافقت), ${BODY} موافق[ة|ين|ون] على, تقرر, متفقين (على|إن*)
   (تم|تمت|جرى|صار) (الاتفاق|الموافقة|المصادقة|التصديق|اعتماد|الاعتماد|إقرار|رفض|قبول|انتخاب|تأجيل)
-  (قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), (القرار|التوصية|التوجيه|الاتفاق) (هو|هي|النهائي[ة]|إن*|أن|ن*|كالتالي|الآتي), (^|${CONCLUSION} )(القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
+  (^|${CONCLUSION} )(قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), (^|صار |طلع )(القرار|التوصية|التوجيه|الاتفاق) (هو|هي|إن[ه|و|نا]|كالتالي|الآتي|اللي *نا), (صار|طلع) (القرار|الاتفاق), (القرار|الرأي|الكلام) النهائي, ${CONCLUSION} (القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
   (we|we've|we have|${BODY} [has|have]) ${ADVERB} ${RULED}, (we|${BODY}) ${ADVERB} ${RULES}, (we're|we are|everyone's|everybody's) [all] (agreed|decided|in agreement)
-  (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), (resolved|agreed|decided) (that|to)
+  (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), ^(resolved|agreed|decided) (that|to)
   (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
   تافقنا, (حصلت|صدرت) الموافقة, متفقين ${WE}__*, ${BODY} ([ب](ي|ت)نسب|(ي|ت)رى), (ي|ت)(نسب|رى) ${BODY}, ${CONCLUSION} ${WE}(ثبت|لغي|وقف|ؤجل|أجل|مدد|قبل|ختار|ستبعد)*
   وقع (اختيار*|الاختيار), فوضنا, أجمعنا, أجزنا, ارتأينا, (خلصنا|انتهينا|توصلنا) [إذن] إلى, (رسى|رسا|استقر) (الأمر|الاختيار|العطاء), انعقد (الرأي|الإجماع), ^(أقر|اعتمد|أجيز|يقر|يجاز|يصادق)[ت] {على}
-  (we have|we've got|there's|there is|we've reached) [a] (consensus|agreement|deal), (we've|we have) (landed on|chosen|opted|picked|selected), (we|we're|we are|${BODY} [is|are]) (content|minded) to
+  (we have|we've got|there's|there is|we've reached) [a] (consensus|agreement|deal), (we've|we have) (landed on|zeroed in on|finalised|finalized|shortlisted|chosen|opted|picked|selected), (we|we're|we are|${BODY} [is|are]) (content|minded) to, ${BODY} (is|are) happy (to|with|for)
 `)
 
 /** Cues that follow or stand for the thing decided, or that have other senses in long speech. */
 export const CLOSURE_CUES = compileCues(`
-  (هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي|هذاكا) [هو] (المعتمد|هو القرار|القرار$|القرار النهائي|قرار[نا|ي]$|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
+  (هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي|هذاكا) [هو] (المعتمد|هو القرار|القرار النهائي|قرار[نا|ي]$|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
   (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|deferred|endorsed|defeated), that's (final|a decision|the decision|our decision)
   (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, consider (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried)$, ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
   (هذا|هاد|ده|هيدا) (فاينل|final), (هذا|هاد|ده|هيدا) رأي ${BODY}, (^|من * )approved$, (got|have|has|gets|give it) (the|a) (green light|go ahead)
-  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, ${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع), يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
-  (we're|we are) (going (with|ahead|for)|approving|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt), (we'll|we will) go for
+  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع), يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
+  (we're|we are) (going (with|ahead|for)|approving|adopting|finalising|finalizing|selecting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt), (we'll|we will) go for
+  (^|و)(هذا|هاد|ده|هيدا) القرار$, (نال|حاز|حظي)[ت] [على] [ب]موافقة, (عدى|عدت|مر|مرت|مشى|مشت) بال(إجماع|أغلبية), (is|are) (refused|granted|selected|shortlisted|appointed|elected), it's a (yes|go), good to go
 `)
 
 /** Formulas with which a meeting adopts what was just said. */
 export const ADOPTION_CUES = compileCues(`
   ${NO_OBJECTION}, توكلنا على الله, على (بركة|خيرة) الله, هو كذلك, فليكن, ليكن, ${WE}مشي[و|وا|ها|ه] [على] (كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا|عليه[ا]|فيه[ا]|بيه[ا]|هالأساس)
   (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, ^[*] [*] [*] [*] [*] صار$
-  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in, go for it, done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^(sold|deal)
+  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in, go for it, done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^(sold|deal) {with|is|in|to|for}
   (الكل|كلنا|الجميع|كلهم|كلكم) (راضي*|يؤيد*|على), [ف]ليثبت, (حد|حدا|أحد|في|فيه|أكو) (معترض|اعتراض|عنده اعتراض) (لا|لأ|ماكو), (خلص|خلاص|صافي) (مشيت|مشت|مشي|تم)$
   (محل|موضع) (اتفاق|إجماع), أجيز$, (ما في|مافي|ماكو|مفيش) (زول|حد|حدا|أحد) (معترض|ضد), (كلنا|الكل) (أوكي|ok|okay|تمام|معاك|معك|وياك), (الناس|الجماعة) (الكل|كلها|كلهم) (موافق|متفق|متفاهم)*, متفاهمين
   (lock|locking) (it|that) in, (that's|it's) (a go|unanimous|sorted|locked), (that|which) settles (it|that), (all|everyone|everybody) (agree[s|d]|(is|are) (fine|okay|ok|good|aligned|happy)), we're aligned, (let's|we'll) (run|proceed) with (that|it)
@@ -50,8 +51,8 @@ export const ADOPTION_CUES = compileCues(`
 
 /** Agreement that adopts only an explicit proposal. */
 export const ASSENT_CUES = compileCues(`
-  موافق[ة|ين|ون], متفق[ة|ين|ون], (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام|كلامك) (حلو|ممتاز|زين|وجيه|سديد|معقول|سليم|كويس|منيح|مزيان|طيب|جيد|صح|مظبوط|منطقي)[ة], خوش (فكرة|حجي|رأي), ^[تمام|طيب|ماشي|إي|إيه|زين] (خلاص|خلص|صافي|واخا|صار)
-  ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us)
+  موافق[ة|ين|ون], متفق[ة|ين|ون], (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام|كلامك) (حلو|ممتاز|زين|وجيه|سديد|معقول|سليم|كويس|منيح|مزيان|طيب|جيد|صح|مظبوط|منطقي)[ة], خوش (فكرة|حجي|رأي), ^[تمام|طيب|ماشي|إي|إيه|زين] (خلاص|خلص|صافي|واخا|صار), ماشي الحال, نعم الرأي, ^(منيح|ممتاز|معقول|مناسب|حلو)[ة]
+  ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us), (fine|good|happy|okay|ok) with (that|it), same here, (i|we) agree$
 `)
 
 export const MOTION_CUES = compileCues(`
@@ -60,7 +61,7 @@ export const MOTION_CUES = compileCues(`
 `)
 
 export const PROPOSAL_CUES = compileCues(`
-  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول|نشوف) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رايكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا لو
+  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول|نشوف) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رايكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا (لو|عن), حبذا لو, ودي, ما تيجوا, أحسن
   خل(ونا|ينا|نا|يونا|ي|ل), (الأفضل|الأحسن|الأنسب|الحل|الأولى|أحسن) [شي|حل|حاجة] [أن|إنه|إننا], ما (لها|له|لنا|في|فيه) إلا
   let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we)
 `)
@@ -71,16 +72,24 @@ export const CONCLUSION_CUES = compileCues(
 
 /** A statement of what "we" will do, or of how things are to be. */
 export const COURSE_OF_ACTION_CUES = compileCues(`
-  (^|${CONCLUSION} ){نعم|نفس*|نسب*|نسيت|نحن|نحنا|نقط*|نتيج*|نتائج|نتايج|نص*|نهاي*|نظام*|نسخ*|ناقص*|من*ه|منها|منهم|منذ|هنا*|سنة|سنين|سنوات|بنت*|بند|بنك|كنا|كنت} ${WE}__*
+  (^|${CONCLUSION} ){نعم|نتمنى|نأمل|نعتقد|نعرف|نشكر*|نريد|نحتاج|نبي|نبغى|نقول|منطق*|نفس*|نسب*|نسيت|نحن|نحنا|نقط*|نتيج*|نتائج|نتايج|نص*|نهاي*|نظام*|نسخ*|ناقص*|من*ه|منها|منهم|منذ|هنا*|سنة|سنين|سنوات|بنت*|بند|بنك|كنا|كنت} ${WE}__*
   [ب|ه|ح](ي|ت)(صير|كون|بقى|تم|ولي), [س]يتم, (ي|ت)(منع|ؤجل|لغى|وقف|قبل|ستبعد|منح|خصص|حال), ل(ي|ت)كن, لازم
   (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
-  ${CONCLUSION} {عندنا|علينا|معانا|كلنا|إحنا} ___*نا, (بن|من|هن|حن|سن)___*(ه|ها|هم|هن), (باش|راح|رح|غادي) ن__*
+  ${CONCLUSION} {عندنا|علينا|معانا|كلنا|إحنا} ___*نا, {منطق*|مناسب*|مناقش*|منافس*} (من|هن|حن|سن)___*(ه|ها|هم|هن), (باش|راح|رح|غادي) ن__*
+`)
+
+/** The stronger members of `CONCLUSION_CUES` and `COURSE_OF_ACTION_CUES`. */
+export const FINALITY_CUES = compileCues(
+  'خلاص, خلص, صافي, عيل, لعد, ^[*] (أجل|يبقى), that settles it'
+)
+export const COMMITMENT_CUES = compileCues(`
+  ^{هنا*|سنة|سنين|سنوات|حنا} (هن|حن|سن|غن)___*, ^(باش|راح|رح|غادي) ن__*, (س|ه|ح)يتم, ^(ي|ت)(منع|ؤجل|لغى|ستبعد|منح|خصص|حال), [ف]ل(ي|ت)كن
 `)
 
 export const DECISION_WORD_CUES = compileCues(`
-  [ال]قرار[نا], متفقين, موافقين, (معتمد|مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|ألغي|لغي|استبعد)نا, نهائي[ا], رسمي[ا], رأي ${BODY}, اعتبارا من, ابتداء من, من (الآن فصاعدا|(اليوم|هنا|الحين|هلأ|هسة) (ورايح|وطالع))
+  ^[ال]قرار[نا] {مو|مش|مب|ليس|ما|من|عند|بيد*}, متفقين, موافقين, (معتمد|مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|ألغي|لغي|استبعد)نا, نهائي[ا], رسمي[ا], رأي ${BODY}, اعتبارا من, ابتداء من, من (الآن فصاعدا|(اليوم|هنا|الحين|هلأ|هسة) (ورايح|وطالع))
   approved, final, decided, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
-  ^${BODY} {الجاي*|القادم*} (___*ت|[ب](ي|ت)___*), (اختيار|رأي|موقف)نا, [بال]إجماع, بالأغلبية, consensus, unanimous[ly], sign[ed|ing] off, (lock|locking) in, greenlit
+  ^${BODY} {الجاي*|القادم*} (___*ت|[ب](ي|ت)___*), (اختيار|رأي)نا, [بال]إجماع, بالأغلبية, consensus, unanimous[ly], sign[ed|ing] off, (lock|locking) in, greenlit
 `)
 
 /** The decision itself is in the next sentence. */

@@ -2,12 +2,12 @@ import { compileCues, createWordSet, defineChoice } from '#src/pipeline/language
 
 export const BODY = defineChoice(`
   المجلس, اللجنة, الجمعية [العامة|العمومية], الهيئة, الفريق, الأعضاء, الحضور, الحاضرون, المجتمعون, الجميع, الجانبان, الجانبين, الطرفان, الطرفين, الوفدان, مجلس (الإدارة|القسم|الكلية)
-  (the|this) (board|committee|council|panel|team|group|meeting|assembly|trustees|members|directors|examiners|parties|agencies), both (sides|parties)
+  (the|this) (board|committee|council|panel|team|group|meeting|assembly|trustees|members|directors|examiners|parties|agencies), both (sides|parties), ^(board|committee|council|panel|members)
 `)
 
 /** Words that announce the conclusion of a discussion. */
 export const CONCLUSION = defineChoice(`
-  خلاص, خلص, إذن, أجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, وعليه, بناء (عليه|على ذلك)
+  خلاص, خلص, إذن, أجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, وعليه, لكان, بناء (عليه|على ذلك)
   then, in that case, therefore, accordingly
 `)
 
@@ -18,7 +18,7 @@ export const HESITATIONS = createWordSet(
 export const LEAD_IN_CUES = compileCues(`
   ${CONCLUSION}
   و, طيب, طب, تمام, ماشي, زين, إنزين, أوكي, أوك, حسنا, واخا, باهي, مزيان, منيح, كويس, حلو, ممتاز, جميل, عظيم, خوش, سمح, واضح, صحيح, صح
-  نعم, أيوه, أيوا, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, الآن
+  نعم, أيوه, أيوا, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, دحين, دلوقتي, توا, الآن
   okay, ok, kay, so, and, but, well, right, all right, alright, fine, good, great, lovely, perfect, excellent, yes, yeah, yep, oh, wow, um, uh, erm, mm, hmm
   now, anyway, also, honestly, basically, actually, look, i mean, you know, thanks, thank you, no worries, fair enough, very (well|good)
 `)
@@ -48,7 +48,7 @@ export const CONDITION_CUES = compileCues(`
   if {you (can|could|would|don't mind)|possible}, unless, suppose, supposing, assuming, once, whether, until, had we, were we, should (the|they|it|that), in case, when, before we
 `)
 export const HEDGE_CUES = compileCues(`
-  يمكن, ربما, ممكن, احتمال, بلكي, بركي, يجوز, بجوز, لعل*, قد (ن|ي|ت)*, أتمنى, يا ريت, ياريت, ليت*, كان (المفروض|لازم|ودي|بدنا), كنا
+  يمكن, ربما, ممكن, احتمال, بلكي, بركي, يجوز, بجوز, لعل*, قد {نال*|تقرر|تم|تمت|توافق|نص} (ن|ي|ت)*, [أ|ن]تمنى, يا ريت, ياريت, ليت*, كان (المفروض|لازم|ودي|بدنا), كنا
   maybe, perhaps, might, may, could, would, *'d, probably, possibly, hopefully, wish, hope, ideally, wonder*, i guess, i suppose, not sure
 `)
 export const RECALL_CUES = compileCues(`
@@ -64,12 +64,12 @@ export const REPORT_CUES = compileCues(`
 export const QUESTION_CUES = compileCues(`
   ^(هل|واش|متى|إمتى|إيمتى|وقتاش|شوكت|ليش|ليه|لماذا|علاش|كيف|إزاي|شلون|كيفاش|وين|فين|أين|مين|منو|شكون|وش|شو|إيش|شنو|ماذا|كم|قديش|شحال|شكد|شكثر|بكام)
   ^(هو|مش|مو) (إحنا|أنت|أنتو), أليس*, (ولا|أم|لو|أو) (لا|لأ|لسه|لسا|بعد|بعدنا|إيه|شو|مازال)$, ولا أنا, مش كده$
-  ^[wait|sorry] (did|didn't|do|does|have|haven't|has|are|aren't|is|isn't|was|wasn't|were|should|shall|can|could|would|will) (we|you|they|it|that|this|there|i|he|she|anyone|anybody|everyone|everybody|@)
-  ^(did|does|has|is|was|are) the, ^[wait|sorry] (what {we|i}|what's|who|who's|whose|why|how|where|which {is|means}|when (did|do|is|will|can)), or (did|was|am|have) (i|we|that)
+  ^[wait|sorry] {(can|may) i take it} (did|didn't|do|does|have|haven't|has|are|aren't|is|isn't|was|wasn't|were|should|shall|can|could|would|will) (we|you|they|it|that|this|there|i|he|she|anyone|anybody|everyone|everybody|@)
+  ^(did|does|has|is|was|are) the, ^[wait|sorry] (what {we|i}|what's|who|who's|whose|why|how|where|which {is|means}|when (did|do|is|will|can)), or (did|was|am|have) (i|we|that), (didn't|haven't|hadn't|weren't|did|have) we$
 `)
 /** "If nobody objects" is a formula of adoption, not a condition or a negation. */
 export const NO_OBJECTION = defineChoice(`
-  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|فما|كاين|يوجد|أرى|أسمع|هناك|عنده|عندو|عندكم] [أي|حتى|أحد|حد] (اعتراض*|معترض*|مانع|معارض|خلاف)
+  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|فما|كاين|يوجد|أرى|أسمع|هناك|عنده|عندو|عندكم|عندنا|عنا] [أي|حتى|أحد|حد] (اعتراض*|معترض*|مانع|معارض|خلاف)
   [if] [there's|there are|there is|hearing|seeing] no (objection*|dissent|argument*), [if] (nobody|no one) (objects|disagrees|minds|is against), (nobody's|no one's) (objecting|against)
 `)
 export const NO_OBJECTION_CUES = compileCues(NO_OBJECTION)
@@ -83,5 +83,5 @@ export const HOUSEKEEPING_CUES = compileCues(`
 `)
 
 export const VAGUENESS_CUES = compileCues(
-  "kind of, kinda, sort of, you know {the}, i mean, i guess, (it's|was|just|so|and) like, ^like, or (something|whatever), i don't know, dunno"
+  "i think, kind of, kinda, sort of, you know {the}, i mean, i guess, (it's|was|just|so|and) like, ^like, or (something|whatever), i don't know, dunno"
 )

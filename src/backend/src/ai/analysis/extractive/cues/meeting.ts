@@ -20,7 +20,7 @@ export const TOPIC_CUES = compileCues(`
   [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, (^|to )(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
   (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to, (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
   ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نستهل (أعمالنا|اجتماعنا|جلستنا), (switching|shifting) [gears] to, ^now for
-  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[*] [*] [ل]موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] {{ل*}}
+  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] {{ل*}}
   top of the agenda [is], moving (along|right along), ^to the (question|matter) of, (one|the) (remaining|other|last) (matter|item) is, that leaves, ^(next|now) we have, let's (take up|get into|go to|jump to|dive into)
 `)
 export const OTHER_BUSINESS_CUES = compileCues('ما يستجد [من] [أعمال], any other business, aob')
@@ -86,11 +86,11 @@ export const NON_NAME_WORDS = createWordSet(`
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
   شخصي كيل كيلة سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
-  chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
+  chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 
 /** Given names that are also ordinary words. They are names only after a title or in a roll call. */
 export const AMBIGUOUS_NAMES = createWordSet(`
-  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع حصة فاضل رياض ماهر هادي آمنة رحمة نجاة فهمي إخلاص الطيب الفاتح الهادي المنصف الحبيب الصادق الطاهر المصطفى الحسين الحسن
+  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع حصة فاضل رياض عدي سامية مي جهاد حبيب زينة عزة ألفة حميد مختار فريد نادر حكيم مجيد ماهر هادي آمنة رحمة نجاة فهمي إخلاص الطيب الفاتح الهادي المنصف الحبيب الصادق الطاهر المصطفى الحسين الحسن
   will mark bill grace frank sue pat rose joy dawn ray rob jack nick faith hope jean penny
 `)
