@@ -20,6 +20,8 @@ export type ProcessReply =
 
 export interface SpeechProcessOptions {
   entryUrl?: URL
+  /** Node's options for the process. By default they are the parent's. */
+  execArgv?: string[]
   /** The process is killed after this long without a result or a progress message. */
   timeoutMs?: number
 }
@@ -36,9 +38,9 @@ export class SpeechProcessClient {
   private exitReason?: string
   private handleReply?: (reply: ProcessReply) => void
 
-  constructor({ entryUrl = ENTRY_URL, timeoutMs = TIMEOUT_MS }: SpeechProcessOptions) {
+  constructor({ entryUrl = ENTRY_URL, execArgv, timeoutMs = TIMEOUT_MS }: SpeechProcessOptions) {
     this.timeoutMs = timeoutMs
-    this.child = fork(entryUrl, { stdio: ['ignore', 'ignore', 'inherit', 'ipc'] })
+    this.child = fork(entryUrl, { execArgv, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] })
     this.child.on('message', (reply: ProcessReply) => this.handleReply?.(reply))
     this.exit = new Promise<string>((resolve) => {
       this.child.on('exit', (code, signal) => resolve(`exited with ${signal ?? `code ${code}`}`))
