@@ -62,6 +62,7 @@ export function listLostText<Kind extends RecordKind>(
   loser: RecordOfKind<Kind>,
   winner: RecordOfKind<Kind> | null
 ): string[] {
+  if (!winner && 'segments' in loser && !loser.edited) return []
   const listText = TYPED_TEXT_READERS[kind]
   const keptLines = new Set(winner ? listText(winner) : [])
   return [...new Set(listText(loser))].flatMap((line) => (line && !keptLines.has(line) ? line : []))

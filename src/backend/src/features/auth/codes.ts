@@ -9,7 +9,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm'
 import { runTransaction } from '#src/db/database.ts'
 import type { ServerContext } from '#src/dependencies.ts'
 import { findOrCreateAccount } from '#src/features/account/service.ts'
-import { consumeRateLimit } from '#src/features/rateLimits/service.ts'
+import { consumeRateLimit, refundRateLimit } from '#src/features/rateLimits/service.ts'
 import { ApiError } from '#src/http/ApiError.ts'
 import { createCodeMessage } from './mail.ts'
 import { issueTokens } from './sessions.ts'
@@ -50,6 +50,7 @@ export async function sendSignInCode(
   try {
     await sendMail(createCodeMessage(email, code))
   } catch (cause) {
+    for (const limit of EMAIL_LIMITS) await refundRateLimit(database, limit, email)
     throw new ApiError(503, 'mail_unavailable', 'The mail server did not accept the message', {
       cause,
     })

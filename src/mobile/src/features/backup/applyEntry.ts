@@ -44,10 +44,7 @@ async function removeRecordingContent(
   for (const { kind, id } of ownedKeys) {
     const record = (await findLocalVersion(scope, kind, id))?.record
     if (!record) continue
-    const isUntouchedTranscript = 'segments' in record && !record.edited
-    if (!isUntouchedTranscript && (await checkChangePending(scope, { kind, id }))) {
-      await keepLostText(scope, kind, record, null)
-    }
+    if (await checkChangePending(scope, { kind, id })) await keepLostText(scope, kind, record, null)
     await dequeueChange(scope, { kind, id, updatedAt: record.updatedAt })
     await removeRecordRow(scope, kind, id, deletion.updatedAt)
   }

@@ -1,0 +1,74 @@
+import { DEFAULT_BRANDING } from '@tadween/domain/records/branding.ts'
+import { saveRecord } from '@tadween/mobile/db/records.ts'
+import { reinstateVersion } from '@tadween/mobile/features/backup/conflicts.ts'
+import { expect, test } from 'vitest'
+import {
+  addMeeting,
+  editRecord,
+  observeRequests,
+  readConflicts,
+  readRecord,
+  setUpPhoneTests,
+  syncPhones,
+} from './phoneActions.ts'
+
+const { launchAccountPhones } = await setUpPhoneTests()
+
+/** The second phone's clock is ahead, so its concurrent edits win. */
+async function shareMeeting() {
+  const [phone, laterPhone] = await launchAccountPhones(2)
+  laterPhone.conditions.clockSkewMs = 600_000
+  const { taskId } = await addMeeting(phone)
+  await syncPhones(phone, laterPhone)
+  return { phone, laterPhone, taskId }
+}
+
+const saveLetterhead = (phone, line) =>
+  phone.database.write((scope) =>
+    saveRecord(scope, 'branding', { ...DEFAULT_BRANDING, letterheadLines: [line] })
+  )
+
+test.each([true, false])(
+  'text that loses stays on its phone and can be reinstated (already backed up: %s)',
+  async (isBackedUp) => {
+    const { phone, laterPhone, taskId } = await shareMeeting()
+    await editRecord(phone, 'task', taskId, { title: 'إرسال الميزانية' })
+    await editRecord(laterPhone, 'task', taskId, { title: 'Review the budget' })
+    if (isBackedUp) await syncPhones(phone)
+    await syncPhones(laterPhone, phone)
+    expect((await readRecord(phone, 'task', taskId)).title).toBe('Review the budget')
+    const conflicts = await readConflicts(phone)
+    expect(conflicts).toMatchObject([{ kind: 'task', lostLines: ['إرسال الميزانية'] }])
+
+    await phone.database.write((scope) => reinstateVersion(scope, conflicts[0]))
+    await syncPhones(phone, laterPhone)
+    expect((await readRecord(laterPhone, 'task', taskId)).title).toBe('إرسال الميزانية')
+    expect(await readConflicts(phone)).toMatchObject([{ lostLines: ['Review the budget'] }])
+    expect(await readConflicts(laterPhone)).toEqual([])
+  }
+)
+
+test('edits made in turn are no conflict, also after a lost reply', async () => {
+  const { phone, laterPhone, taskId } = await shareMeeting()
+  await editRecord(phone, 'task', taskId, { title: 'first' })
+  observeRequests(phone, ({ route }) => route === 'POST /backup/changes' && 'dropReply')
+  await expect(syncPhones(phone)).rejects.toThrow('POST /backup/changes')
+  observeRequests(phone)
+  await editRecord(phone, 'task', taskId, { title: 'second' })
+  await syncPhones(phone, laterPhone)
+  await editRecord(laterPhone, 'task', taskId, { title: 'third' })
+  await syncPhones(laterPhone, phone)
+  expect((await readRecord(phone, 'task', taskId)).title).toBe('third')
+  expect([...(await readConflicts(phone)), ...(await readConflicts(laterPhone))]).toEqual([])
+})
+
+test("a lost phone's letterhead stays recoverable on the new phone whose own replaced it", async () => {
+  const { phone, laterPhone } = await shareMeeting()
+  await saveLetterhead(phone, 'جامعة المثال')
+  await syncPhones(phone)
+  await saveLetterhead(laterPhone, 'Draft')
+  await syncPhones(laterPhone)
+  expect(await readConflicts(laterPhone)).toMatchObject([
+    { kind: 'branding', lostLines: ['جامعة المثال'] },
+  ])
+})
