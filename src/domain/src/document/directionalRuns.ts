@@ -17,8 +17,10 @@ const ARABIC_LETTER = new RegExp(`[${ARABIC_LETTERS}]`)
 const WORD = `[${LATIN_LETTERS}\\d]+`
 /** ASCII spaces and punctuation, without brackets and quotation marks, which must stay paired. */
 const JOINER = `[ !#-'*-/:-@\\\\_~’\u00A0]{1,4}`
+/** A count after a clause break belongs to the Arabic word that follows it. */
+const ARABIC_COUNT = ` ?[-.,:;] [\\d.,%]{1,20} [${ARABIC_LETTERS}]`
 const BRACKETED = ` ?\\([ -'*-~]{1,80}\\)`
-const LATIN_PHRASE = `[@#]?(?:\\d{1,12}[-/._]?)?[${LATIN_LETTERS}](?:${BRACKETED}|(?:${JOINER})?${WORD})*[%+#/]*`
+const LATIN_PHRASE = `[@#]?(?:\\d{1,12}[-/._]?)?[${LATIN_LETTERS}](?:${BRACKETED}|(?!${ARABIC_COUNT})(?:${JOINER})?${WORD})*[%+#/]*`
 const PHONE_NUMBER = `[+0]\\d{1,4}(?:[ -]\\d{2,8}){2,5}`
 const NUMBER = `[$€£]?\\d+(?:[-.,:/]\\d+)*(?:[-/]?[A-Za-z]\\w*)?%?`
 /** A sign belongs to a number only after a space or bracket, which the first group captures. */

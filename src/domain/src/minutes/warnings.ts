@@ -113,6 +113,8 @@ export function listWarnings(template: Template, storedMinutes: Minutes): Minute
     const isMissing =
       section.isRequired &&
       !section.isHidden &&
+      // The approving authority fills this in by hand, after the minutes are sent.
+      section.id !== 'endorsement' &&
       !hasSectionContent(section, minutes) &&
       !minutes.sections[section.id]?.isConfirmedEmpty
     const warnings = checkSection(section, template, minutes)

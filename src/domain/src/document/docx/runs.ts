@@ -1,4 +1,4 @@
-import { CheckBox, PageNumber, TextRun, type ParagraphChild } from 'docx'
+import { PageNumber, TextRun, type ParagraphChild } from 'docx'
 import { getLanguageDirection, type Direction } from '../../text/direction.ts'
 import { DIRECTIONAL_MARKS, splitDirectionalRuns, type DirectionalRun } from '../directionalRuns.ts'
 import type { MinutesDocument, Span } from '../model.ts'
@@ -40,7 +40,10 @@ export function createRuns(
       children.push(new TextRun({ ...format, rightToLeft, children: [FIELD_CODES[field]] }))
       continue
     }
-    if (isTicked !== undefined) children.push(new CheckBox({ checked: isTicked }))
+    if (isTicked !== undefined) {
+      // A character shows in every viewer, which a content control does not.
+      children.push(new TextRun({ text: isTicked ? '☒' : '☐', font: 'Segoe UI Symbol' }))
+    }
     const spacedText = isTicked === undefined ? text : `\u00A0${text}`
     for (const run of splitDirectionalRuns(spacedText, baseDirection, digitStyle)) {
       children.push(
