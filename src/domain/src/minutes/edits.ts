@@ -53,16 +53,21 @@ export function editItem(
 ): Minutes {
   const storedItems = listItems(minutes, collection)
   const items = storedItems.some(({ id }) => id === item.id) ? storedItems : [...storedItems, item]
+  function applyChange(storedItem: Item): Item {
+    const editedItem = markAsEdited(change(storedItem))
+    if (storedItem.valueOrigin !== 'ai') return editedItem
+    return { ...editedItem, generatedText: getItemText(collection, storedItem) }
+  }
   return setItems(
     setConfirmedEmpty(minutes, collection, false),
     collection,
-    items.map((other) => (other.id === item.id ? markAsEdited(change(other)) : other))
+    items.map((other) => (other.id === item.id ? applyChange(other) : other))
   )
 }
 
 export function deleteItem(minutes: Minutes, collection: string, item: Item): Minutes {
   const { id, sourceRange } = item
-  const text = getItemText(collection, item)
+  const text = item.generatedText ?? getItemText(collection, item)
   const items = listItems(minutes, collection).filter((other) => other.id !== id)
   const deletedItems = text || sourceRange ? [{ id, collection, text, sourceRange }] : []
   return {

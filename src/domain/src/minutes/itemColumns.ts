@@ -17,7 +17,7 @@ import type { Item } from './items.ts'
 /** One editable value of an item or of a field group. */
 export interface ItemColumn extends Column {
   /** Narrows `type`. A `count` is a non-negative integer, and a `flag` is `true` or empty. */
-  subtype?: 'paragraph' | 'person' | 'role' | 'agendaItem' | 'count' | 'flag'
+  subtype?: 'line' | 'paragraph' | 'person' | 'role' | 'agendaItem' | 'count' | 'flag'
   isRequired?: boolean
 }
 
@@ -62,7 +62,7 @@ export function listItemColumns(section: Section): readonly ItemColumn[] {
       return [TEXT, AGENDA_ITEM]
     case 'attendance':
       return [
-        defineColumn('name', ATTENDANCE_COLUMN_LABELS.name),
+        defineColumn('name', ATTENDANCE_COLUMN_LABELS.name, { subtype: 'line' }),
         defineColumn('status', ATTENDANCE_COLUMN_LABELS.status, {
           choices: createChoices(ATTENDANCE_STATUS_LABELS),
           isRequired: true,

@@ -9,6 +9,7 @@ import {
   type FieldValue,
   type Minutes,
   type MinutesItem,
+  type Provenance,
   type SectionContent,
   type TableRow,
   type TextItem,
@@ -101,4 +102,12 @@ export function combineFields(
 export function getItemText(collection: string, { name, text, owner, cells }: Item): string {
   if (!cells) return name ?? [text, owner].filter(Boolean).join(' ')
   return (collection === FOLLOW_UP_SECTION_ID && cells.decision) || Object.values(cells).join(' ')
+}
+
+/** Every item and field, including those of earlier templates. */
+export function listValues(minutes: Minutes): (Provenance & Partial<Item & FieldValue>)[] {
+  return [
+    ...listCollections(minutes).flatMap((collection) => listItems(minutes, collection)),
+    ...listFieldGroups(minutes).flatMap((group) => Object.values(getFields(minutes, group))),
+  ]
 }

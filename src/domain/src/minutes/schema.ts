@@ -24,7 +24,12 @@ const provenanceShape = {
   /** The counterpart in the other language's minutes was changed or deleted. */
   isOutOfDate: z.boolean().optional(),
 }
-const itemShape = { id: z.string().min(1).max(64), ...provenanceShape }
+const itemShape = {
+  id: z.string().min(1).max(64),
+  ...provenanceShape,
+  /** The AI's wording before the user's first edit, by which a re-run recognises the item. */
+  generatedText: z.string().optional(),
+}
 const textItemShape = { ...itemShape, text: z.string() }
 const topicItemShape = { ...textItemShape, agendaItemId: z.string().optional() }
 

@@ -1,5 +1,6 @@
 import { startAccountService } from '#src/features/auth/accountService.ts'
 import { startBackup } from '#src/features/backup/backupService.ts'
+import { startMinutesAutosave } from '#src/features/minutes/autosaveService.ts'
 import { startPlans } from '#src/features/plans/plansService.ts'
 import { startProcessing } from '#src/features/processing/processingService.ts'
 import { startRecorderController } from '#src/features/recorder/recorderController.ts'
@@ -27,5 +28,6 @@ export async function startAppServices(platform: PlatformServices) {
     plans: startPlans(core),
     recorder: startRecorderController(core),
     processing: startProcessing(core),
+    minutesAutosave: startMinutesAutosave(core),
   }
 }

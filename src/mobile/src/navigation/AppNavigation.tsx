@@ -11,6 +11,7 @@ import { BackupScreen } from '#src/screens/BackupScreen.tsx'
 import { PlansScreen } from '#src/screens/PlansScreen.tsx'
 import { RecorderScreen } from '#src/screens/RecorderScreen.tsx'
 import { RecordingDetailScreen } from '#src/screens/RecordingDetailScreen.tsx'
+import { TemplatePickerScreen } from '#src/screens/TemplatePickerScreen.tsx'
 import { ColorSchemeContext } from '#src/theme/theme.ts'
 import { PALETTES, type ColorScheme } from '#src/theme/tokens.ts'
 import { createLinking } from './linking.ts'
@@ -46,6 +47,7 @@ export function AppNavigation() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recorder" component={RecorderScreen} />
         <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
+        <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Branding" component={BrandingScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />

@@ -1,35 +1,48 @@
+import type { Language } from '@tadween/domain/language.ts'
 import { applyComputedValues } from '@tadween/domain/minutes/computedValues.ts'
 import { getMinutesTemplate } from '@tadween/domain/minutes/minutesTemplate.ts'
 import type { Minutes } from '@tadween/domain/minutes/schema.ts'
 import type { Branding } from '@tadween/domain/records/branding.ts'
 import type { Template } from '@tadween/domain/templates/types.ts'
 import { useMemo } from 'react'
+import { useStore } from 'zustand'
+import { useApp } from '#src/app/AppContext.ts'
 import { useDatabaseQuery } from '#src/db/useDatabaseQuery.ts'
 import { getBranding } from '#src/features/branding/repository.ts'
-import { findCurrentMinutes } from './repository.ts'
+import { findCurrentMinutes, findOtherVersion } from './repository.ts'
 
 export interface MinutesView {
   template: Template
   /** With computed values, and with the edits that could not be saved yet. */
   minutes: Minutes
+  otherVersion: Minutes | null
   yearCalendar: Branding['decisionYearCalendar']
 }
 
-/** `view` is null until `query` has loaded, and when the recording has no minutes. */
-export function useMinutesView(recordingId: string) {
+/**
+ * The current minutes, or the version in `language` when that is given. `view` is null until
+ * `query` has loaded, and when the recording has no minutes.
+ */
+export function useMinutesView(recordingId: string, language?: Language) {
   const { data: yearCalendar = 'gregorian' } = useDatabaseQuery(
     ['decisionYearCalendar'],
     async (scope) => (await getBranding(scope)).decisionYearCalendar
   )
-  const query = useDatabaseQuery(['currentMinutes', recordingId], (scope) =>
-    findCurrentMinutes(scope, recordingId)
-  )
-  const storedMinutes = query.data
+  const query = useDatabaseQuery(['minutesVersions', recordingId], async (scope) => {
+    const current = await findCurrentMinutes(scope, recordingId)
+    return { current, other: current && (await findOtherVersion(scope, current)) }
+  })
+  const { current = null, other = null } = query.data ?? {}
+  const [stored, otherVersion] =
+    other && other.language === language ? [other, current] : [current, other]
+  const unsavedEdits = useStore(useApp().minutesAutosave.store, (state) => state.failure?.edits)
   const view = useMemo((): MinutesView | null => {
-    if (!storedMinutes) return null
-    const minutes = storedMinutes
+    if (!stored) return null
+    const minutes = (unsavedEdits ?? [])
+      .filter(({ minutesId }) => minutesId === stored.id)
+      .reduce((result, { edit }) => edit(result), stored)
     const template = getMinutesTemplate(minutes)
-    return { template, minutes: applyComputedValues(template, minutes), yearCalendar }
-  }, [storedMinutes, yearCalendar])
+    return { template, minutes: applyComputedValues(template, minutes), otherVersion, yearCalendar }
+  }, [stored, otherVersion, unsavedEdits, yearCalendar])
   return { query, view }
 }

@@ -6,6 +6,7 @@ import { useApp } from '#src/app/AppContext.ts'
 import { AppText } from '#src/components/AppText.tsx'
 import { Banner } from '#src/components/Banner.tsx'
 import { updateRecord } from '#src/db/records.ts'
+import { MeetingSetupRows } from '#src/features/minutes/MeetingSetupRows.tsx'
 import { LanguageHintField } from '#src/features/recorder/LanguageHintField.tsx'
 import type { LocalRecording } from '#src/features/recordings/repository.ts'
 
@@ -30,6 +31,7 @@ export function ProcessingOptions({ recording }: { recording: LocalRecording }) 
           )
         }
       />
+      <MeetingSetupRows recording={recording} />
       {health?.canTranslate === false && mayNeedTranslation && (
         <Banner icon="languages" message={t('processing.cannotTranslate')} />
       )}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { useApp } from '#src/app/AppContext.ts'
 import { MenuButton } from '#src/components/MenuButton.tsx'
 import { findRecord } from '#src/db/records.ts'
+import { ReplaceAllSheet } from '#src/features/minutes/ReplaceAllSheet.tsx'
 import { useJobStatus } from '#src/features/processing/useJobStatus.ts'
 import { deleteRecordingWithAudio, removeLocalAudio } from './audioStorage.ts'
 import { readSummary } from './queries.ts'
@@ -123,6 +124,9 @@ export function RecordingMenu({ recording }: { recording: LocalRecording }) {
           },
         ]}
       />
+      {openSheet === 'replace' && (
+        <ReplaceAllSheet recordingId={id} onClose={() => setOpenSheet(null)} />
+      )}
       {openSheet === 'details' && (
         <RecordingDetailsSheet recording={recording} onClose={() => setOpenSheet(null)} />
       )}
