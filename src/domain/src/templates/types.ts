@@ -134,6 +134,10 @@ export interface Template {
   firstAnnexSectionId?: string
   /** Rules for the language model that apply to the whole document, in English. */
   instructions?: string
+  /** The AI's text leaves out the names of people who did not attend. */
+  withholdsNames?: boolean
+  /** A sentence that holds one of these is hidden from the analyzer. */
+  excludedCues?: Cues
   /** In print order. */
   sections: readonly Section[]
   signatureRoles: readonly SignatureRole[]

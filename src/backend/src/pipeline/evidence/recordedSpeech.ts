@@ -1,5 +1,6 @@
 import type { Segment } from '@tadween/domain/records/transcript.ts'
-import { compileCues, hasCue } from '../language/cues.ts'
+import type { Cues } from '@tadween/domain/templates/types.ts'
+import { compileCues, compilePhrases, hasCue } from '../language/cues.ts'
 import { parsePhrase } from '../language/phrase.ts'
 import { listContentWords } from '../language/stems.ts'
 
@@ -26,7 +27,7 @@ const DECLARATION_WORD_COUNT = 4
  * Empties the text of unclear segments and of remarks declared off the record. Such a remark lasts
  * until the meeting returns to the record, or else to the end of the speaker's turn.
  */
-export function selectRecordedSpeech(segments: readonly Segment[]): Segment[] {
+export function selectRecordedSpeech(segments: readonly Segment[], excludedCues?: Cues): Segment[] {
   const phrases = segments.map((segment) => parsePhrase(segment.text))
   const isExcluded = segments.map((segment) => segment.isUnclear === true)
   phrases.forEach((phrase, index) => {
@@ -46,5 +47,15 @@ export function selectRecordedSpeech(segments: readonly Segment[]): Segment[] {
       isExcluded.fill(true, index, index + length)
     }
   })
-  return segments.map((segment, index) => (isExcluded[index] ? { ...segment, text: '' } : segment))
+  const exclusions = excludedCues && compilePhrases([...excludedCues.ar, ...excludedCues.en])
+  const removeExcluded = (text: string) =>
+    exclusions
+      ? text.replace(/[^.!?؟]+[.!?؟]*/g, (sentence) =>
+          hasCue(parsePhrase(sentence), exclusions) ? '' : sentence
+        )
+      : text
+  return segments.map((segment, index) => ({
+    ...segment,
+    text: isExcluded[index] ? '' : removeExcluded(segment.text),
+  }))
 }

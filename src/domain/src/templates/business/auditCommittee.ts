@@ -41,8 +41,8 @@ export const auditCommittee = defineTemplate({
         'The period presented, the key estimates and any change in accounting policy.',
       ],
       cues: [
-        'القوائم المالية|البيانات المالية|السياسات المحاسبية|التقديرات المحاسبية|الخسائر الائتمانية|الحسابات الختامية',
-        'financial statements|interim accounts|annual accounts|accounting policies|accounting estimates|expected credit losses',
+        'القوائم المالية|البيانات المالية|السياسات المحاسبية|التقديرات المحاسبية|الخسائر الائتمانية|الحسابات الختامية|الذمم المدينة|مخصص',
+        'financial statements|interim accounts|annual accounts|accounting policies|accounting estimates|expected credit losses|receivables|write off',
       ],
       columns: {
         period: {
@@ -69,8 +69,8 @@ export const auditCommittee = defineTemplate({
         "The auditor's opinion and confirmation of independence, in the auditor's own terms.",
       ],
       cues: [
-        'مراجع الحسابات|المراجع الخارجي|المدقق الخارجي|مراقب الحسابات|رأي غير متحفظ|أمور المراجعة|استقلال المراجع',
-        'external auditor|external auditors|audit opinion|unmodified opinion|key audit matter|key audit matters|auditor independence',
+        'مراجع الحسابات|المراجع الخارجي|المدقق الخارجي|مراقب الحسابات|رأي غير متحفظ|أمور المراجعة|استقلال المراجع|خطة المراجعة الخارجية',
+        'external auditor|external auditors|audit opinion|unmodified opinion|key audit matter|key audit matters|auditor independence|external audit|materiality',
       ],
       columns: {
         name: {

@@ -16,6 +16,14 @@ export const interviewPanel = defineTemplate({
   decisionNoun: 'recommendation',
   classification: 'restricted',
   firstAnnexSectionId: 'endorsement',
+  excludedCues: {
+    ar: 'عمره|عمرها|كبير في السن|كبيرة في السن|متزوج|متزوجة|أعزب|عزباء|مطلقة|حامل في|هي حامل|أولاده|أولادها|حالته الصحية|حالتها الصحية|مرض مزمن|ديانته|ديانتها|مذهبه|مذهبها|قبيلته|جنسيته|جنسيتها|أصله من|أصلها من'.split(
+      '|'
+    ),
+    en: 'years old|his age|her age|married|divorced|pregnant|his children|her children|has kids|medical condition|disability|religion|ethnicity|caste|nationality|originally from'.split(
+      '|'
+    ),
+  },
   instructions:
     "Record only job-related evidence and the panel's spoken scores. Omit a candidate's age, family, health, religion and origin even if they were spoken. Never score, total or rank candidates yourself. Candidates are not attendees.",
   sections: [

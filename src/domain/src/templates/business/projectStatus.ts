@@ -83,8 +83,8 @@ export const projectStatus = defineTemplate({
         'What has already happened and affects the project now.',
       ],
       cues: [
-        'المشكلات القائمة|سجل المشكلات|المشكلة الحالية|واجهتنا مشكلة|عندنا مشكلة|عنا مشكلة|حصلت مشكلة|صارت مشكلة',
-        'open issue|open issues|issue log|we have an issue|we ran into|the current issue',
+        'المشكلات القائمة|سجل المشكلات|المشكلة الحالية|واجهتنا مشكلة|عندنا مشكلة|عنا مشكلة|حصلت مشكلة|صارت مشكلة|أخطاء حرجة',
+        'open issue|open issues|issue log|we have an issue|we ran into|the current issue|critical bug|outage|timeout',
       ],
       columns: { issue: ['المشكلة', 'Issue'], impact: ['الأثر', 'Impact'], owner: COLUMNS.owner },
     }),

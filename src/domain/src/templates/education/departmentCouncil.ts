@@ -36,8 +36,8 @@ export const departmentCouncil = defineTemplate({
         'One row per request: appointment, promotion, sabbatical, scholarship or conference travel.',
       ],
       cues: [
-        'تفرغ علمي|التفرغ العلمي|طلب تفرغ|طالبة تفرغ|طالب تفرغ|اتصال علمي|طلب ترقية|ملف الترقية|حضور مؤتمر|المشاركة في مؤتمر|تمديد الابتعاث|تعيين معيد|طلب إعارة',
-        'sabbatical|study leave|promotion application|promotion file|conference travel|attend a conference|faculty appointment|secondment',
+        'تفرغ علمي|التفرغ العلمي|طلب تفرغ|طالبة تفرغ|طالب تفرغ|اتصال علمي|طلب ترقية|ملف الترقية|حضور مؤتمر|المشاركة في مؤتمر|تمديد الابتعاث|تعيين معيد|طلب إعارة|تمديد بعثة|الابتعاث|إجازة دراسية',
+        'sabbatical|study leave|promotion application|promotion file|conference travel|attend a conference|faculty appointment|secondment|scholarship extension',
       ],
       columns: {
         name: COLUMNS.name,
@@ -53,8 +53,8 @@ export const departmentCouncil = defineTemplate({
         'Research proposals, supervisors and examining committees. Give the thesis title verbatim.',
       ],
       cues: [
-        'خطة البحث|المقترح البحثي|رسالة الماجستير|رسالة ماجستير|رسالة الدكتوراه|لجنة المناقشة|لجنة مناقشة|تعيين مشرف|تغيير المشرف|تسجيل الرسالة',
-        "research proposal|thesis proposal|master's thesis|doctoral thesis|phd thesis|examining committee|thesis supervisor|external examiner",
+        'خطة البحث|المقترح البحثي|رسالة الماجستير|رسالة ماجستير|رسالة الدكتوراه|لجنة المناقشة|لجنة مناقشة|تعيين مشرف|تغيير المشرف|تسجيل الرسالة|طالب الماجستير|طالب الدكتوراه',
+        "research proposal|thesis proposal|master's thesis|doctoral thesis|phd thesis|examining committee|thesis supervisor|external examiner|graduate student",
       ],
       columns: {
         student: COLUMNS.student,
@@ -88,8 +88,8 @@ export const departmentCouncil = defineTemplate({
         'The final allocation only, not the alternatives discussed.',
       ],
       cues: [
-        'العبء التدريسي|الأعباء التدريسية|النصاب التدريسي|توزيع المقررات|توزيع المواد|توزيع الجداول|إسناد مقرر|ساعات تدريسية|بيدرس مادة|هيدرس مادة',
-        'teaching load|teaching loads|teaching allocation|course allocation|teaching hours|contact hours|will teach',
+        'العبء التدريسي|الأعباء التدريسية|النصاب التدريسي|توزيع المقررات|توزيع المواد|توزيع الجداول|إسناد مقرر|ساعات تدريسية|بيدرس مادة|هيدرس مادة|شعب الفصل|فتح شعبة|شعبتين',
+        'teaching load|teaching loads|teaching allocation|course allocation|teaching hours|contact hours|will teach|extra sections',
       ],
       columns: {
         name: COLUMNS.name,

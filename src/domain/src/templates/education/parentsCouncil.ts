@@ -23,6 +23,7 @@ export const parentsCouncil = defineTemplate({
   decisionNoun: 'recommendation',
   opening: FORMULAS.councilOpening,
   closing: FORMULAS.councilClosing,
+  withholdsNames: true,
   instructions:
     "These minutes go home to families, so use plain words. List only school staff and the council's officers as attendees. Never name a child, or the parent who raised a concern.",
   sections: [

@@ -80,8 +80,8 @@ export const schoolStaffMeeting = defineTemplate({
         'School-wide patterns, not individual cases.',
       ],
       cues: [
-        'السلوك والمواظبة|الانضباط المدرسي|غياب الطلاب|غياب الطالبات|نسبة الغياب|التأخر الصباحي|التنمر|الهروب من الحصص',
-        'student behaviour|student behavior|student absence|absence rate|late arrivals|truancy|bullying',
+        'السلوك والمواظبة|الانضباط المدرسي|غياب الطلاب|غياب الطالبات|نسبة الغياب|التأخر الصباحي|التنمر|الهروب من الحصص|الغياب والتأخير|التأخر عن الطابور|استدعاء ولي الأمر',
+        'student behaviour|student behavior|student absence|absence rate|late arrivals|truancy|bullying|lateness',
       ],
     }),
     defineTable('duty-roster', {
@@ -91,8 +91,8 @@ export const schoolStaffMeeting = defineTemplate({
         'Who covers assembly, break and dismissal, and on which day.',
       ],
       cues: [
-        'جدول المناوبة|المناوبة|جدول الإشراف|الإشراف اليومي|إشراف الفسحة|الاصطفاف الصباحي|طابور الصباح|مناوبة الفرصة',
-        'duty roster|duty rota|break duty|playground duty|gate duty|bus duty|lunch duty',
+        'جدول المناوبة|المناوبة|جدول الإشراف|الإشراف اليومي|إشراف الفسحة|الاصطفاف الصباحي|طابور الصباح|مناوبة الفرصة|الإشراف في الفسحة',
+        'duty roster|duty rota|break duty|playground duty|gate duty|bus duty|lunch duty|playground supervision',
       ],
       columns: { name: COLUMNS.name, day: ['اليوم', 'Day'], location: COLUMNS.location },
     }),

@@ -19,6 +19,7 @@ export const studentCaseConference = defineTemplate({
   layout: 'form',
   title: ['محضر دراسة حالة طالب', 'Minutes of a student case conference'],
   classification: 'restricted',
+  withholdsNames: true,
   instructions:
     'Never write the name of the student, in any section, action or title: write «الطالب» or "the student". Record observations with their source. Give no diagnosis or label of your own.',
   sections: [

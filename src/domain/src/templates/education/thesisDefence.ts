@@ -36,14 +36,14 @@ export const thesisDefence = defineTemplate({
         'As announced at the opening. Give the title verbatim, in its own language.',
       ],
       cues: [
-        'مناقشة رسالة|مناقشة الرسالة|مناقشة أطروحة|الرسالة المقدمة من|لنيل درجة|للحصول على درجة|عنوان الرسالة|تحت إشراف',
-        'thesis defence|thesis defense|thesis entitled|thesis titled|dissertation entitled|for the degree of|supervised by',
+        'مناقشة رسالة|مناقشة الرسالة|مناقشة أطروحة|الرسالة المقدمة من|لنيل درجة|للحصول على درجة|عنوان الرسالة|تحت إشراف|المشرف|المشرفة',
+        'thesis defence|thesis defense|thesis entitled|thesis titled|dissertation entitled|for the degree of|supervised by|the candidate is',
       ],
       columns: {
         student: {
           ...COLUMNS.student,
           cues: [
-            'المقدمة من الطالب|المقدمة من الطالبة|المقدمة من الباحث|المقدمة من الباحثة|رسالة الطالب|رسالة الطالبة',
+            'المقدمة من الطالب|المقدمة من الطالبة|المقدمة من الباحث|المقدمة من الباحثة|المقدمة من|رسالة الطالب|رسالة الطالبة',
             'submitted by|the candidate is|our candidate today is',
           ],
         },
@@ -75,8 +75,8 @@ export const thesisDefence = defineTemplate({
         'The research problem, method and main findings as the student presented them.',
       ],
       cues: [
-        'مشكلة البحث|مشكلة الدراسة|هدفت الدراسة|تهدف الدراسة|تهدف الرسالة|منهج الدراسة|عينة الدراسة|توصلت الدراسة|أظهرت النتائج|البحث بتاعي',
-        'research problem|research question|my thesis|this thesis examines|the study aims|the study found|my findings|the results show',
+        'مشكلة البحث|مشكلة الدراسة|هدفت الدراسة|تهدف الدراسة|تهدف الرسالة|منهج الدراسة|عينة الدراسة|توصلت الدراسة|أظهرت النتائج|البحث بتاعي|شملت العينة|المجموعة التجريبية|عرض الباحث|ملخص الرسالة',
+        'research problem|research question|my thesis|this thesis examines|the study aims|the study found|my findings|the results show|i looked at how|summary of the thesis',
       ],
     }),
     defineTable('examiner-questions', {
@@ -86,8 +86,8 @@ export const thesisDefence = defineTemplate({
         "Substantive questions and the student's answers, without courtesies or typographical remarks.",
       ],
       cues: [
-        'سؤالي الأول|سؤالي الثاني|سؤالي للباحث|سؤالي للباحثة|لماذا اخترت|ليش اخترت|ليه اخترت|كيف تفسر|كيف تفسرين|على أي أساس',
-        'my first question|my second question|my question is|why did you choose|how do you explain|how did you validate|can you justify',
+        'سؤالي الأول|سؤالي الثاني|سؤالي للباحث|سؤالي للباحثة|لماذا اخترت|ليش اخترت|ليه اخترت|كيف تفسر|كيف تفسرين|على أي أساس|ملاحظات المناقشين|أسئلة المناقشين',
+        'my first question|my second question|my question is|why did you choose|how do you explain|how did you validate|can you justify|examiner comments',
       ],
       columns: {
         examiner: ['المناقش', 'Examiner'],
@@ -103,8 +103,8 @@ export const thesisDefence = defineTemplate({
         'The verdict as announced after deliberation. Praise is not a verdict.',
       ],
       cues: [
-        'بعد المداولة|قررت اللجنة|قررت لجنة المناقشة|توصي اللجنة|أوصت اللجنة|قبول الرسالة|تسليم التعديلات',
-        'after deliberation|the committee has decided|the committee recommends|the examiners recommend|the verdict is|the thesis is accepted|corrections are due',
+        'بعد المداولة|قررت اللجنة|قررت لجنة المناقشة|توصي اللجنة|أوصت اللجنة|قبول الرسالة|تسليم التعديلات|منح الرسالة|تسليم النسخة المعدلة',
+        'after deliberation|the committee has decided|the committee recommends|the examiners recommend|the verdict is|the thesis is accepted|corrections are due|joint recommendation|corrected thesis',
       ],
       columns: {
         result: {
@@ -145,7 +145,10 @@ export const thesisDefence = defineTemplate({
             },
           },
         },
-        grade: { label: ['التقدير', 'Grade'], cues: ['بتقدير', 'with a grade of|the grade is'] },
+        grade: {
+          label: ['التقدير', 'Grade'],
+          cues: ['بتقدير|الرسالة تقدير', 'with a grade of|the grade is'],
+        },
         correctionDeadline: {
           label: ['موعد تسليم التعديلات', 'Correction deadline'],
           type: 'date',
@@ -170,8 +173,8 @@ export const thesisDefence = defineTemplate({
         'What the committee required and where in the thesis, without optional suggestions.',
       ],
       cues: [
-        'التعديلات المطلوبة|يجب تعديل|يلزم تعديل|إعادة صياغة|تحديث المراجع|لازم تعدل|لازم تعدلي|لازم تضيف|لازم تضيفي',
-        'required corrections|you must revise|you need to add|must be corrected|needs to be rewritten|update the references',
+        'التعديلات المطلوبة|يجب تعديل|يلزم تعديل|إعادة صياغة|تحديث المراجع|لازم تعدل|لازم تعدلي|لازم تضيف|لازم تضيفي|تعديل العنوان|نضيف إلى|الخطأ نفسه|تصحيح الجداول|النسخة المعدلة',
+        'required corrections|you must revise|you need to add|must be corrected|needs to be rewritten|update the references|list of corrections|ought to be in the thesis',
       ],
       columns: {
         chapterOrPage: ['الموضع', 'Chapter or page'],

@@ -45,7 +45,7 @@ export const bidEvaluationCommittee = defineTemplate({
         'One row for every bid received, with the state of its documents and bid bond.',
       ],
       cues: [
-        'الفحص النظامي|الضمان الابتدائي|ضمان ابتدائي|التأمين الابتدائي|كفالة دخول العطاء|الوثائق النظامية|شهادة الزكاة|أوراقها ناقصة',
+        'الفحص النظامي|الضمان الابتدائي|ضمان ابتدائي|التأمين الابتدائي|كفالة دخول العطاء|الوثائق النظامية|شهادة الزكاة|أوراقها ناقصة|التأكد من الضمان',
         'compliance check|bid bond|bid security|tender guarantee|statutory documents|tax certificate',
       ],
       columns: {

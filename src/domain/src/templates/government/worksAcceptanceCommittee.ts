@@ -76,8 +76,8 @@ export const worksAcceptanceCommittee = defineTemplate({
         'Only the items inspected, each with its test and result.',
       ],
       cues: [
-        'نتائج المعاينة|تمت معاينة|عاينت اللجنة|عاينا|تم اختبار|نتيجة الاختبار|مطابق للمواصفات|مطابقة للمواصفات|فحصنا|كشفنا على',
-        'we inspected|was inspected|were inspected|we tested|was tested|test results|meets the specification|conforms to',
+        'نتائج المعاينة|تمت معاينة|عاينت اللجنة|عاينا|تم اختبار|نتيجة الاختبار|مطابق للمواصفات|مطابقة للمواصفات|فحصنا|كشفنا على|الأعمال المدنية|الأعمال الكهربائية|الأعمال الميكانيكية',
+        'we inspected|was inspected|were inspected|we tested|was tested|test results|meets the specification|conforms to|civil works|electrical works',
       ],
       columns: {
         item: COLUMNS.item,

@@ -46,8 +46,8 @@ export const SECTIONS = {
       'Whether the previous minutes were said to be confirmed, and any amendment made to them.',
     ],
     cues: [
-      'المحضر السابق|محضر الجلسة السابقة|محضر الاجتماع السابق|محضر الجلسة الماضية|محضر الاجتماع الماضي|محضر الجلسة اللي فاتت|محضر الاجتماع اللي فات',
-      "previous minutes|minutes of the last meeting|minutes of the previous meeting|minutes of our last meeting|minutes from the last meeting|last meeting's minutes",
+      'المحضر السابق|محضر الجلسة السابقة|محضر الاجتماع السابق|محضر الجلسة الماضية|محضر الاجتماع الماضي|محضر الجلسة اللي فاتت|محضر الاجتماع اللي فات|التصديق على محضر|المصادقة على محضر|اعتماد محضر',
+      "previous minutes|minutes of the last meeting|minutes of the previous meeting|minutes of our last meeting|minutes from the last meeting|last meeting's minutes|minutes are approved|minutes were approved|minutes are confirmed|true record|accurate record",
     ],
   }),
   followUp: defineTable('follow-up', {
@@ -58,8 +58,8 @@ export const SECTIONS = {
     ],
     valueOrigin: 'computed',
     cues: [
-      'القرارات السابقة|التوصيات السابقة|التوجيهات السابقة|التكليفات السابقة|متابعة تنفيذ القرارات|قررنا في الاجتماع السابق|اتفقنا المرة الماضية|اتفقنا المرة اللي فاتت',
-      'matters arising|outstanding actions|previous action items|actions from the last meeting|last time we agreed|at the last meeting we decided',
+      'القرارات السابقة|التوصيات السابقة|التوجيهات السابقة|التكليفات السابقة|متابعة تنفيذ القرارات|قررنا في الاجتماع السابق|اتفقنا المرة الماضية|اتفقنا المرة اللي فاتت|السنة اللي فاتت قررنا|العام الماضي قررنا|سبق أن اتفقنا|سبق أن قرر|كان المجلس قد|في الجلسة الماضية|في الاجتماع الماضي',
+      'matters arising|outstanding actions|previous action items|actions from the last meeting|last time we agreed|at the last meeting we decided|decided back in|as i recall|at the last meeting',
     ],
     columns: {
       decision: ['البند السابق', 'Earlier item'],

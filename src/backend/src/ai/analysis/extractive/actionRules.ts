@@ -1,5 +1,5 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
-import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { isArabic, slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
 import {
   CLOSURE_CUES,
@@ -50,11 +50,14 @@ function selectOwners(...alternatives: string[][]): string[] {
 /** «يكلف فهد بإعداد الجدول», "Priya will instruct the solicitors". */
 function readAssignment(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source } = exchange
-  if (!source.folded.includes('@')) return undefined
+  if (!/@|clerk|secretary|treasurer/.test(source.folded)) return undefined
   const assignment = findAsserted(source, cues.ASSIGNMENT_CUES)
   const handover =
     findAsserted(source, cues.HANDOVER_CUES) ?? findAsserted(source, cues.VERB_FIRST_TASK_CUES)
-  const future = handover ? undefined : findAsserted(source, cues.FUTURE_TASK_CUES)
+  const future =
+    handover || matchesAny(source, REPORT_CUES, cues.PERSONAL_CUES)
+      ? undefined
+      : findAsserted(source, cues.FUTURE_TASK_CUES)
   const cue = assignment ?? handover ?? future
   if (!cue) return undefined
   return {
@@ -112,7 +115,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
   const weight =
     (acceptance?.weight ?? 0) +
     sumWeights(
-      [names.length > 0, 1],
+      [names.length > 0 || listSpeaker(acceptance?.reply).length > 0, 1],
       [isRequested || holder, 1],
       [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
       [mentionsWork(source), 1],
@@ -123,7 +126,10 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     isDated ||
     isHandedOn ||
     mentionsWork(source) ||
-    (acceptance?.weight === 2 && (names.length > 0 || hasDeadline(acceptance.reply, meetingDate)))
+    (acceptance?.weight === 2 &&
+      (names.length > 0 ||
+        matchesAny(acceptance.reply, cues.VOLUNTEER_CUES) ||
+        hasDeadline(acceptance.reply, meetingDate)))
   if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
 
   const reply = acceptance?.reply
@@ -140,6 +146,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     source,
     startIndex:
       cue?.endIndex ??
+      (call && call.endIndex - (isArabic(source.folded) ? 1 : 0)) ??
       (verb ? verb.endIndex - 1 : source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
     owners: selectOwners(
       names,
@@ -225,7 +232,10 @@ function readUnownedTask({
   if (!source) return undefined
   const startIndex = unowned?.endIndex
   const endsAtRecord =
-    source === utterance && record && countContentWords(source, startIndex, record.startIndex) >= 2
+    source === utterance &&
+    record &&
+    countContentWords(source, startIndex, record.startIndex) >
+      Math.max(1, countContentWords(source, record.endIndex))
   return { source, startIndex, endIndex: endsAtRecord ? record.startIndex : undefined, owners: [] }
 }
 

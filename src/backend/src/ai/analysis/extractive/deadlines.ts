@@ -2,7 +2,7 @@ import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { findSpokenDates } from '#src/pipeline/language/spokenDates.ts'
 import { findSpokenTimes } from '#src/pipeline/language/spokenTimes.ts'
-import { DEADLINE_LEAD_CUES, TIME_LIMIT_CUES } from './cues/actions.ts'
+import { DEADLINE_LEAD_CUES, DEADLINE_TAIL_CUES, TIME_LIMIT_CUES } from './cues/actions.ts'
 import { countContentWords } from './matching.ts'
 import { findTrailingIndex } from './quote.ts'
 import type { Utterance } from './utterances.ts'
@@ -31,7 +31,9 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
       const endIndex = tokens.findLastIndex((token) => token.start < offset + date.end) + 1
       const resolvedDate = date.resolve(meetingDate)
       const isLimit = hasCue(slicePhrase(utterance, startIndex - 3, endIndex + 2), TIME_LIMIT_CUES)
-      const isLast = countContentWords(utterance, endIndex) === 0
+      const isLast =
+        countContentWords(utterance, endIndex, findTrailingIndex(utterance, DEADLINE_TAIL_CUES)) ===
+        0
       return {
         spokenDate: text.slice(date.start, date.end),
         isResolved: resolvedDate !== undefined,

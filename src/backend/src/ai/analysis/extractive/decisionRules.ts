@@ -1,5 +1,5 @@
 import { VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
-import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
+import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import { COMPLETION_CUES } from './cues/actions.ts'
 import * as cues from './cues/decisions.ts'
 import {
@@ -9,6 +9,7 @@ import {
   RECALL_CUES,
   REPORT_CUES,
 } from './cues/discourse.ts'
+import { TOPIC_CUES } from './cues/meeting.ts'
 import { readTally } from './findVote.ts'
 import {
   countContentWords,
@@ -23,7 +24,7 @@ import type { Utterance } from './utterances.ts'
 
 export interface Deliberation {
   utterance: Utterance
-  /** What was said since the last decision, task or topic, the nearest first. */
+  /** What was said since the last decision or task, the nearest first. */
   preceding: Utterance[]
   next?: Utterance
   /** A task or the next topic follows, so the utterance is the last word on its subject. */
@@ -81,10 +82,50 @@ function readRuling({
   )
     return undefined
   if (countSubjectWords(utterance) < 2) return undefined
-  const startIndex = [ruling?.startIndex, reversal?.endIndex].find(
+  const formulaEnds = [cues.ADOPTION_CUES, cues.VOTE_CALL_CUES].map(
+    (formulaCues) => matchCues(utterance, formulaCues)[0]?.endIndex
+  )
+  const startIndex = [ruling?.startIndex, reversal?.endIndex, ...formulaEnds].find(
     (index) => index !== undefined && countContentWords(utterance, index) >= 4
   )
   return { text: quoteSentence(utterance, startIndex), sources: [utterance] }
+}
+
+/** The nearest proposal that nobody turned down. The firmer the adoption, the wider the search. */
+function findProposal(
+  adoption: Utterance,
+  preceding: readonly Utterance[],
+  { isFormal, isAdopted, isClosing }: Record<'isFormal' | 'isAdopted' | 'isClosing', boolean>
+): Utterance | undefined {
+  const statements: Utterance[] = []
+  for (const [distance, earlier] of preceding.entries()) {
+    if (matchesAny(earlier, cues.OBJECTION_CUES)) {
+      // A vote can carry a motion over an objection. A nod cannot.
+      if (isFormal || earlier.segmentIndexes[0] === adoption.segmentIndexes[0]) continue
+      break
+    }
+    const isTopic = matchesAny(earlier, TOPIC_CUES)
+    const wordCount =
+      earlier.tokens.length > MAX_PROPOSAL_WORD_COUNT ? 0 : countSubjectWords(earlier)
+    const isNear = distance < (isAdopted ? PROPOSAL_DISTANCE : 2)
+    if (wordCount >= 2 && (isFormal || isNear) && matchesAny(earlier, cues.MOTION_CUES))
+      return earlier
+    if (isTopic)
+      return statements[0] ?? (isFormal && isNear && wordCount >= 2 ? earlier : undefined)
+    if (wordCount < 2 || !isNear || isProcedural(earlier)) continue
+    // An answer to "what do you think?" is the proposal, and the question is not.
+    const isAnswered =
+      earlier.isQuestion &&
+      statements.some(({ stems }) => countSharedStems(stems, adoption.stems) > 0)
+    if (!isAnswered && matchesAny(earlier, cues.PROPOSAL_CUES)) return earlier
+    if (!isClosing || distance >= ADJACENT_DISTANCE || earlier.isQuestion || !isConcise(earlier))
+      continue
+    if (matchesAny(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
+    if (isAdopted && wordCount >= 3) statements.push(earlier)
+  }
+  return (
+    statements.find(({ stems }) => countSharedStems(stems, adoption.stems) > 0) ?? statements[0]
+  )
 }
 
 /** "Agreed" after a proposal. The proposal supplies the wording. */
@@ -100,46 +141,23 @@ function readAdoption({
   if (!isConcise(utterance) || (!isAdopted && matchesAny(utterance, cues.OBJECTION_CUES)))
     return undefined
 
-  const listWithin = (distance: number, proposalCues?: RegExp) =>
-    preceding
-      .slice(0, distance)
-      .filter((earlier) => (proposalCues ? matchesAny(earlier, proposalCues) : !earlier.isQuestion))
-      .filter(
-        (earlier) =>
-          earlier.tokens.length <= MAX_PROPOSAL_WORD_COUNT &&
-          (proposalCues ?? isConcise(earlier)) &&
-          (!isProcedural(earlier) || matchesAny(earlier, cues.VOTE_CALL_CUES))
-      )
-      .filter((earlier) => countSubjectWords(earlier) >= (proposalCues ? 2 : 3))
-  const stems = collectStems(utterance)
-  const statements =
-    isFormal || isLastWord || matchesAny(next, cues.ADOPTION_CUES)
-      ? listWithin(isAdopted ? ADJACENT_DISTANCE : 1)
-      : []
-  const proposal =
-    listWithin(isFormal ? preceding.length : PROPOSAL_DISTANCE, cues.MOTION_CUES)[0] ??
-    listWithin(isAdopted ? PROPOSAL_DISTANCE : 2, cues.PROPOSAL_CUES)[0] ??
-    statements.find((earlier) => countSharedStems(stems, collectStems(earlier)) > 0) ??
-    statements.find((earlier) => isAdopted || matchesAny(earlier, cues.COURSE_OF_ACTION_CUES))
+  const isClosing = isFormal || isLastWord || matchesAny(next, cues.ADOPTION_CUES)
+  const proposal = findProposal(utterance, preceding, { isFormal, isAdopted, isClosing })
   if (!proposal) return undefined
-  const replies = preceding
-    .slice(0, preceding.indexOf(proposal))
-    .filter((reply) => reply.segmentIndexes[0] !== utterance.segmentIndexes[0])
-  if (!isFormal && replies.some((reply) => matchesAny(reply, cues.OBJECTION_CUES))) return undefined
 
-  const [cue] = [
-    ...matchCues(proposal, cues.MOTION_CUES),
-    ...matchCues(proposal, cues.PROPOSAL_CUES),
-  ]
+  const [cue] = [cues.MOTION_CUES, TOPIC_CUES, cues.PROPOSAL_CUES].flatMap((leadCues) =>
+    matchCues(proposal, leadCues)
+  )
   const isLeadIn =
     cue &&
     countContentWords(proposal, 0, cue.startIndex) <= 1 &&
     countContentWords(proposal, cue.endIndex) >= 2
   const wording = quoteSentence(proposal, isLeadIn ? cue.endIndex : 0)
-  // The proposal's words alone would say the opposite of a refusal.
-  const isRefused = findAsserted(utterance, cues.REJECTION_CUES)
+  // A topic's title, or a proposal that was refused, does not say the outcome by itself.
+  const needsOutcome =
+    findAsserted(utterance, cues.REJECTION_CUES) ?? matchesAny(proposal, TOPIC_CUES)
   return {
-    text: isRefused ? `${quoteSentence(proposal)} ${quoteSentence(utterance)}` : wording,
+    text: needsOutcome ? `${wording} ${quoteSentence(utterance)}` : wording,
     sources: [proposal, utterance],
   }
 }
@@ -186,7 +204,9 @@ function readConclusion({
     cues.MOTION_CUES
   )
   if (isVoid || isProcedural(utterance) || matchesAny(next, cues.OBJECTION_CUES)) return undefined
-  return { text: quoteSentence(utterance), sources: [utterance] }
+  const [call] = matchCues(utterance, cues.VOTE_CALL_CUES)
+  const startIndex = call && countContentWords(utterance, call.endIndex) >= 3 ? call.endIndex : 0
+  return { text: quoteSentence(utterance, startIndex), sources: [utterance] }
 }
 
 export function readDecision(deliberation: Deliberation): DecisionStatement | undefined {

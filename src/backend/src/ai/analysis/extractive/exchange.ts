@@ -30,7 +30,7 @@ const MAX_REPLY_WORD_COUNT = 20
 const TASK_STEMS = collectStems(cues.TASK_WORDS)
 
 export function mentionsWork(utterance: Utterance): boolean {
-  return countSharedStems(collectStems(utterance), TASK_STEMS) > 0
+  return countSharedStems(utterance.stems, TASK_STEMS) > 0
 }
 
 /** "Today" is too common in speech to show that a task is being set. */

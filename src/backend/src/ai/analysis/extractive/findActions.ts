@@ -11,7 +11,7 @@ import { CONCLUSION_CUES } from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
-import { followsRefusal, type Exchange } from './exchange.ts'
+import { followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
 import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
@@ -114,6 +114,13 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     const isCorrection =
       matchesAny(utterance, REASSIGNMENT_CUES) ||
       (task.owners.length > 0 && (followsRefusal(exchange) || repeatsLastTask))
+    // "You take it instead" is worded by the assignment that it corrects.
+    const isAnaphoric =
+      task.startIndex === undefined ||
+      countContentWords(task.source, task.startIndex) < 3 ||
+      !mentionsWork(task.source)
+    if (isCorrection && sinceLastTask && isAnaphoric)
+      action.text = actions.at(-1)?.text ?? action.text
     const [owner, ...otherOwners] = task.owners
     actions.push(
       { ...action, owner, isCorrection },

@@ -2,6 +2,7 @@ import type { TopicCandidate } from '../candidates.ts'
 import { RULING_CUES, VOTE_CALL_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, OTHER_BUSINESS_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { countContentWords, followsPunctuation, matchCues, matchesAny } from './matching.ts'
+import { isConcise } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
@@ -26,7 +27,8 @@ function quoteTopic(utterance: Utterance, startIndex: number): string {
       index - startIndex >= MAX_TOPIC_WORD_COUNT
     )
   })
-  return quoteWords(utterance, startIndex, endIndex < 0 ? undefined : endIndex)
+  const articleCount = tokens[startIndex]?.value === 'the' ? 1 : 0
+  return quoteWords(utterance, startIndex + articleCount, endIndex < 0 ? undefined : endIndex)
 }
 
 export function findTopics(utterances: readonly Utterance[]): TopicCandidate[] {
@@ -45,7 +47,7 @@ export function findTopics(utterances: readonly Utterance[]): TopicCandidate[] {
     )
     const hasTopic = countContentWords(utterance, endIndex) > 0
     const source = hasTopic ? utterance : utterances[index + 1]
-    if (!source || (!hasTopic && source.isQuestion)) return []
+    if (!source || !isConcise(source) || (!hasTopic && source.isQuestion)) return []
     const quote = quoteTopic(source, hasTopic ? endIndex : 0)
     const followsVerb =
       hasTopic &&

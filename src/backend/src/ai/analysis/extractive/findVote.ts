@@ -45,7 +45,9 @@ export function readTally(utterance: Utterance): Vote | undefined {
     }
   }
   const counts = after.length > before.length ? after : before
-  return counts.length >= 2 ? Object.fromEntries(counts) : undefined
+  return counts.length >= 2 && counts.some(([, count]) => count > 0)
+    ? Object.fromEntries(counts)
+    : undefined
 }
 
 /** Combines the tally and the result that `utterances` state. Nothing is inferred from silence. */

@@ -1,10 +1,11 @@
 import { findCues } from '#src/pipeline/language/cues.ts'
-import { slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
+import { isArabic, slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { findNumbers } from '#src/pipeline/language/spokenNumbers.ts'
 import { LEAD_IN_CUES, TRAILING_CUES } from './cues/discourse.ts'
 import { countLeadingTokens, type Utterance } from './utterances.ts'
 
-const HESITATION_PATTERN = /[,،]? (?:u[mh]+|erm?|[mh]m+|يعني|[اإ]?مم+)[,،]?(?= )/giu
+const HESITATION_PATTERN =
+  /[,،]? (?:u[mh]+|erm?|[mh]m+|يعني(?=[,،])|(?<= و )يعني|[اإ]?مم+)[,،]?(?= )/giu
 const STUTTER_PATTERN = /(?<![^ ])(\p{L}+(?:['’ ]\p{L}+)?)(?:[,،]? \1)+(?![^ ,،.])/giu
 
 /** The index from which consecutive matches of `cues` cover the rest of `phrase`. */
@@ -26,13 +27,17 @@ export function quoteWords(utterance: Utterance, startIndex = 0, endIndex?: numb
     .replace(/\s+/g, ' ')
     .replace(HESITATION_PATTERN, '')
     .replace(STUTTER_PATTERN, (stutter, word) => (findNumbers(word).length > 0 ? stutter : word))
-    .replace(/^و(?=ال(?!د)|[يتن]\S{3}|قرر|اتفق|وافق)(?!تير)/, '')
+    .replace(
+      /^و(?=ال(?!د)|[يتن]\S{3}|قرر|اتفق|وافق|لازم|مطلوب|عايز|محتاج|خاص|بدنا|بدها|عند|انا|أنا|في )(?!تير)/,
+      ''
+    )
     .replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase())
 }
 
 export function quoteSentence(utterance: Utterance, startIndex = 0, endIndex?: number): string {
   const words = quoteWords(utterance, startIndex, endIndex)
-  return words && `${words}.`
+  const questionMark = isArabic(words) ? '؟' : '?'
+  return words && words + (utterance.isQuestion && startIndex === 0 ? questionMark : '.')
 }
 
 /** Removes the preposition that ties a quote to its cue, as in «يكلف فهد بإعداد…». */

@@ -10,6 +10,7 @@ import {
   type Phrase,
 } from '#src/pipeline/language/phrase.ts'
 import { ATTENDANCE_CUES } from '#src/pipeline/language/procedureCues.ts'
+import { collectStems } from '#src/pipeline/language/stems.ts'
 import { ASSIGNMENT_CUES, FUTURE_TASK_CUES } from './cues/actions.ts'
 import { RULING_CUES } from './cues/decisions.ts'
 import {
@@ -38,6 +39,7 @@ export interface Utterance extends Phrase<NameToken> {
   /** The tokens after lead-ins such as "okay, so". They start at `bodyIndex`. */
   body: Phrase<NameToken>
   bodyIndex: number
+  stems: ReadonlySet<string>
 }
 
 type Draft = Pick<Utterance, 'text' | 'tokens' | 'segmentIndexes' | 'speaker' | 'isRollCall'>
@@ -155,7 +157,7 @@ function createUtterance(draft: Draft): Utterance {
   const isTagQuestion =
     /[,،] (okay|ok|yes|yeah|all right|alright|تمام|ماشي|زين|طيب|واضح)[?؟]$/i.test(draft.text)
   const isQuestion = (hasQuestionMark && !isTagQuestion) || hasCue(body, QUESTION_CUES)
-  return { ...draft, ...phrase, body, bodyIndex, isQuestion }
+  return { ...draft, ...phrase, body, bodyIndex, isQuestion, stems: collectStems(phrase) }
 }
 
 /** Splits run-on speech before each cue that opens a new item. */

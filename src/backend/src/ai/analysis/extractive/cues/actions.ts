@@ -21,7 +21,7 @@ export const ASSIGNMENT_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, ${TAKE_ON} [*] @ [و @]
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
-  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
+  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
   @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
   action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
 `)
@@ -44,11 +44,11 @@ export const FUTURE_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*)
 `)
 export const PRESENT_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} [ب](ي|ت)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
+  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
 `)
 /** In formal Arabic the verb precedes its subject. */
 export const VERB_FIRST_TASK_CUES = compileCues(
-  `{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @, the (clerk|secretary|treasurer|chair) (will|is to) {${NON_TASK}}`
+  `{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @, the (clerk|secretary|treasurer) (will|is to) {${NON_TASK}}`
 )
 
 export const REQUEST_CUES = compileCues(`
@@ -99,14 +99,14 @@ export const FOLLOW_THROUGH_CUES = compileCues(`
 `)
 
 export const UNOWNED_TASK_CUES = compileCues(`
-  (لازم|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) {ال*}, (أحد|حد|حدا) لازم
-  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to|to), (someone's|somebody's) got to, (need|get) (someone|somebody) to
+  (لازم|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) {{[ب]ي__*|من*}}, (أحد|حد|حدا) لازم
+  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to), (someone's|somebody's) got to, (need|get) (someone|somebody) to
 `)
 /** An instruction to record the task that was just stated. */
 export const RECORD_TASK_CUES = compileCues(`
   *(سجل|كتب|حط|قيد|ضيف|دون|درج)* ... (مهمة|كمهمة|تكليف[ا]|كتكليف|[بال|فال|ال]مهام|التكليفات|المطلوب|أكشن|action|task)
   (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task), that's an action, (open|unassigned) action, ^action [item|point]
-  *(ثبت|سجل|كتب|قيد)*ها (بالمحضر|في المحضر|في التكاليف), *(ثبت|سجل|كتب|قيد|دون)(وها|يها)$, (تسمى|تحدد|يحدد|يسمى) ... لاحقا, (find|assign|sort out) (an|the) owner, (بدون|بلا|من غير) (مسؤول|أونر|owner|assignee), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
+  *(ثبت|سجل|كتب|قيد)*ها (بالمحضر|في المحضر|في التكاليف), [ا](ثبت|سجل|كتب|قيد|دون)(وها|يها)$, [على أن] (تسمى|تحدد|يحدد|يسمى) ... لاحقا, [we'll|we will] (find|assign|sort out) (an|the) owner, (بدون|بلا|من غير) (مسؤول|أونر|owner|assignee), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
 `)
 export const OBLIGATION_CUES = compileCues(`
   لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
@@ -123,9 +123,13 @@ export const CANCELLATION_CUES = compileCues(`
 `)
 
 export const DEADLINE_LEAD_CUES = compileCues(`
-  [في|ب]موعد[ه|ها|ك], الموعد, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, لا يتجاوز, ال, deadline, الديدلاين
-  by, before, on, for, until, due, no later than, this, latest, the
+  [في|ب]موعد[ه|ها|ك], الموعد, ميعاد, آخر مهلة, صباح, مساء, من, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, لا يتجاوز, ال, deadline, الديدلاين
+  by, before, on, for, until, due, no later than, this, latest, the, close of (business|play), first thing, end of day, eod
 `)
+
+export const DEADLINE_TAIL_CUES = compileCues(
+  'بالكثير, كحد أقصى, على أبعد تقدير, at the latest, latest, itself, eod'
+)
 
 export const TIME_LIMIT_CUES = compileCues(`
   قبل, لحد, لغاية, بحلول, خلال, غضون, [ب]ظرف, أقصاه, أقصى, بالكثير, مهلة, آخر[ك], نهاية, يتجاوز, جاهز[ة], الديدلاين
@@ -169,5 +173,5 @@ export const TASK_WORDS = `
   تنظيم تصميم توثيق يسوي يجيب يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
   send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
   order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
-  finalise finalize investigate sign mail escalate upload document report
+  finalise finalize investigate sign mail follow escalate upload document report
 `

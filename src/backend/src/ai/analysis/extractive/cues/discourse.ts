@@ -18,7 +18,7 @@ export const HESITATIONS = createWordSet(
 export const LEAD_IN_CUES = compileCues(`
   ${CONCLUSION}
   و, طيب, طب, تمام, ماشي, زين, إنزين, أوكي, أوك, حسنا, واخا, باهي, مزيان, منيح, كويس, حلو, ممتاز, جميل, عظيم, خوش, سمح, واضح, صحيح, صح
-  نعم, أيوه, أيوا, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, دحين, دلوقتي, توا, الآن
+  بقى, فهو, فهي, نعم, أيوه, أيوا, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, دحين, دلوقتي, توا, الآن
   okay, ok, kay, so, and, but, well, right, all right, alright, fine, good, great, lovely, perfect, excellent, yes, yeah, yep, oh, wow, um, uh, erm, mm, hmm
   now, anyway, also, honestly, basically, actually, look, i mean, you know, thanks, thank you, no worries, fair enough, very (well|good)
 `)
@@ -30,7 +30,7 @@ export const TRAILING_CUES = compileCues(`
 
 /** A segment that ends with one of these continues in the next. */
 export const UNFINISHED_CUES = compileCues(`
-  (في|من|إلى|عن|أن|إنه|إنو|بأن|و|ال|ب|ل|أو|خلال|قبل|بعد|حتى|لحد|لغاية|الساعة|الذي|التي|اللي|أقصاه|موعد|بتاريخ|بمبلغ|راح|رح|غادي|باش|لازم|سوف|عبد)$
+  (في|من|إلى|عن|أن|إنه|إنو|بأن|و|ال|أو|خلال|قبل|بعد|حتى|لحد|لغاية|الساعة|الذي|التي|اللي|أقصاه|موعد|بتاريخ|بمبلغ|راح|رح|غادي|باش|لازم|سوف|عبد)$
   (قرر|قررت|قررنا|اتفقنا على|نعتمد|يكلف|تكلف|نكلف|يتولى|تتولى|يوصي|توصي|وافق|وافقت) [${BODY}] [بالإجماع|بالأغلبية] [على]$
   ال(دكتور|أستاذ|مهندس|سيد)[ة]$, (يكلف|تكلف|نكلف|يتولى|تتولى) @$
   (the|a|an|of|and|or|by|from|our|their|your|within|before|until|than)$, @ (will|to)$, (agreed|decided|resolves|resolved|going|needs|need|has|have|is) (to|that)$

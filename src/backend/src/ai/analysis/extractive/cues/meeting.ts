@@ -15,11 +15,11 @@ const ENGLISH_LINK =
 /** The topic follows the cue. */
 export const TOPIC_CUES = compileCues(`
   (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|اللي (بعد|عقب|ورا)*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
-  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا] {{ب*|ل*}}
+  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا|أعمالنا|اجتماعنا|جلستنا] {{ب*|ل*}}
   ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^(باقي|بقي|فاضل|ضل|ظل) [عندنا|لنا|عنا] ${ITEM}
-  [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, (^|to )(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
-  (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to, (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
-  ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نستهل (أعمالنا|اجتماعنا|جلستنا), (switching|shifting) [gears] to, ^now for
+  [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, ^(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
+  (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to [number ${NUMBER}], (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
+  ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نمشي (لي|ل|إلى) موضوع,  (switching|shifting) [gears] to, ^now for
   ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] {{ل*}}
   top of the agenda [is], moving (along|right along), ^to the (question|matter) of, (one|the) (remaining|other|last) (matter|item) is, that leaves, ^(next|now) we have, let's (take up|get into|go to|jump to|dive into)
 `)
@@ -59,7 +59,7 @@ export const OFFICE_CUES = {
     @ [and] [i'm|i am|is|i'll be] (chairing|in the chair|presiding), @ [as|the|your|our] (chair|chairman|chairwoman|chairperson), chaired by @
   `),
   secretary: compileCues(`
-    @ [عضو|عضوة] [هو|هي] [و](أمين|أمينة|أمينا|مقرر|مقررة|مقررا|سكرتير|سكرتيرة|كاتب|كاتبة) (السر|سر|للسر|اللجنة|المجلس|الجلسة|الاجتماع|للجنة|للمجلس), @ (مقررا|مقررة|المقرر|المقررة), (أمين|أمينة|مقرر|مقررة) (السر|اللجنة|المجلس) @, @ *(كتب|دون|سجل|مسك)* المحضر
+    @ [عضو|عضوة] [هو|هي] [و](أمين|أمينة|أمينا|مقرر|مقررة|مقررا|سكرتير|سكرتيرة|كاتب|كاتبة) (السر|سر|للسر|اللجنة|المجلس|الجلسة|الاجتماع|للجنة|للمجلس) {@}, @ (مقررا|مقررة|المقرر|المقررة), (أمين|أمينة|مقرر|مقررة) (السر|اللجنة|المجلس) @, @ *(كتب|دون|سجل|مسك)* المحضر
     @ [from * [*]] [is] [here] [as] [our|the] [company|board|committee] (secretary|clerk|rapporteur), @ [is|'s] (taking|on|doing) [the] (minutes|notes), @ [is] (minuting|clerking), (secretary|clerk) @
   `),
 }
@@ -85,7 +85,7 @@ export const NON_NAME_WORDS = createWordSet(`
   عميد عميدة مشرف مشرفة مناقش مسؤول مسؤولة منسق منسقة مرشد مرشدة موجه موجهة معلم معلمة محاسب مراقب مراجع مدقق استشاري مقاول أخصائي أخصائية خبير
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
-  شخصي كيل كيلة سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
+  اخد اخذ شخصي كيل كيلة سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
   chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 
