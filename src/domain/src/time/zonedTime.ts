@@ -25,6 +25,11 @@ export function addCalendarDays(calendarDate: string, dayCount: number): string 
   return parseDate(calendarDate).add({ days: dayCount }).toString()
 }
 
+/** A day that the resulting month lacks becomes its last day. */
+export function addCalendarMonths(calendarDate: string, monthCount: number): string {
+  return parseDate(calendarDate).add({ months: monthCount }).toString()
+}
+
 /** 0 is Sunday. */
 export function getWeekdayIndex(calendarDate: string): number {
   return new Date(`${calendarDate}T00:00:00Z`).getUTCDay()

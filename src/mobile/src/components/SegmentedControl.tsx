@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => unknown
   /** `tab` switches what the screen shows; `radio` sets a value. */
   role?: 'tab' | 'radio'
+  /** Lays the options out as a grid of equal cells. */
+  columnCount?: number
 }
 
 export function SegmentedControl<Value extends string>({
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   options,
   onChange,
   role = 'radio',
+  columnCount,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles()
   const { runAction } = useAsyncAction(onChange)
@@ -36,6 +39,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => runAction(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              columnCount !== undefined && { flexBasis: `${Math.floor(100 / columnCount)}%` },
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}

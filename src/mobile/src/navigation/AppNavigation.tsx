@@ -8,6 +8,7 @@ import { BrandingScreen } from '#src/screens/BrandingScreen.tsx'
 import { ExportScreen } from '#src/screens/ExportScreen.tsx'
 import { AccountScreen } from '#src/screens/AccountScreen.tsx'
 import { BackupScreen } from '#src/screens/BackupScreen.tsx'
+import { MinutesEditorScreen } from '#src/screens/MinutesEditorScreen.tsx'
 import { PlansScreen } from '#src/screens/PlansScreen.tsx'
 import { RecorderScreen } from '#src/screens/RecorderScreen.tsx'
 import { RecordingDetailScreen } from '#src/screens/RecordingDetailScreen.tsx'
@@ -47,6 +48,7 @@ export function AppNavigation() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recorder" component={RecorderScreen} />
         <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
+        <Stack.Screen name="MinutesEditor" component={MinutesEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Branding" component={BrandingScreen} />

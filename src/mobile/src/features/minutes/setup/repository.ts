@@ -1,4 +1,6 @@
 import { languageSchema } from '@tadween/domain/language.ts'
+import { createEmptyMinutes } from '@tadween/domain/minutes/createEmptyMinutes.ts'
+import { combineFields } from '@tadween/domain/minutes/items.ts'
 import type { Minutes } from '@tadween/domain/minutes/schema.ts'
 import type { Recording } from '@tadween/domain/records/recording.ts'
 import { and, desc, eq, isNotNull, lte, ne } from 'drizzle-orm'
@@ -63,4 +65,16 @@ export function listEarlierMeetings(
     )
     .orderBy(desc(recordings.createdAt))
     .limit(MAX_LISTED_MEETING_COUNT)
+}
+
+/** Copies the recording's date and times into its drafts, except where the user typed them. */
+export function updateMeetingTimes(scope: Scope, recording: Recording): Promise<void> {
+  const { id, createdAt: startedAt, endedAt, timeZone } = recording
+  return updateDrafts(scope, id, (minutes) => {
+    const times = createEmptyMinutes({ ...minutes, startedAt, endedAt, timeZone }).identity
+    const identity = combineFields(minutes.identity, times, (stored, computed) =>
+      stored?.valueOrigin === 'user' ? stored : (computed ?? stored)
+    )
+    return { ...minutes, identity }
+  })
 }
