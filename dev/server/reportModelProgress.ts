@@ -1,3 +1,5 @@
+import { createWriteStream } from 'node:fs'
+import { WriteStream } from 'node:tty'
 import type { Transcriber } from '@tadween/backend/pipeline/Transcriber.ts'
 import { Presets, SingleBar } from 'cli-progress'
 
@@ -5,10 +7,13 @@ const REFRESH_INTERVAL_MS = 500
 
 /** Draws a progress bar while the models download, then prints the outcome. */
 export async function reportModelProgress(transcriber: Transcriber): Promise<void> {
+  const { isTTY, fd } = process.stdout
+  // ipull holds back everything written to `process.stdout` until its download ends.
+  const stream = isTTY ? new WriteStream(fd) : createWriteStream('', { fd, autoClose: false })
   const progressBar = new SingleBar(
     {
       format: '  Downloading the speech model {bar} {percentage}%',
-      stream: process.stdout,
+      stream,
       clearOnComplete: true,
       linewrap: true,
       noTTYOutput: true,
@@ -29,5 +34,5 @@ export async function reportModelProgress(transcriber: Transcriber): Promise<voi
   )
   clearInterval(timer)
   progressBar.stop()
-  console.log(`  ${outcome}`)
+  stream.write(`  ${outcome}\n`)
 }

@@ -26,7 +26,6 @@
     min-height: 0;
     border: 0;
     border-radius: 22px 22px 26px 26px;
-    background: var(--card);
   }
   &::after {
     width: 120px;

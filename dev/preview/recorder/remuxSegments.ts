@@ -9,12 +9,14 @@ import {
   WEBM,
 } from 'mediabunny'
 
+const MAX_HEADER_BYTES = 256
+
 async function* readPackets(segments: File[]) {
   for (const segment of segments) {
     const input = new Input({ source: new BlobSource(segment), formats: [WEBM] })
     try {
-      // A segment is empty when the page died before its first timeslice.
-      const track = segment.size > 0 ? await input.getPrimaryAudioTrack() : null
+      // A page killed in its first timeslice leaves no audio and at most part of the header.
+      const track = segment.size > MAX_HEADER_BYTES ? await input.getPrimaryAudioTrack() : null
       const decoderConfig = await track?.getDecoderConfig()
       if (!track || !decoderConfig) continue
       for await (const packet of new EncodedPacketSink(track).packets()) {
