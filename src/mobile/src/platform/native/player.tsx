@@ -18,8 +18,7 @@ function getContext(): AudioContext {
 }
 
 function suspendOutput(): void {
-  // On iOS this pauses the audio engine, which the recorder shares.
-  if (!AudioRecorder.isRecordingOngoing()) getContext().suspend().catch(console.warn)
+  getContext().suspend().catch(console.warn)
 }
 
 async function resumeOutput(): Promise<void> {

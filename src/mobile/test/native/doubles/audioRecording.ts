@@ -22,7 +22,7 @@ export const audioInput = defineState(() => ({
   segmentPath: '',
   segmentBuffers: [] as RecordedBuffer[],
   bufferCount: 0,
-  timer: undefined as NodeJS.Timeout | undefined,
+  timer: undefined as NodeJS.Timeout | number | undefined,
 }))
 
 function openSegment(): void {

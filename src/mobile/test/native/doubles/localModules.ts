@@ -3,7 +3,7 @@ import type {
   StoreBillingModule,
   StoreTransaction,
 } from '#src/platform/native/localModules.ts'
-import { addPhoneListener, defineState, phone } from './phone.ts'
+import { addPhoneListener, defineState } from './phone.ts'
 
 export const moduleState = defineState(() => ({
   requestTimeMs: 0,
