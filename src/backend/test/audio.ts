@@ -8,20 +8,18 @@ interface AudioOptions {
   isSilent?: boolean
   /** Selects the container and its default codec. FLAC, the default, takes seconds for 4 hours. */
   extension?: string
-  /** Different frequencies give different checksums. */
-  frequencyHz?: number
 }
 
 /** Returns a mono audio file with a tone, in which the fake transcriber hears a meeting. */
 export async function generateAudio(
   durationSec: number,
-  { isSilent = false, extension = 'flac', frequencyHz = 200 }: AudioOptions = {}
+  { isSilent = false, extension = 'flac' }: AudioOptions = {}
 ): Promise<Buffer<ArrayBuffer>> {
   const directory = await mkdtemp(join(tmpdir(), 'tadween-audio-'))
   const outputPath = join(directory, `audio.${extension}`)
   const source = isSilent
     ? 'anullsrc=r=8000:cl=mono:n=8000'
-    : `sine=f=${frequencyHz}:r=8000:samples_per_frame=8000`
+    : 'sine=f=200:r=8000:samples_per_frame=8000'
   const inputArguments = ['-v', 'error', '-f', 'lavfi', '-i', source]
   const codecArguments = extension === 'flac' ? ['-frame_size', '8000'] : []
   try {

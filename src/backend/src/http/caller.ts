@@ -57,7 +57,8 @@ export function createCallerMiddleware(verifyAccessToken: AccessTokenVerifier) {
     const deviceId = uuidSchema.safeParse(c.req.header('X-Device-Id'))
     if (!deviceId.success) throw new ApiError(401, 'unauthorized', 'X-Device-Id must be a UUID')
     const deviceHash = hashDeviceId(deviceId.data)
-    const authorization = c.req.header('Authorization')
+    // A client refreshes because its access token has expired, and may still be sending it.
+    const authorization = c.req.path === '/auth/refresh' ? undefined : c.req.header('Authorization')
     const accountId = authorization === undefined ? null : await authenticateAccount(authorization)
     c.set('caller', { deviceHash, accountId, ownerId: accountId ?? getGuestOwnerId(deviceHash) })
     await next()

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm'
 import type { Transaction } from '#src/db/database.ts'
-import { listSegments } from '#src/features/jobs/getJob.ts'
+import { createSegmentReader } from '#src/features/jobs/queries.ts'
 import { jobChunks, jobs } from '#src/features/jobs/tables.ts'
 import { getMediaPath } from '#src/features/media/storage.ts'
 import { PipelineError } from '#src/pipeline/PipelineError.ts'
@@ -113,7 +113,8 @@ export async function transcribeChunk(attempt: TaskAttempt): Promise<JobUpdate> 
 
 export async function labelSpeakers(attempt: TaskAttempt): Promise<JobUpdate> {
   const { context, job } = attempt
-  const segments = await listSegments(context.database, job.id, 0, job.availableSegmentCount)
+  const listSegments = createSegmentReader(context.database)
+  const segments = await listSegments(job.id, 0, job.availableSegmentCount)
   if (!segments.some((segment) => segment.text.trim())) throw createNoSpeechError()
   const request = await prepareAudioRequest(attempt)
   const labelledSegments = await context.transcriber.labelSpeakers({ ...request, segments })

@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 import { runTransaction } from '#src/db/database.ts'
 import { getEntitlement } from '#src/features/entitlements/service.ts'
-import { getJob } from '#src/features/jobs/getJob.ts'
+import { createJobReader } from '#src/features/jobs/queries.ts'
 import { purgeReleasedMedia } from '#src/features/media/retention.ts'
 import { adoptGuestData, deleteAccountData } from '#src/features/ownership/accounts.ts'
 import { hashDeviceId } from '#src/http/caller.ts'
@@ -17,6 +17,7 @@ test('a running job moves to an account, whose deletion keeps only the minutes u
   const { transcriber, resumeChunks } = createPausableTranscriber()
   const { context, createClient } = await startScopedServer({ transcriber })
   const { database } = context
+  const getJob = createJobReader(database)
   const guest = createClient()
   const recordingId = await guest.uploadAudio(await generateAudio(120))
   const jobId = await guest.createJob({ recordingId })
@@ -27,7 +28,7 @@ test('a running job moves to an account, whose deletion keeps only the minutes u
     await runTransaction(database, (transaction) => adoptGuestData(context, transaction, caller))
     await resumeChunks(1)
   }
-  await waitUntil(async () => (await getJob(database, accountId, jobId)).state === 'done')
+  await waitUntil(async () => (await getJob(accountId, jobId)).state === 'done')
   await expectError(guest.request('GET', `/jobs/${jobId}`), 404, 'not_found')
   await expectError(guest.request('GET', `/media/${recordingId}`), 404, 'not_found')
   const otherDevice = { ...caller, deviceHash: hashDeviceId(randomUUID()) }

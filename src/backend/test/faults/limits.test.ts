@@ -14,8 +14,13 @@ test.each(LIMIT_CASES)('$name is refused under a memory cap', async (limitCase) 
   expect((await client.getEntitlement()).usedMin).toBe(0)
 })
 
-test('a valid body just under 8 MB passes validation', async () => {
+test('a valid body just under 8 MB is parsed, and its transcript is too long', async () => {
   const segments = Array(140_000).fill({ startMs: 1000, endMs: 2000, text: '"[[{{,,,,,,\\' })
   const json = { recordingId: client.deviceId, languageHint: 'en', transcript: { segments } }
-  await expectError(client.request('POST', '/jobs', { json }), 422, 'recording_not_charged')
+  await expectError(
+    client.request('POST', '/jobs', { json }),
+    413,
+    'body_too_large',
+    '20000 segments'
+  )
 })

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { JobRequest } from '@tadween/domain/api/jobs.ts'
 import { MAX_FREE_JOBS_PER_DAY } from '@tadween/domain/limits.ts'
+import type { Segment } from '@tadween/domain/records/transcript.ts'
 import { findTemplate } from '@tadween/domain/templates/catalogue.ts'
 import { and, eq } from 'drizzle-orm'
 import { runTransaction, type Transaction } from '#src/db/database.ts'
@@ -10,7 +11,7 @@ import { assertRecordingNotDeleted } from '#src/features/media/repository.ts'
 import { consumeRateLimit, type RateLimit } from '#src/features/rateLimits/service.ts'
 import { ApiError } from '#src/http/ApiError.ts'
 import { lockCaller, type Caller } from '#src/http/caller.ts'
-import { createMissingJobError, matchOwnedJob } from './getJob.ts'
+import { createMissingJobError, matchOwnedJob } from './queries.ts'
 import { getMeasuredAudio, measureAudio } from './measureAudio.ts'
 import { jobs, type JobRow } from './tables.ts'
 
@@ -21,10 +22,22 @@ const FREE_JOB_LIMIT: RateLimit = {
   errorCode: 'free_job_limit',
 }
 
+/** About three times 4 hours of fast speech. It bounds the analysis that a free job can demand. */
+const MAX_TRANSCRIPT_LENGTH = 750_000
+const MAX_TRANSCRIPT_SEGMENTS = 20_000
+
+function validateTranscriptSize(segments: Segment[]): void {
+  const length = segments.reduce((total, segment) => total + segment.text.length, 0)
+  if (length <= MAX_TRANSCRIPT_LENGTH && segments.length <= MAX_TRANSCRIPT_SEGMENTS) return
+  const message = `transcript must have at most ${MAX_TRANSCRIPT_LENGTH} characters and ${MAX_TRANSCRIPT_SEGMENTS} segments, received ${length} and ${segments.length}`
+  throw new ApiError(413, 'body_too_large', message)
+}
+
 function validateRequest({ recordingId, templateId, transcript, minutes }: JobRequest): void {
   if (templateId !== undefined && !findTemplate(templateId)) {
     throw new ApiError(422, 'unknown_template', `templateId "${templateId}" is not a template`)
   }
+  if (transcript) validateTranscriptSize(transcript.segments)
   if (transcript && minutes) {
     throw new ApiError(400, 'invalid_request', 'transcript and minutes are mutually exclusive')
   }

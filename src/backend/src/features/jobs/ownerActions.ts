@@ -5,7 +5,7 @@ import { purgeReleasedMedia, releaseUnreferencedMedia } from '#src/features/medi
 import { mediaFiles } from '#src/features/media/tables.ts'
 import { ApiError } from '#src/http/ApiError.ts'
 import { lockOwner } from '#src/http/caller.ts'
-import { createMissingJobError, matchOwnedJob } from './getJob.ts'
+import { createMissingJobError, matchOwnedJob } from './queries.ts'
 import { cancelJob, JOB_STATUS_COLUMNS } from './lifecycle.ts'
 import { jobs } from './tables.ts'
 

@@ -16,7 +16,7 @@ import {
   describeJsonResponse,
 } from '#src/http/router.ts'
 import { createJob } from './createJob.ts'
-import { getJob } from './getJob.ts'
+import { createJobReader } from './queries.ts'
 import { acknowledgeJob, cancelOwnedJob } from './ownerActions.ts'
 
 const ERROR_RESPONSES = { ...COMMON_ERROR_RESPONSES, 404: describeError('`not_found`') }
@@ -73,6 +73,7 @@ const acknowledgeJobRoute = createRoute({
 })
 
 export function createJobRoutes(context: ServerContext) {
+  const getJob = createJobReader(context.database)
   return createRouter()
     .openapi({ ...createJobRoute, middleware: registerGuestDevice(context) }, async (c) =>
       c.json({ id: await createJob(context, c.var.caller, c.req.valid('json')) }, 200)
@@ -80,7 +81,7 @@ export function createJobRoutes(context: ServerContext) {
     .openapi(getJobRoute, async (c) => {
       const { id } = c.req.valid('param')
       const { segmentOffset } = c.req.valid('query')
-      return c.json(await getJob(context.database, c.var.caller.ownerId, id, segmentOffset), 200)
+      return c.json(await getJob(c.var.caller.ownerId, id, segmentOffset), 200)
     })
     .openapi(cancelJobRoute, async (c) => {
       await cancelOwnedJob(context, c.var.caller.ownerId, c.req.valid('param').id)
