@@ -34,3 +34,14 @@ export function getWordErrorPercent(items: readonly WordErrors[]): number {
   const errorCount = items.reduce((sum, item) => sum + item.errorCount, 0)
   return (100 * errorCount) / items.reduce((sum, item) => sum + item.referenceWordCount, 0)
 }
+
+export function joinSegmentTexts(segments: readonly { text: string }[]): string {
+  return segments.map(({ text }) => text).join(' ')
+}
+
+export function measureWordErrorPercent(
+  reference: string,
+  segments: readonly { text: string }[]
+): number {
+  return getWordErrorPercent([countWordErrors(reference, joinSegmentTexts(segments))])
+}

@@ -22,24 +22,21 @@ export interface SpeechProcessOptions {
   entryUrl?: URL
   /** Node's options for the process. By default they are the parent's. */
   execArgv?: string[]
-  /** The process is killed after this long without a result or a progress message. */
-  timeoutMs?: number
 }
 
 /** The entry point lies beside this module, both as source and in the production bundle. */
 const ENTRY_URL = new URL('./speechProcess' + extname(import.meta.url), import.meta.url)
+/** The process is killed after this long without a result or a progress message. */
 const TIMEOUT_MS = 600_000
 
 /** One child process. Native code that crashes or hangs there cannot stop the worker. */
 export class SpeechProcessClient {
   private readonly child: ChildProcess
-  private readonly timeoutMs: number
   private readonly exit: Promise<void>
   private exitReason?: string
   private handleReply?: (reply: ProcessReply) => void
 
-  constructor({ entryUrl = ENTRY_URL, execArgv, timeoutMs = TIMEOUT_MS }: SpeechProcessOptions) {
-    this.timeoutMs = timeoutMs
+  constructor({ entryUrl = ENTRY_URL, execArgv }: SpeechProcessOptions) {
     this.child = fork(entryUrl, { execArgv, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] })
     this.child.on('message', (reply: ProcessReply) => this.handleReply?.(reply))
     this.exit = new Promise<string>((resolve) => {
@@ -62,8 +59,8 @@ export class SpeechProcessClient {
     const sendRequest = (request: ProcessRequest) => this.child.send(request)
     const sendAbort = () => sendRequest({ type: 'abort' })
     const timer = setTimeout(
-      () => this.terminate(`made no progress for ${this.timeoutMs} ms`),
-      this.timeoutMs
+      () => this.terminate(`made no progress for ${TIMEOUT_MS} ms`),
+      TIMEOUT_MS
     )
     signal?.addEventListener('abort', sendAbort)
     try {

@@ -16,12 +16,17 @@ export interface RecognitionOptions {
   reportProgress?: () => void
 }
 
+/**
+ * `truncated`: decoding stopped at a token limit or a loop. `uncertain`: the text is a guess.
+ * `no_speech`: the window is noise or music. A window takes the first outcome among its parts.
+ */
+export const OUTCOMES = ['truncated', 'uncertain', 'complete', 'no_speech'] as const
+
 /** The result for one window. Times count from the window's first sample. */
 export interface Recognition {
   /** Words, phrases or the whole window, whichever the model can time. */
   segments: TimedText[]
-  /** `truncated`: decoding stopped at a token limit or a loop. `no_speech`: noise or music. */
-  outcome: 'complete' | 'truncated' | 'no_speech'
+  outcome: (typeof OUTCOMES)[number]
 }
 
 export interface SpeechRecognizer {

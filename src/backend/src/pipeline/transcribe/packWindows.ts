@@ -6,9 +6,14 @@ import type { TranscriptionChunk } from '../Transcriber.ts'
 const PADDING_MS = 300
 const WINDOWS_PER_CHUNK = 8
 
-/** The harm of ending a window in a pause of `pauseMs`, relative to the cost of one more window. */
+/** Convex, so that windows come out of similar length, at about 80% of the limit. */
+function getWindowCost(filledShare: number): number {
+  return 0.65 + filledShare ** 2
+}
+
+/** The shorter the pause, the likelier that a cut there damages a word or a sentence. */
 function getCutCost(pauseMs: number): number {
-  return 0.8 / (1 + pauseMs / 100)
+  return 1 / (1 + pauseMs / 100)
 }
 
 function mergeAdjacentSpans(spans: SourceRange[]): SourceRange[] {
@@ -42,7 +47,10 @@ export function packWindows(spans: SourceRange[], maxWindowMs: number): SourceRa
     for (let startIndex = endIndex - 1; startIndex >= 0; startIndex--) {
       windowMs += getDurationMs(paddedSpans[startIndex]!)
       if (windowMs > maxWindowMs) break
-      const cost = packings[startIndex]!.cost + 1 + getCutCost(getPauseBeforeMs(startIndex))
+      const cost =
+        packings[startIndex]!.cost +
+        getWindowCost(windowMs / maxWindowMs) +
+        getCutCost(getPauseBeforeMs(startIndex))
       if (cost < best.cost) best = { cost, startIndex }
     }
     packings.push(best)

@@ -1,7 +1,6 @@
 import type { SourceRange } from '@tadween/domain/primitives.ts'
 import type { Segment } from '@tadween/domain/records/transcript.ts'
 import { tokenizeText } from '@tadween/domain/text/normalize.ts'
-import { findLoopStart } from '#src/ai/speech/findLoopStart.ts'
 import {
   getDurationMs,
   getFullRange,
@@ -9,98 +8,63 @@ import {
   sliceSamples,
   splitAtPause,
 } from '#src/ai/speech/ranges.ts'
-import type {
-  Recognition,
-  RecognitionOptions,
-  SpeechRecognizer,
-} from '#src/ai/speech/SpeechRecognizer.ts'
-import { removeSubtitleCredits } from './removeSubtitleCredits.ts'
+import type { RecognitionOptions, SpeechRecognizer } from '#src/ai/speech/SpeechRecognizer.ts'
+import { reviewRecognition } from './reviewRecognition.ts'
 
-const MIN_LOOP_WORD_COUNT = 12
-/** People say two to three words a second. */
-const MAX_MS_PER_WORD = 2500
-const MIN_FAILED_MS = 1000
-const MIN_SPLIT_MS = 6000
+const MIN_SPLIT_MS = 8000
+/** A window has no long silence, so a gap in its text is skipped speech, noise or music. */
+const MIN_GAP_MS = 4000
+/** Fewer words than this in a gap are what a model makes of noise. */
+const MIN_GAP_WORD_COUNT = 4
 
-interface Review {
-  /** The segments before `failedRange`. */
-  segments: Segment[]
-  failedRange?: SourceRange
-  /** What was recognised in `failedRange`, without repetitions. */
-  unclearText?: string
+function findGaps(fragments: Segment[], windowEndMs: number): SourceRange[] {
+  return [0, ...fragments.map(({ endMs }) => endMs)]
+    .map((startMs, index) => ({
+      startMs,
+      endMs: Math.min(fragments[index]?.startMs ?? Infinity, windowEndMs),
+    }))
+    .filter((gap) => getDurationMs(gap) >= MIN_GAP_MS)
 }
 
-function reviewRecognition(recognition: Recognition, windowRange: SourceRange): Review {
-  if (recognition.outcome === 'no_speech') return { segments: [] }
-  const segments = removeSubtitleCredits(
-    recognition.segments
-      .map((segment) => ({ ...segment, text: segment.text.trim() }))
-      .filter(({ text }) => tokenizeText(text).length > 0)
-  )
-  const words = segments.flatMap(({ text }, segmentIndex) =>
-    tokenizeText(text).map((word) => ({ word, segmentIndex }))
-  )
-
-  const loopWord =
-    words[
-      findLoopStart(
-        words.map(({ word }) => word),
-        MIN_LOOP_WORD_COUNT
-      )
-    ]
-  if (loopWord || recognition.outcome === 'truncated') {
-    // Text degrades before it loops, so the preceding segment is not trusted either.
-    const failedIndex = loopWord ? loopWord.segmentIndex - 1 : segments.length - 1
-    const reliableSegments = segments.slice(0, Math.max(0, failedIndex))
-    const startMs = Math.min(reliableSegments.at(-1)?.endMs ?? 0, windowRange.endMs)
-    return { segments: reliableSegments, failedRange: { ...windowRange, startMs } }
+function planRetries(samples: Float32Array, fragments: Segment[]) {
+  const range = getFullRange(samples)
+  if (fragments[0]?.isUnclear && range.endMs >= MIN_SPLIT_MS) {
+    return { keptFragments: [], ranges: splitAtPause(samples, range), minWordCount: 0 }
   }
-  if (windowRange.endMs > (words.length + 1) * MAX_MS_PER_WORD) {
-    const unclearText = segments.map(({ text }) => text).join(' ')
-    return { segments: [], failedRange: windowRange, unclearText }
-  }
-  return { segments }
-}
-
-function listSegments({ segments, failedRange, unclearText = '' }: Review): Segment[] {
-  if (!failedRange || getDurationMs(failedRange) < MIN_FAILED_MS) return segments
-  return [...segments, { ...failedRange, text: unclearText, isUnclear: true }]
+  const ranges = fragments.length > 0 ? findGaps(fragments, range.endMs) : []
+  return { keptFragments: fragments, ranges, minWordCount: MIN_GAP_WORD_COUNT }
 }
 
 /**
- * Returns each window's segments. A window that loops, is truncated or has far too few words is
- * split at a pause and decoded again. What fails a second time is marked unclear.
+ * Returns each window's fragments in order. An unreliable window is decoded again in two halves,
+ * and a stretch that the model skipped is decoded alone. What fails again stays marked unclear.
  */
 export async function recognizeWithRecovery(
   recognizer: SpeechRecognizer,
   windows: Float32Array[],
   options: RecognitionOptions
 ): Promise<Segment[][]> {
-  const reviewWindows = async (samplesByWindow: Float32Array[]) => {
-    const recognitions = await recognizer.recognizeWindows(samplesByWindow, options)
-    return samplesByWindow.map((samples, index) =>
-      reviewRecognition(recognitions[index]!, getFullRange(samples))
+  const recognizeFragments = async (clips: Float32Array[]) =>
+    (await recognizer.recognizeWindows(clips, options)).map((recognition, index) =>
+      reviewRecognition(recognition, getFullRange(clips[index]!))
     )
-  }
-  const reviews = await reviewWindows(windows)
-  const retries = windows.flatMap((samples, windowIndex) => {
-    const range = getFullRange(samples)
-    if (!reviews[windowIndex]?.failedRange || range.endMs < MIN_SPLIT_MS) return []
-    return splitAtPause(samples, range).map((half) => ({
-      windowIndex,
-      startMs: half.startMs,
-      samples: sliceSamples(samples, half),
-    }))
-  })
-  const retryReviews =
-    retries.length > 0 ? await reviewWindows(retries.map(({ samples }) => samples)) : []
 
-  return reviews.map((review, windowIndex) => {
-    const segmentsByHalf = retries.flatMap((retry, index) =>
-      retry.windowIndex === windowIndex
-        ? [listSegments(retryReviews[index]!).map((segment) => shiftRange(segment, retry.startMs))]
-        : []
+  const plans = (await recognizeFragments(windows)).map((fragments, index) =>
+    planRetries(windows[index]!, fragments)
+  )
+  const retryResults = await recognizeFragments(
+    plans.flatMap(({ ranges }, index) =>
+      ranges.map((range) => sliceSamples(windows[index]!, range))
     )
-    return segmentsByHalf.length > 0 ? segmentsByHalf.flat() : listSegments(review)
+  )
+  return plans.map(({ keptFragments, ranges, minWordCount }) => {
+    const newFragments = ranges.flatMap(({ startMs }) => {
+      const fragments = retryResults.shift()!.map((fragment) => shiftRange(fragment, startMs))
+      const wordCount = fragments.flatMap(({ text }) => tokenizeText(text)).length
+      return fragments.filter(({ isUnclear }) => isUnclear || wordCount >= minWordCount)
+    })
+    return [...keptFragments, ...newFragments].sort(
+      (first, second) => first.startMs - second.startMs
+    )
   })
 }

@@ -1,6 +1,7 @@
 import { findLoopStart } from '../findLoopStart.ts'
-import type { Recognition } from '../SpeechRecognizer.ts'
+import type { Recognition, TimedText } from '../SpeechRecognizer.ts'
 import { alignTokens } from './alignTokens.ts'
+import { echoesPrompt } from './createPrompt.ts'
 import type { Prediction } from './DecoderBatch.ts'
 import { END_TOKEN, type WhisperTokenizer } from './WhisperTokenizer.ts'
 
@@ -41,18 +42,28 @@ export class Hypothesis {
   }
 
   getRecognition(): Recognition {
-    const { tokens, tokenizer } = this
-    const isUnsure = this.logProbability / tokens.length < MIN_MEAN_LOG_PROBABILITY
-    if (isUnsure && this.noSpeechProbability > MAX_NO_SPEECH_PROBABILITY) {
+    const isUncertain = this.logProbability / this.tokens.length < MIN_MEAN_LOG_PROBABILITY
+    if (isUncertain && this.noSpeechProbability > MAX_NO_SPEECH_PROBABILITY) {
       return { segments: [], outcome: 'no_speech' }
     }
+    const segments = this.listWords()
+    if (echoesPrompt(segments.map(({ text }) => text).join(' '))) {
+      return { segments: [], outcome: 'uncertain' }
+    }
+    if (this.tokens.at(-1) !== END_TOKEN) return { segments, outcome: 'truncated' }
+    return { segments, outcome: isUncertain ? 'uncertain' : 'complete' }
+  }
 
+  /** The words before the end token or the loop. */
+  private listWords(): TimedText[] {
+    const { tokens, tokenizer } = this
     const tokenRanges = alignTokens(this.weightsByToken, this.frameCount)
-    const textTokens = tokens.filter((token) => token !== END_TOKEN)
+    const loopStart = findLoopStart(tokens, MIN_LOOP_TOKEN_COUNT)
+    const textTokens = tokens.slice(0, loopStart < 0 ? tokens.length - 1 : loopStart)
     const wordStarts = textTokens.flatMap((token, index) =>
       index === 0 || tokenizer.startsWord(token) ? [index] : []
     )
-    const segments = wordStarts.map((startIndex, wordIndex) => {
+    return wordStarts.map((startIndex, wordIndex) => {
       const wordTokens = textTokens.slice(startIndex, wordStarts[wordIndex + 1])
       const text = tokenizer.decodeTokens(wordTokens)
       // Punctuation aligns with the pause after the word.
@@ -60,6 +71,5 @@ export class Hypothesis {
       const { endMs } = tokenRanges[startIndex + spokenCount - 1]!
       return { startMs: tokenRanges[startIndex]!.startMs, endMs, text }
     })
-    return { segments, outcome: tokens.at(-1) === END_TOKEN ? 'complete' : 'truncated' }
   }
 }

@@ -3,13 +3,20 @@ import type { LanguageHint } from '@tadween/domain/language.ts'
 import { InferenceSession, Tensor } from 'onnxruntime-node'
 import { getFullRange, shiftRange, sliceSamples } from '../ranges.ts'
 import {
-  SAMPLES_PER_MS,
   type Recognition,
   type RecognitionOptions,
   type SpeechRecognizer,
 } from '../SpeechRecognizer.ts'
 import { buildGraphs } from './buildGraphs.ts'
 import { openCheckpoint } from './checkpoint.ts'
+import {
+  countFrames,
+  countPaddedFrames,
+  listProbeRanges,
+  mergeRecognitions,
+  padSamples,
+  type Clip,
+} from './clip.ts'
 import { createPrompt } from './createPrompt.ts'
 import {
   DecoderBatch,
@@ -18,67 +25,20 @@ import {
   type FrameRange,
   type Prediction,
 } from './DecoderBatch.ts'
-import { FRAME_MS, HEAD_SIZE, MAX_FRAME_COUNT, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
+import { HEAD_SIZE, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
 import { Hypothesis } from './Hypothesis.ts'
 import { findLanguageRuns } from './languageRuns.ts'
 import { LANGUAGE_TOKENS, START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
 
-const FRAME_SIZE = FRAME_MS * SAMPLES_PER_MS
-/** The encoder's cost follows its input, so silence pads a window only as far as accuracy needs. */
-const TRAILING_FRAME_COUNT = 2000 / FRAME_MS
-const MIN_FRAME_COUNT = 16_000 / FRAME_MS
-const LANGUAGE_SLICE_FRAME_COUNT = 2000 / FRAME_MS
-
-/** A window, or the part of a window that is in one language. */
-interface Clip {
-  samples: Float32Array
-  offsetMs: number
-  languageHint: LanguageHint
-  /** Collects the results of the window's clips. */
-  recognitions: Recognition[]
-}
-
 interface Row {
+  /** Absent for a clip that was divided by language. */
   hypothesis?: Hypothesis
   nextTokens: number[]
 }
 
-function countFrames({ samples }: Clip): number {
-  return Math.ceil(samples.length / FRAME_SIZE)
-}
-
-/** The whole clip, then equal slices of it. */
-function listProbeRanges(clip: Clip): FrameRange[] {
-  const frameCount = countFrames(clip)
-  const sliceCount =
-    clip.languageHint === 'auto' ? Math.ceil(frameCount / LANGUAGE_SLICE_FRAME_COUNT) : 0
-  const getBoundary = (index: number) => Math.round((frameCount * index) / sliceCount)
-  const slices = Array.from({ length: sliceCount }, (_, index): FrameRange => [
-    getBoundary(index),
-    getBoundary(index + 1),
-  ])
-  return [[0, countPaddedFrames(clip)], ...slices]
-}
-
-function countPaddedFrames(clip: Clip): number {
-  return Math.min(
-    Math.max(countFrames(clip) + TRAILING_FRAME_COUNT, MIN_FRAME_COUNT),
-    MAX_FRAME_COUNT
-  )
-}
-
-function mergeRecognitions(recognitions: Recognition[]): Recognition {
-  const outcomes = recognitions.map(({ outcome }) => outcome)
-  return {
-    segments: recognitions.flatMap(({ segments }) => segments),
-    outcome:
-      (['truncated', 'complete'] as const).find((outcome) => outcomes.includes(outcome)) ??
-      'no_speech',
-  }
-}
-
 class WhisperRecognizer implements SpeechRecognizer {
-  readonly maxWindowMs = WINDOW_MS
+  /** Without some silence at the end, the model cuts the last word short. */
+  readonly maxWindowMs = WINDOW_MS - 1000
 
   constructor(
     private readonly tokenizer: WhisperTokenizer,
@@ -109,8 +69,7 @@ class WhisperRecognizer implements SpeechRecognizer {
     batch.clearRows()
     for (const clip of clips) {
       options.reportProgress?.()
-      const samples = new Float32Array(countPaddedFrames(clip) * FRAME_SIZE)
-      samples.set(clip.samples)
+      const samples = padSamples(clip)
       const state = await this.encoder.run({ samples: new Tensor(samples, [1, 1, samples.length]) })
       batch.addRow(state, countPaddedFrames(clip))
     }

@@ -32,7 +32,8 @@ export interface Weights {
 export interface Checkpoint {
   config: WhisperConfig
   weightPaths: string[]
-  /** `name` is the Transformers parameter name without its `model.` prefix. */
+  /** The Transformers parameter names, without their `model.` prefix. */
+  weightNames: string[]
   readWeights(name: string): Weights
 }
 
@@ -81,7 +82,7 @@ export function openCheckpoint(directory: string): Checkpoint {
     )
     for (const [name, entry] of Object.entries(headerSchema.parse(header))) {
       const [start, end] = entry.data_offsets
-      readers.set(name, () => ({
+      readers.set(name.replace(/^model\./, ''), () => ({
         data: decodeValues(entry.dtype, readBytes(path, dataStart + start, dataStart + end)),
         shape: entry.shape,
       }))
@@ -91,8 +92,9 @@ export function openCheckpoint(directory: string): Checkpoint {
   return {
     config: config.data,
     weightPaths,
+    weightNames: [...readers.keys()],
     readWeights(name) {
-      const readTensor = readers.get(`model.${name}`)
+      const readTensor = readers.get(name)
       if (!readTensor) throw new Error(`No safetensors file holds the tensor model.${name}`)
       return readTensor()
     },

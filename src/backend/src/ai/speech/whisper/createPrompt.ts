@@ -5,12 +5,21 @@ import { LANGUAGE_TOKENS, START_TOKEN, type WhisperTokenizer } from './WhisperTo
  * Whisper continues in the style of the preceding text. After this example it punctuates Arabic,
  * keeps dialect words, and writes English terms in Latin letters.
  */
-const STYLE_EXAMPLES: Record<Language, string> = {
-  ar: ' طيب، راجعنا ال plan مع ال team في ال meeting و I think it is okay، يعني ما فيه problem.',
-  en: '',
-}
+const ARABIC_STYLE_EXAMPLE =
+  ' طيب، راجعنا الخطة والنتائج مع ال team في ال meeting، وقالوا I think it is okay، يعني ما فيه problem.'
 /** Leaves enough of the model's 448 positions for 30 seconds of fast Arabic. */
 const MAX_VOCABULARY_TOKEN_COUNT = 100
+const MIN_ECHO_WORD_COUNT = 5
+
+/** On audio that it cannot understand, the model may copy the example instead. */
+export function echoesPrompt(text: string): boolean {
+  const spokenText = tokenizeText(text).join(' ')
+  const words = tokenizeText(ARABIC_STYLE_EXAMPLE)
+  return words
+    .slice(MIN_ECHO_WORD_COUNT - 1)
+    .map((_, index) => words.slice(index, index + MIN_ECHO_WORD_COUNT).join(' '))
+    .some((phrase) => /\p{Script=Arabic}/u.test(phrase) && spokenText.includes(phrase))
+}
 
 /** `vocabulary` is in order of priority: terms past the token limit are left out. */
 export function createPrompt(
@@ -24,7 +33,7 @@ export function createPrompt(
     if (context.length + termTokens.length <= MAX_VOCABULARY_TOKEN_COUNT)
       context.push(...termTokens)
   }
-  context.push(...tokenizer.encodeText(STYLE_EXAMPLES[language]))
+  if (language === 'ar') context.push(...tokenizer.encodeText(ARABIC_STYLE_EXAMPLE))
   return [
     ...(context.length > 0 ? [tokenizer.previousTextToken, ...context] : []),
     START_TOKEN,

@@ -1,0 +1,54 @@
+import type { LanguageHint } from '@tadween/domain/language.ts'
+import { OUTCOMES, SAMPLES_PER_MS, type Recognition } from '../SpeechRecognizer.ts'
+import type { FrameRange } from './DecoderBatch.ts'
+import { FRAME_MS, MAX_FRAME_COUNT } from './dimensions.ts'
+
+const FRAME_SIZE = FRAME_MS * SAMPLES_PER_MS
+/** The encoder's cost follows its input, so silence pads a clip only as far as accuracy needs. */
+const TRAILING_FRAME_COUNT = 2000 / FRAME_MS
+const MIN_FRAME_COUNT = 16_000 / FRAME_MS
+const LANGUAGE_SLICE_FRAME_COUNT = 2000 / FRAME_MS
+
+/** A window, or the part of a window that is in one language. */
+export interface Clip {
+  samples: Float32Array
+  offsetMs: number
+  languageHint: LanguageHint
+  /** Collects the results of the window's clips. */
+  recognitions: Recognition[]
+}
+
+export function countFrames({ samples }: Clip): number {
+  return Math.ceil(samples.length / FRAME_SIZE)
+}
+
+export function countPaddedFrames(clip: Clip): number {
+  const frameCount = Math.max(countFrames(clip) + TRAILING_FRAME_COUNT, MIN_FRAME_COUNT)
+  return Math.min(frameCount, MAX_FRAME_COUNT)
+}
+
+export function padSamples(clip: Clip): Float32Array {
+  const samples = new Float32Array(countPaddedFrames(clip) * FRAME_SIZE)
+  samples.set(clip.samples)
+  return samples
+}
+
+/** The whole clip, then equal slices of it if its language is unknown. */
+export function listProbeRanges(clip: Clip): FrameRange[] {
+  const ranges: FrameRange[] = [[0, countPaddedFrames(clip)]]
+  if (clip.languageHint !== 'auto') return ranges
+  const sliceCount = Math.ceil(countFrames(clip) / LANGUAGE_SLICE_FRAME_COUNT)
+  const getBoundary = (index: number) => Math.round((countFrames(clip) * index) / sliceCount)
+  for (let index = 0; index < sliceCount; index++) {
+    ranges.push([getBoundary(index), getBoundary(index + 1)])
+  }
+  return ranges
+}
+
+export function mergeRecognitions(recognitions: Recognition[]): Recognition {
+  const outcomes = recognitions.map(({ outcome }) => outcome)
+  return {
+    segments: recognitions.flatMap(({ segments }) => segments),
+    outcome: OUTCOMES.find((outcome) => outcomes.includes(outcome)) ?? 'no_speech',
+  }
+}

@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest'
+import { findLanguageRuns } from './languageRuns.ts'
+
+const samples = new Float32Array(16 * 16_000).fill(0.1).fill(0, 6400 * 16, 6560 * 16)
+
+test('cuts at the pause nearest to a change of language', () => {
+  expect(findLanguageRuns(samples, [-7, -5, -10, 1, 4, 2, -1, 8])).toEqual([
+    { startMs: 0, endMs: 6480, language: 'en' },
+    { startMs: 6480, endMs: 16_000, language: 'ar' },
+  ])
+})
+
+test.each([
+  ['English terms inside Arabic', [5, 4, -6, -3, 6, 7, -4, 5], ['ar']],
+  ['an unclear slice inside English', [-8, -9, 1, -10, -7, -6, -8, -2], ['en']],
+  ['an Arabic sentence inside English', [-8, -9, -7, 5, 6, -6, -8, -9], ['en', 'ar', 'en']],
+])('handles %s', (_name, arabicLogOdds, expected) => {
+  expect(findLanguageRuns(samples, arabicLogOdds).map((run) => run.language)).toEqual(expected)
+})

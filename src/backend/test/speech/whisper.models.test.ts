@@ -1,0 +1,161 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { afterAll, beforeAll, describe, expect, test } from 'vitest'
+import { extractiveAnalyzer } from '#src/ai/analysis/extractive/extractiveAnalyzer.ts'
+import { assignSpeakers } from '#src/pipeline/transcribe/assignSpeakers.ts'
+import { startTestServer } from '../testServer.ts'
+import { createSilenceInput, joinAudio, readManifest, readSyntheticMeeting } from './audioFiles.ts'
+import { createRealTranscriber } from './realTranscriber.ts'
+import { createTemporaryDirectory } from './temporaryDirectory.ts'
+import { joinSegmentTexts, measureWordErrorPercent } from './wordErrorRate.ts'
+
+const { DATA_DIRECTORY } = process.env
+/** A Wednesday. */
+const MEETING_TIME = { recordedAt: '2027-01-06T09:00:00Z', timeZone: 'Asia/Riyadh' }
+const directory = createTemporaryDirectory()
+let server, client
+
+beforeAll(async () => {
+  server = await startTestServer({
+    transcriber: createRealTranscriber(),
+    analyzer: extractiveAnalyzer,
+  })
+  client = server.createClient()
+  await server.grantMinutes(client)
+})
+afterAll(() => server.close())
+
+async function processFile(path: string, request = {}) {
+  const polling = { timeoutMs: Infinity, intervalMs: 200 }
+  const { result } = await client.processAudio(
+    await readFile(path),
+    { ...MEETING_TIME, ...request },
+    polling
+  )
+  return { ...result, segments: result.transcript.segments }
+}
+
+function listItems(directoryName: string, fileName: RegExp) {
+  const items = DATA_DIRECTORY ? readManifest(DATA_DIRECTORY, directoryName) : []
+  return items.filter(({ file }) => fileName.test(file))
+}
+
+test.each([
+  [
+    'en',
+    10,
+    [
+      { owner: 'Sarah', due: '2027-01-07' },
+      { owner: 'David', due: '2027-01-11' },
+    ],
+  ],
+  [
+    'ar',
+    35,
+    [
+      { owner: 'محمد', due: '2027-01-09' },
+      { owner: 'مريم', due: '2027-01-08' },
+    ],
+  ],
+])(
+  'the synthetic meeting in %s yields its decision, owners and due dates',
+  async (language, maxErrorPercent, expectedTasks) => {
+    const { path, reference } = readSyntheticMeeting(language)
+    const result = await processFile(path)
+    expect(measureWordErrorPercent(reference, result.segments)).toBeLessThan(maxErrorPercent)
+    expect(result).toMatchObject({ detectedLanguage: language, tasks: expectedTasks })
+    expect(result.minutes.decisions).toHaveLength(1)
+    expect(result.minutes.attendees.map(({ name }) => name)).toEqual(
+      expect.arrayContaining(expectedTasks.map(({ owner }) => owner))
+    )
+  }
+)
+
+test.each([
+  ['silence', createSilenceInput(30)],
+  ['noise', ['-f', 'lavfi', '-i', 'anoisesrc=d=20:c=pink:a=0.3:seed=1']],
+  ['a tone', ['-f', 'lavfi', '-i', 'sine=d=5']],
+])('%s with the Arabic hint fails as no speech, at no charge', async (_name, input) => {
+  const { usedMin } = await client.getEntitlement()
+  const path = await joinAudio(directory, [input])
+  await expect(processFile(path, { languageHint: 'ar' })).rejects.toThrow('no_speech')
+  expect(await client.getEntitlement()).toMatchObject({ usedMin })
+})
+
+test('speech between long silences is timed where it was said, and spelled by the vocabulary', async () => {
+  const speech = ['-t', '8.8', '-i', readSyntheticMeeting('en').path]
+  const path = await joinAudio(directory, [createSilenceInput(75), speech, createSilenceInput(30)])
+  const { segments } = await processFile(path, { vocabulary: ['Sara', 'David'] })
+  expect(Math.abs(segments[0].startMs - 75_000)).toBeLessThan(1000)
+  expect(segments.at(-1).endMs).toBeLessThan(84_500)
+  expect(joinSegmentTexts(segments)).toMatch(/^Good morning.*\bSara\b/)
+})
+
+describe.skipIf(!DATA_DIRECTORY)('recorded speech', () => {
+  test.each([
+    ['speech-ar', /jsc-news-2017-08-14/, 'ar', 34],
+    ['speech-ar', /alsanaa-39/, 'ar', 55],
+    ['speech-en', /4385939-excerpt/, 'en', 18],
+  ])(
+    '%s %s is detected as %s with under %i%% word errors',
+    async (directoryName, fileName, language, maxErrorPercent) => {
+      const [{ path, reference }] = listItems(directoryName, fileName)
+      const { segments, detectedLanguage } = await processFile(path)
+      expect(detectedLanguage).toBe(language)
+      expect(measureWordErrorPercent(reference, segments)).toBeLessThan(maxErrorPercent)
+      expect(segments.filter(({ startMs, endMs }) => endMs - startMs > 14_000)).toEqual([])
+    }
+  )
+
+  test('reference speaker turns label the sentences of a call', async () => {
+    const [{ path, speakerTurns }] = listItems('speech-en', /4385939-excerpt/)
+    const { segments } = await processFile(await joinAudio(directory, [['-t', '50', '-i', path]]))
+    const labelledSegments = assignSpeakers(
+      segments,
+      speakerTurns.map((turn) => ({ ...turn, speakerId: turn.speaker }))
+    )
+    const speakers = ['pass it on', 'next question', 'Please proceed', 'higher online'].map(
+      (phrase) => labelledSegments.find(({ text }) => text.includes(phrase))?.speaker
+    )
+    expect(speakers).toEqual(['speaker:1', 'speaker:2', 'speaker:2', 'speaker:3'])
+  })
+
+  test('English followed by Arabic keeps each part in its language', async () => {
+    const path = await joinAudio(directory, [
+      ['-t', '35', '-i', join(DATA_DIRECTORY, 'speech-en/earnings21-4385939-excerpt.flac')],
+      ['-t', '90', '-i', join(DATA_DIRECTORY, 'speech-ar/jsc-news-2017-08-15.flac')],
+    ])
+    const { segments, detectedLanguage, minutes } = await processFile(path)
+    const englishSegments = segments.filter(({ text }) => /[a-z]/i.test(text))
+    const arabicSegments = segments.filter(({ text }) => /\p{Script=Arabic}/u.test(text))
+    expect(Math.abs(englishSegments.at(-1).endMs - 35_000)).toBeLessThan(2000)
+    expect(Math.abs(arabicSegments[0].startMs - 35_000)).toBeLessThan(2000)
+    expect([detectedLanguage, minutes.language]).toEqual(['mixed', 'ar'])
+  })
+
+  test('an English clause inside Arabic stays in order and in Latin letters', async () => {
+    const { segments } = await processFile(listItems('speech-mixed', /technical-2/)[0].path)
+    expect(joinSegmentTexts(segments)).toMatch(/كرمني.*joined applied innovation center.*بداية/i)
+  })
+
+  test('silence after Arabic speech adds no text', async () => {
+    const [{ path, durationSec }] = listItems('speech-ar', /jordanian-2/)
+    const paddedPath = await joinAudio(directory, [['-i', path], createSilenceInput(30)])
+    const { segments } = await processFile(paddedPath, { languageHint: 'ar' })
+    expect(segments.at(-1).endMs).toBeLessThan(durationSec * 1000 + 500)
+    expect(segments.at(-1).text).toMatch(/جمعة\.?$/)
+  })
+
+  const FAILURE_CODES = {
+    'audio-sample-16khz.mp3': 'no_speech',
+    'amr-nb-8khz.3gp': 'no_speech',
+    'video-with-no-audio.mp4': 'audio_unreadable',
+  }
+
+  test.each(listItems('containers', /./))('container $file', async ({ file, path, reference }) => {
+    if (FAILURE_CODES[file]) return expect(processFile(path)).rejects.toThrow(FAILURE_CODES[file])
+    const { segments } = await processFile(path)
+    expect(joinSegmentTexts(segments)).toMatch(/\p{L}/u)
+    if (reference) expect(measureWordErrorPercent(reference, segments)).toBeLessThan(70)
+  })
+})
