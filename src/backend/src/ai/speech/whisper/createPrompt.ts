@@ -1,4 +1,5 @@
 import type { Language } from '@tadween/domain/language.ts'
+import { tokenizeText } from '@tadween/domain/text/normalize.ts'
 import { LANGUAGE_TOKENS, START_TOKEN, type WhisperTokenizer } from './WhisperTokenizer.ts'
 
 /**
