@@ -1,4 +1,5 @@
 import { once, type EventEmitter } from 'node:events'
+import { clearTimeout, setTimeout } from 'node:timers'
 import type { FailureCode } from '@tadween/domain/api/errors.ts'
 import { eq } from 'drizzle-orm'
 import { runTransaction } from '#src/db/database.ts'
