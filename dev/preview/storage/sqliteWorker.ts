@@ -3,6 +3,8 @@ import type { SqliteDriver } from '@tadween/mobile/platform/services/storage.ts'
 import { expose } from 'comlink'
 import { DATABASE_DIRECTORY, retryWhileLocked } from './opfs.ts'
 
+const POOL_FILE_COUNT = 6
+
 async function waitUntilUnlocked(directory: FileSystemDirectoryHandle): Promise<void> {
   for await (const entry of directory.values()) {
     if (entry.kind === 'directory') await waitUntilUnlocked(entry)
@@ -16,6 +18,8 @@ async function openDatabase(): Promise<Database> {
   const root = await navigator.storage.getDirectory()
   await waitUntilUnlocked(await root.getDirectoryHandle(DATABASE_DIRECTORY, { create: true }))
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: DATABASE_DIRECTORY })
+  // A page closed during the first launch leaves a pool too small for the journal.
+  await pool.reserveMinimumCapacity(POOL_FILE_COUNT)
   return new pool.OpfsSAHPoolDb('/tadween.db')
 }
 
