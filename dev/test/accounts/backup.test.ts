@@ -214,3 +214,22 @@ test("a phone fills the backup again after the server's database went back to an
   await syncPhones(phone, newPhone)
   expect(Object.keys(await readAllRecords(newPhone))).toHaveLength(3)
 })
+
+test('an edit and a restore do not wait for a long audio upload', async () => {
+  const [phone] = await launchAccountPhones(1)
+  const { recordingId, taskId } = await addMeeting(phone, { audioByteCount: 3 * MEBIBYTE })
+  const chunkResolvers = []
+  observeRequests(
+    phone,
+    ({ init }) =>
+      init.body instanceof Uint8Array && new Promise((resolve) => chunkResolvers.push(resolve))
+  )
+  void phone.backup.backUpNow()
+  const sendFirstChunk = await waitUntil(() => chunkResolvers[0])
+  const restore = phone.backup.restoreBackup()
+  await editRecord(phone, 'task', taskId, { progress: 40 })
+  sendFirstChunk()
+  await restore
+  await waitUntil(() => chunkResolvers[1])
+  expect(await readPendingItems(phone)).toMatchObject([{ kind: 'audio', id: recordingId }])
+})

@@ -1,12 +1,14 @@
 import { DEFAULT_BRANDING } from '@tadween/domain/records/branding.ts'
 import { saveRecord } from '@tadween/mobile/db/records.ts'
 import { reinstateVersion } from '@tadween/mobile/features/backup/conflicts.ts'
+import { deleteRecordingWithAudio } from '@tadween/mobile/features/recordings/audioStorage.ts'
 import { expect, test } from 'vitest'
 import {
   addMeeting,
   editRecord,
   observeRequests,
   readConflicts,
+  readPendingItems,
   readRecord,
   setUpPhoneTests,
   syncPhones,
@@ -18,9 +20,9 @@ const { launchAccountPhones } = await setUpPhoneTests()
 async function shareMeeting() {
   const [phone, laterPhone] = await launchAccountPhones(2)
   laterPhone.conditions.clockSkewMs = 600_000
-  const { taskId } = await addMeeting(phone)
+  const { recordingId, taskId } = await addMeeting(phone)
   await syncPhones(phone, laterPhone)
-  return { phone, laterPhone, taskId }
+  return { phone, laterPhone, recordingId, taskId }
 }
 
 const saveLetterhead = (phone, line) =>
@@ -71,4 +73,45 @@ test("a lost phone's letterhead stays recoverable on the new phone whose own rep
   expect(await readConflicts(laterPhone)).toMatchObject([
     { kind: 'branding', lostLines: ['جامعة المثال'] },
   ])
+})
+
+test.each([
+  { isRenameLater: true, isEarlierSyncedFirst: true },
+  { isRenameLater: true, isEarlierSyncedFirst: false },
+  { isRenameLater: false, isEarlierSyncedFirst: true },
+  { isRenameLater: false, isEarlierSyncedFirst: false },
+])(
+  'a recording renamed on one phone and processed on another keeps both: %j',
+  async ({ isRenameLater, isEarlierSyncedFirst }) => {
+    const { phone, laterPhone, recordingId } = await shareMeeting()
+    await editRecord(phone, 'recording', recordingId, { title: '', isTitleEdited: false })
+    await syncPhones(phone, laterPhone)
+    const rename = { title: 'Typed', isTitleEdited: true }
+    const result = {
+      title: 'Generated',
+      status: 'ready',
+      detectedLanguage: 'ar',
+      minutesLanguage: 'ar',
+    }
+    await editRecord(phone, 'recording', recordingId, isRenameLater ? result : rename)
+    await editRecord(laterPhone, 'recording', recordingId, isRenameLater ? rename : result)
+    if (isEarlierSyncedFirst) await syncPhones(phone)
+    await syncPhones(laterPhone, phone, laterPhone)
+    for (const device of [phone, laterPhone]) {
+      expect(await readRecord(device, 'recording', recordingId)).toMatchObject({
+        ...result,
+        ...rename,
+      })
+      expect(await readConflicts(device)).toEqual([])
+    }
+  }
+)
+
+test('deleting a recording whose transcript has a later edit leaves nothing pending', async () => {
+  const { phone, laterPhone, recordingId } = await shareMeeting()
+  await editRecord(laterPhone, 'transcript', recordingId, { edited: true })
+  await syncPhones(laterPhone)
+  await deleteRecordingWithAudio(phone, recordingId)
+  await syncPhones(phone)
+  expect(await readPendingItems(phone)).toEqual([])
 })

@@ -37,6 +37,7 @@ export async function setUpPhoneTests(serverOptions = {}) {
       const phone = await launchPhone()
       await phone.settings.updateSetting('autoBackup', false)
       await signInPhone(phone, email)
+      await phone.backup.restoreBackup()
       accountPhones.push(phone)
     }
     return accountPhones

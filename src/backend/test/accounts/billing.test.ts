@@ -88,18 +88,22 @@ describe.each(['app_store', 'google_play'])('%s', (store) => {
     expect((await verifyReceipt(laterClient, receipt)).plan).toBe('free')
   })
 
-  test('a store outage at renewal keeps the plan for 3 days without new minutes', async () => {
-    const { client, receipt } = await createSubscriber(store)
+  test('a store outage at renewal keeps the plan for 3 days without new minutes, and ends no subscription', async () => {
+    const { client, receipt, subscription } = await createSubscriber(store)
+    async function getLaterEntitlement(delayMs) {
+      clock.advanceTime(delayMs)
+      return (await createBackupClient(server, client.account.email)).getEntitlement()
+    }
     stores.outage.isActive = true
     await expect(verifyReceipt(client, receipt)).rejects.toThrow('store_unavailable')
-    for (const [delayMs, expected] of [
-      [CYCLE_MS + DAY_MS, { plan: 'starter', usedMin: 1 }],
-      [3 * DAY_MS, { plan: 'free' }],
-    ]) {
-      clock.advanceTime(delayMs)
-      const laterClient = await createBackupClient(server, client.account.email)
-      expect(await laterClient.getEntitlement()).toMatchObject(expected)
-    }
+    expect(await getLaterEntitlement(CYCLE_MS + DAY_MS)).toMatchObject({
+      plan: 'starter',
+      usedMin: 1,
+    })
+    expect(await getLaterEntitlement(3 * DAY_MS)).toMatchObject({ plan: 'free' })
+    stores.outage.isActive = false
+    subscription.paidAtMs += CYCLE_MS
+    expect(await getLaterEntitlement(HOUR_MS)).toMatchObject({ plan: 'starter', usedMin: 0 })
   })
 
   test('a receipt serves one account, and after its deletion another with the same usage', async () => {

@@ -1,4 +1,5 @@
 import type { RecordVersion } from '../api/backup.ts'
+import type { Recording } from '../records/recording.ts'
 
 export interface VersionStamp {
   updatedAt: string
@@ -39,4 +40,28 @@ export function getConflictWinner(
   return Date.parse(deviceVersion.updatedAt) > Date.parse(serverVersion.updatedAt)
     ? 'device'
     : 'server'
+}
+
+/**
+ * When one device renames a recording while another processes it, the winning version lacks either
+ * the typed title or the link to the minutes. Returns the loser's fields that fill those gaps.
+ */
+export function getSurvivingFields(loser: Recording, winner: Recording): Partial<Recording> {
+  const {
+    title,
+    isTitleEdited,
+    minutesLanguage,
+    detectedLanguage,
+    status,
+    failReason,
+    minutesCharged,
+  } = loser
+  return {
+    ...(title &&
+      !winner.isTitleEdited &&
+      (isTitleEdited || !winner.title) && { title, isTitleEdited }),
+    ...(minutesLanguage && !winner.minutesLanguage && { minutesLanguage }),
+    ...(detectedLanguage &&
+      !winner.detectedLanguage && { detectedLanguage, status, failReason, minutesCharged }),
+  }
 }

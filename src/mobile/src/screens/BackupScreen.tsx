@@ -81,6 +81,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
           title={t('backup.guestTitle')}
           message={t('backup.guestMessage')}
         />
+        <ConflictRows />
         <AccountBenefits names={['backup', 'restore']} />
       </ScrollContent>
     </Screen>

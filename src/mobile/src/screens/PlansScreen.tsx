@@ -43,8 +43,7 @@ export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>) {
   }
 
   function renderAction() {
-    if (selectedPlan === currentPlan)
-      return <Button label={t('plans.currentAction')} isDisabled onPress={() => {}} />
+    if (selectedPlan === currentPlan) return null
     if (selectedPlan === 'free') {
       return (
         <Button

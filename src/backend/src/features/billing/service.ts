@@ -1,5 +1,4 @@
 import type { StoreReceipt } from '@tadween/domain/api/billing.ts'
-import { addDays } from 'date-fns/addDays'
 import { addMinutes } from 'date-fns/addMinutes'
 import { and, eq, lte } from 'drizzle-orm'
 import { createMiddleware } from 'hono/factory'
@@ -12,8 +11,6 @@ import { saveSubscription, scheduleCheck } from './subscriptions.ts'
 import { subscriptions, type Subscription } from './tables.ts'
 
 const OUTAGE_RETRY_MIN = 5
-/** How long a plan outlasts its cycle while the store does not answer. Its minutes do not reset. */
-const OUTAGE_GRACE_DAYS = 3
 
 /** Asks the store about the receipt's subscription and applies the answer to the account. */
 export async function verifyReceipt(
@@ -48,10 +45,9 @@ async function checkSubscription(
     context.logger.warn({ error }, 'subscription check failed')
     const now = context.getCurrentTime()
     const isRefused = error instanceof ApiError && error.code === 'invalid_receipt'
-    const hasEnded = isRefused || now >= addDays(cycleEnd, OUTAGE_GRACE_DAYS)
     await runTransaction(context.database, async (transaction) => {
       await lockAccount(transaction, accountId)
-      await scheduleCheck(transaction, idHash, hasEnded ? null : addMinutes(now, OUTAGE_RETRY_MIN))
+      await scheduleCheck(transaction, idHash, isRefused ? null : addMinutes(now, OUTAGE_RETRY_MIN))
     })
   }
 }

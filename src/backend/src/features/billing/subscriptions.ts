@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto'
 import type { StoreReceipt } from '@tadween/domain/api/billing.ts'
 import { PLAN_ALLOWANCE_MIN } from '@tadween/domain/rules/allowance.ts'
+import { addDays } from 'date-fns/addDays'
 import { addHours } from 'date-fns/addHours'
-import { max } from 'date-fns/max'
+import { clamp } from 'date-fns/clamp'
 import { min } from 'date-fns/min'
 import { and, eq, isNotNull, isNull } from 'drizzle-orm'
 import { acquireLock, type Transaction } from '#src/db/database.ts'
@@ -12,6 +13,9 @@ import { ledgerEntries } from '#src/features/entitlements/tables.ts'
 import { ApiError } from '#src/http/ApiError.ts'
 import type { StoreSubscription } from './StoreVerifier.ts'
 import { subscriptions, type Subscription } from './tables.ts'
+
+/** How long a plan outlasts its cycle while the store does not answer. Its minutes do not reset. */
+const OUTAGE_GRACE_DAYS = 3
 
 interface StoreAnswer {
   receipt: StoreReceipt
@@ -41,7 +45,7 @@ async function updateAccountPlan(transaction: Transaction, accountId: string): P
     accountId,
     plan,
     cycleStart,
-    cycleEnd: max([cycleEnd, nextCheckAt]),
+    cycleEnd: clamp(nextCheckAt, { start: cycleEnd, end: addDays(cycleEnd, OUTAGE_GRACE_DAYS) }),
   })
 }
 

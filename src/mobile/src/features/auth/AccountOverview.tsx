@@ -19,7 +19,7 @@ export function AccountOverview({ email }: { email: string }) {
   return (
     <Screen title={t('account.title')}>
       <ScrollContent>
-        <FeatureIntro icon="user-round-check" title={email} message={t('account.signedIn')} />
+        <FeatureIntro icon="user-round-check" title={t('account.signedIn')} message={email} />
         <RowGroup>
           <ListRow
             icon="gauge"

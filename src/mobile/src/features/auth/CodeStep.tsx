@@ -13,7 +13,7 @@ import { Column } from '#src/components/Stack.tsx'
 import { TextField } from '#src/components/TextField.tsx'
 import { useAsyncAction } from '#src/components/useAsyncAction.ts'
 import { describeError } from '#src/i18n/describeError.ts'
-import { SPACING, TYPOGRAPHY } from '#src/theme/tokens.ts'
+import { MIN_TARGET_SIZE, SPACING, TYPOGRAPHY } from '#src/theme/tokens.ts'
 import { FeatureIntro } from './FeatureIntro.tsx'
 
 const RESEND_DELAY_SEC = 30
@@ -36,16 +36,14 @@ function ResendButton({ onPress }: { onPress: () => unknown }) {
     )
     return () => clearInterval(timer)
   }, [])
+  if (remainingSec === 0)
+    return <Button variant="plain" size="compact" label={t('account.resend')} onPress={onPress} />
   return (
-    <Button
-      variant="plain"
-      size="compact"
-      label={
-        remainingSec > 0 ? t('account.resendIn', { count: remainingSec }) : t('account.resend')
-      }
-      isDisabled={remainingSec > 0}
-      onPress={onPress}
-    />
+    <Column style={styles.countdown}>
+      <AppText variant="label" color="textMuted" align="center">
+        {t('account.resendIn', { count: remainingSec })}
+      </AppText>
+    </Column>
   )
 }
 
@@ -129,6 +127,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   input: {
     minHeight: 58,
     fontFamily: TYPOGRAPHY.heading.fontFamily,

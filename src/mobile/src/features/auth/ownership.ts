@@ -72,7 +72,7 @@ export async function activateGuest(scope: Scope): Promise<void> {
   await scope.orm.delete(schema.activeOwner)
 }
 
-/** Shows the account's data, which the guest's data joins. */
+/** Shows the account's data, which the guest's data joins. Its first sign-in starts a restore. */
 export async function activateAccount(scope: Scope, { id, email }: Account): Promise<void> {
   const { accounts } = schema
   // The same address under another id is an account that was deleted from another phone.
@@ -82,7 +82,10 @@ export async function activateAccount(scope: Scope, { id, email }: Account): Pro
     .where(and(eq(accounts.email, email), ne(accounts.ownerId, id)))
   for (const { ownerId } of deletedAccounts) await transferData(scope, ownerId, id)
   await transferData(scope, GUEST_OWNER_ID, id)
-  await scope.orm.insert(accounts).values({ ownerId: id, email }).onConflictDoNothing()
+  await scope.orm
+    .insert(accounts)
+    .values({ ownerId: id, email, isRestoring: true })
+    .onConflictDoNothing()
   await activateGuest(scope)
   await scope.orm.insert(schema.activeOwner).values({ accountId: id })
 }

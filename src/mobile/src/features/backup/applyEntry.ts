@@ -18,7 +18,7 @@ import {
 } from '#src/db/records.ts'
 import { queueJobCancellation } from '#src/features/processing/jobOutbox.ts'
 import { getRecordingDirectory } from '#src/features/recordings/audioStorage.ts'
-import { keepLostText } from './conflicts.ts'
+import { keepLostText, keepSurvivingFields } from './conflicts.ts'
 import { unlinkRecordingItems } from './deletedRecordings.ts'
 import { findLocalVersion, getUnknownFields, isTableKind } from './localRecords.ts'
 import { checkChangePending, dequeueChange } from './repository.ts'
@@ -65,6 +65,7 @@ async function applyTableEntry(
   if (record === undefined) return 'unreadable'
   const local = await findLocalVersion(scope, kind, id)
   if (local && getConflictWinner(kind, local, getVersionStamp(entry)) === 'device') {
+    if (record) await keepSurvivingFields(scope, record, local.record)
     // A new phone's first letterhead must not erase the only copy of the old phone's.
     if (record && kind === 'branding') await keepLostText(scope, kind, record, local.record)
     return 'superseded'
@@ -73,19 +74,24 @@ async function applyTableEntry(
   const isOrphan = recordingId && (await findDeletionTime(scope, 'recording', recordingId))
   if (isOrphan && !isUnlinkableKind(kind)) return 'superseded'
 
-  if (local) {
-    const hasLost =
-      entry.overwrittenVersions.includes(local.updatedAt) ||
-      (await checkChangePending(scope, entry))
-    if (hasLost && local.record) await keepLostText(scope, kind, local.record, record)
-    await dequeueChange(scope, { kind, id, updatedAt: local.updatedAt })
-  }
   if (record) {
     await writeRecordRow(scope, kind, record, getUnknownFields(kind, record))
     if (isOrphan) await unlinkRecordingItems(scope, recordingId)
   } else {
     if (kind === 'recording') await removeRecordingContent(context, scope, entry)
     await removeRecordRow(scope, kind, id, updatedAt)
+  }
+  if (!local) return 'applied'
+  const hasLost =
+    entry.overwrittenVersions.includes(local.updatedAt) || (await checkChangePending(scope, entry))
+  await dequeueChange(scope, { kind, id, updatedAt: local.updatedAt })
+  if (hasLost && local.record) {
+    await keepLostText(
+      scope,
+      kind,
+      local.record,
+      await keepSurvivingFields(scope, local.record, record)
+    )
   }
   return 'applied'
 }

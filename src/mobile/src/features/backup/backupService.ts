@@ -8,7 +8,7 @@ import { RECORD_TABLES } from '#src/db/records.ts'
 import { backupOutbox, recordings } from '#src/db/schema.ts'
 import { createSignedOutError } from '#src/features/auth/session.ts'
 import { backUpAudio } from './backUpAudio.ts'
-import { downloadAudio } from './downloadAudio.ts'
+import { createAudioDownloader } from './downloadAudio.ts'
 import { listRecordingSizes } from './pendingItems.ts'
 import { applyDeferredEntries, pullChanges } from './pull.ts'
 import { listRecordingDeletions, listSendableChanges, pushChanges } from './push.ts'
@@ -18,7 +18,7 @@ import {
   setRecordingStates,
   updateBackupState,
 } from './repository.ts'
-import { createSyncContext, type ProgressListener, type SyncContext } from './syncContext.ts'
+import { createSyncContext, type SyncContext } from './syncContext.ts'
 
 /** Collects a burst of edits into one request. */
 const CHANGE_DELAY_MS = 1500
@@ -49,10 +49,7 @@ export type BackupService = ReturnType<typeof startBackup>
 export function startBackup(core: AppCore) {
   const { database, deviceState, session, settings } = core
   const store = createStore<SyncState>(() => ({ progress: null, error: null }))
-  const activeDownloads = new Map<
-    string,
-    { promise: Promise<void>; listeners: ProgressListener[] }
-  >()
+  const restoreResolvers: (() => void)[] = []
   let changeTimer: ReturnType<typeof setTimeout> | undefined
   let hasAppliedDeferredEntries = false
   let isBackupRequested = false
@@ -90,13 +87,16 @@ export function startBackup(core: AppCore) {
   async function syncAccount(context: SyncContext): Promise<void> {
     if (!hasAppliedDeferredEntries) await applyDeferredEntries(context)
     hasAppliedDeferredEntries = true
-    if ((await context.database.read(findBackupState))?.isRestoring) {
-      await pullRecords(context)
-      await context.database.write((scope) => updateBackupState(scope, { isRestoring: false }))
-      // Uploads follow in a sync of their own, so that the restore does not wait for them.
-      if (!isBackupRequested) return scheduleSync()
+    const servedResolvers = restoreResolvers.splice(0)
+    const isRestoring = (await context.database.read(findBackupState))?.isRestoring
+    if (isRestoring || isBackupEnabled()) await pullRecords(context)
+    if (isRestoring) {
+      // A restore that was requested during the pull needs a pull of its own.
+      await context.database.write((scope) =>
+        updateBackupState(scope, { isRestoring: restoreResolvers.length > 0 })
+      )
+      servedResolvers.forEach((resolve) => resolve())
     }
-    if (isBackupEnabled()) await pullRecords(context)
     // The pull may have brought the setting that turns automatic backup off.
     if (isBackupEnabled()) return backUpData(context)
     await context.database.write(abandonUploads)
@@ -156,6 +156,7 @@ export function startBackup(core: AppCore) {
 
   return {
     store,
+    downloadAudio: createAudioDownloader(core),
 
     async backUpNow(): Promise<void> {
       await database.write(clearRefusals)
@@ -166,19 +167,11 @@ export function startBackup(core: AppCore) {
     /** Merges the backup's records into this phone. Audio stays on the server until it is played. */
     async restoreBackup(): Promise<void> {
       await database.write((scope) => updateBackupState(scope, { isRestoring: true }))
-      await runRequestedSync()
-    },
-
-    async downloadAudio(recordingId: string, onProgress: ProgressListener): Promise<void> {
-      const activeDownload = activeDownloads.get(recordingId)
-      activeDownload?.listeners.push(onProgress)
-      if (activeDownload) return activeDownload.promise
-      const listeners = [onProgress]
-      const promise = downloadAudio(createSyncContext(core), recordingId, (fraction) =>
-        listeners.forEach((listener) => listener(fraction))
-      ).finally(() => activeDownloads.delete(recordingId))
-      activeDownloads.set(recordingId, { promise, listeners })
-      return promise
+      // The sync goes on to upload, which the restore does not wait for.
+      await Promise.race([
+        new Promise<void>((resolve) => restoreResolvers.push(resolve)),
+        runRequestedSync(),
+      ])
     },
   }
 }

@@ -1,5 +1,5 @@
 import type { RecordOfKind } from '@tadween/domain/records/kinds.ts'
-import { isUnlinkableKind } from '@tadween/domain/rules/conflict.ts'
+import { getSurvivingFields, isUnlinkableKind } from '@tadween/domain/rules/conflict.ts'
 import { listLostText } from '@tadween/domain/rules/lostText.ts'
 import { desc, eq } from 'drizzle-orm'
 import type { Scope } from '#src/db/database.ts'
@@ -29,6 +29,19 @@ export async function keepLostText(
   await scope.orm
     .insert(backupConflicts)
     .values({ ownerId: scope.ownerId, kind, title, lostLines, record: loser })
+}
+
+/** `winner` must be the stored version. Returns it with the loser's surviving fields. */
+export async function keepSurvivingFields(
+  scope: Scope,
+  loser: RecordOfKind<TableKind>,
+  winner: RecordOfKind<TableKind> | null
+): Promise<RecordOfKind<TableKind> | null> {
+  if (!winner || !('isTitleEdited' in winner && 'isTitleEdited' in loser)) return winner
+  const fields = getSurvivingFields(loser, winner)
+  return Object.keys(fields).length > 0
+    ? updateRecord(scope, 'recording', winner.id, fields)
+    : winner
 }
 
 export function listConflicts(scope: Scope): Promise<Conflict[]> {

@@ -1,9 +1,15 @@
 import { ApiError, isPermanentRefusal, NetworkError } from '#src/api/errors.ts'
+import type { AppCore } from '#src/app/core.ts'
 import { findRecord, updateDeviceFields } from '#src/db/records.ts'
 import { getRecordingDirectory } from '#src/features/recordings/audioStorage.ts'
 import { StorageFullError } from '#src/platform/services/storage.ts'
 import { setRecordingStates } from './repository.ts'
-import { TRANSFER_TIMEOUT_MS, type ProgressListener, type SyncContext } from './syncContext.ts'
+import {
+  createSyncContext,
+  TRANSFER_TIMEOUT_MS,
+  type ProgressListener,
+  type SyncContext,
+} from './syncContext.ts'
 
 const CHUNK_BYTES = 1024 ** 2
 
@@ -32,8 +38,8 @@ async function fetchRange(
   }
 }
 
-/** Continues a partial file, verifies it and sets `audioPath`. Calls for one recording must not overlap. */
-export async function downloadAudio(
+/** Continues a partial file, verifies it and sets `audioPath`. */
+async function downloadAudio(
   context: SyncContext,
   recordingId: string,
   onProgress: ProgressListener
@@ -76,4 +82,23 @@ export async function downloadAudio(
     if (!(await findRecord(scope, 'recording', recordingId))) await files.remove(directory)
   })
   onProgress(1)
+}
+
+/** Overlapping calls for one recording share one download. */
+export function createAudioDownloader(core: AppCore) {
+  const activeDownloads = new Map<
+    string,
+    { promise: Promise<void>; listeners: ProgressListener[] }
+  >()
+  return async (recordingId: string, onProgress: ProgressListener): Promise<void> => {
+    const activeDownload = activeDownloads.get(recordingId)
+    activeDownload?.listeners.push(onProgress)
+    if (activeDownload) return activeDownload.promise
+    const listeners = [onProgress]
+    const promise = downloadAudio(createSyncContext(core), recordingId, (fraction) =>
+      listeners.forEach((listener) => listener(fraction))
+    ).finally(() => activeDownloads.delete(recordingId))
+    activeDownloads.set(recordingId, { promise, listeners })
+    return promise
+  }
 }

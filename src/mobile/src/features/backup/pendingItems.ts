@@ -3,10 +3,11 @@ import { and, desc, eq, isNotNull, isNull, ne, type SQL } from 'drizzle-orm'
 import type { Scope } from '#src/db/database.ts'
 import { findRecord } from '#src/db/records.ts'
 import { backupOutbox, backupRefusals, recordings } from '#src/db/schema.ts'
-import { findRecordTitle } from './localRecords.ts'
+import { findRecordTitle, TABLE_KINDS } from './localRecords.ts'
 import { findExchangedVersion, type ChangeKey, type Refusal } from './repository.ts'
 
 const MAX_LISTED_REFUSALS = 20
+const ITEM_KINDS = ['audio', ...TABLE_KINDS, 'setting'] as const
 
 type ItemKey = Omit<Refusal, 'errorCode'>
 
@@ -91,7 +92,7 @@ export async function listPendingItems(scope: Scope, settings: Setting[]): Promi
 
 /** What the Backup screen shows of the items that the server does not hold. */
 export async function summarizePendingItems(scope: Scope, settings: Setting[]) {
-  const waitingCounts = new Map<ItemKey['kind'], number>()
+  const waitingCounts = new Map(ITEM_KINDS.map((kind) => [kind, 0]))
   const refusals: (Refusal & { title: string })[] = []
   const items = await listPendingItems(scope, settings)
   for (const { errorCode, ...item } of items) {
@@ -103,7 +104,11 @@ export async function summarizePendingItems(scope: Scope, settings: Setting[]) {
       refusals.push({ ...item, errorCode, title: await findRecordTitle(scope, record) })
     }
   }
-  return { itemCount: items.length, waitingCounts: [...waitingCounts], refusals }
+  return {
+    itemCount: items.length,
+    waitingCounts: [...waitingCounts].filter(([, count]) => count > 0),
+    refusals,
+  }
 }
 
 export type PendingSummary = Awaited<ReturnType<typeof summarizePendingItems>>

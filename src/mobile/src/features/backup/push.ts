@@ -5,6 +5,7 @@ import {
   type BackupChange,
 } from '@tadween/domain/api/backup.ts'
 import { MAX_JSON_BODY_BYTES } from '@tadween/domain/limits.ts'
+import { getRecordingId, isUnlinkableKind } from '@tadween/domain/rules/conflict.ts'
 import { isPermanentRefusal } from '#src/api/errors.ts'
 import type { Scope } from '#src/db/database.ts'
 import { findDeletionTime } from '#src/db/records.ts'
@@ -34,7 +35,13 @@ async function loadChange(
     return setting ? { ...key, updatedAt: setting.updatedAt, data: setting } : null
   }
   const version = await findLocalVersion(scope, kind, id)
-  return version && { ...key, updatedAt: version.updatedAt, data: version.record }
+  if (!version) return null
+  const change = { ...key, updatedAt: version.updatedAt, data: version.record }
+  // The server would refuse a deleted recording's content at every sync.
+  const ownerRecordingId = change.data && !isUnlinkableKind(kind) && getRecordingId(change)
+  return ownerRecordingId && (await findDeletionTime(scope, 'recording', ownerRecordingId))
+    ? null
+    : change
 }
 
 /** Takes keys from the front of `queue` until their records fill one request. */
@@ -76,10 +83,13 @@ async function sendBatch(context: SyncContext, changes: OutgoingChange[]): Promi
       { method: 'POST', path: '/backup/changes', json, timeoutMs: TRANSFER_TIMEOUT_MS },
       pushResponseSchema
     )
-    // A change that lost stays queued, so that the next pull keeps its text.
     const storedChanges = changes.filter((_, index) => outcomes[index] === 'stored')
+    // An edit that lost stays queued, so that the next pull keeps its text.
+    const settledChanges = changes.filter(
+      ({ data }, index) => !data || outcomes[index] === 'stored'
+    )
     await database.write(async (scope) => {
-      for (const change of storedChanges) await dequeueChange(scope, change)
+      for (const change of settledChanges) await dequeueChange(scope, change)
       await saveExchangedVersions(scope, storedChanges)
       await updateBackupState(scope, { backupCursor: cursor })
     })
