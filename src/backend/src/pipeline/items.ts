@@ -7,7 +7,7 @@ import type { Verified } from './evidence/verifyCandidates.ts'
 import { countSharedStems } from './language/stems.ts'
 
 /** Bounds the comparisons for each item, so that time is linear in the transcript. */
-const MAX_COMPARED_ITEM_COUNT = 100
+export const MAX_COMPARED_ITEM_COUNT = 100
 
 export function createProvenance({ sourceRange, needsReview }: Verified): Provenance {
   return { valueOrigin: 'ai', sourceRange, needsReview }

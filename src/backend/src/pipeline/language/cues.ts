@@ -19,6 +19,8 @@ const NOTATION: Record<string, string> = {
   '(': '(?:',
   '[': '(?:',
   ']': ')?',
+  '<': '(?=(?:',
+  '>': ')(?![^ ]))',
   '{': '(?!(?:',
   '}': ')(?![^ ]))',
 }
@@ -33,16 +35,16 @@ function compileAlternatives(alternatives: readonly string[]): RegExp {
  * Compiles cues, separated by commas or line breaks, that match whole words in any spelling that
  * `foldSpelling` unifies, with or without a leading «و» or «ف».
  *
- * `(a|b)` is a choice, `[a|b]` is optional, `{a|b}` forbids those words at that position, `*` is
- * any letters, `_` is one letter, `#` is a number in digits, `...` is up to five words, `@` is a
- * person's name, and `^` and `$` are the ends of the phrase.
+ * `(a|b)` is a choice and `[a|b]` an optional one. `<a|b>` requires and `{a|b}` forbids the next
+ * words, without consuming them. `*` is any letters, `_` one letter, `#` a number in digits, `...`
+ * up to five words and `@` a person's name. `^` and `$` are the ends of the phrase.
  */
 export function compileCues(cueList: string): RegExp {
   const cues = cueList.split(/[,،\n]/).map(foldSpelling)
   return compileAlternatives(
     cues
       .filter(Boolean)
-      .map((cue) => cue.replace(/\.\.\.|[ *_#([\]{}^]/g, (symbol) => NOTATION[symbol] ?? symbol))
+      .map((cue) => cue.replace(/\.\.\.|[ *_#([\]{}<>^]/g, (symbol) => NOTATION[symbol] ?? symbol))
   )
 }
 

@@ -87,10 +87,8 @@ function resolveWeekday(match: DateMatch) {
   const isNext = hasSymbol(match, 'NEXT')
   if (isNext && hasSymbol(match, 'WEEKS')) return findFrom(nextWeek)
   const date = findFrom(match.today.add({ days: 1 }))
-  // On a Monday, "next Friday" can mean either of two Fridays, and so can "Monday" of two Mondays.
-  const isAmbiguous = isNext
-    ? !match.isArabic && date.compare(nextWeek) < 0 && match.symbols[0]?.value !== 'OF'
-    : date.compare(match.today) === 7
+  // On a Monday, "next Friday" can mean either of two Fridays. "This coming Friday" cannot.
+  const isAmbiguous = isNext && !match.isArabic && date.compare(nextWeek) < 0
   return isAmbiguous ? undefined : date
 }
 
@@ -169,7 +167,7 @@ export const DATE_RULES: readonly DateRule[] = [
   { pattern: `WEEKDAY ${OF}(NEXT WEEKS |WEEKS NEXT )`, resolve: resolveWeekday },
   { pattern: `(NEXT WEEKS |WEEKS NEXT )(on |by |DAYS )?WEEKDAY `, resolve: resolveWeekday },
   { pattern: `OFFSET (WEEKDAY )?`, resolve: resolveOffset },
-  { pattern: `(?<!TODAY )((OF )?NEXT )?WEEKDAY (NEXT )?`, resolve: resolveWeekday },
+  { pattern: `(?<!TODAY )(NEXT )?WEEKDAY (NEXT )?`, resolve: resolveWeekday },
   { pattern: `TODAY (on )?WEEKDAY `, resolve: resolveWeekday },
   { pattern: `TODAY (?!OFFSET |ORDINAL )`, resolve: resolveOffset },
   { pattern: `(END ${OF})?(NEXT (WEEKS |MONTHS )|(WEEKS |MONTHS )NEXT )` },

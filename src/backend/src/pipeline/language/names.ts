@@ -1,4 +1,5 @@
 import { createWordSet } from './cues.ts'
+import { isGivenName } from './givenNames.ts'
 import { isArabic, parsePhrase } from './phrase.ts'
 
 const TITLES = createWordSet(`
@@ -53,6 +54,15 @@ function isSameNameKey(first: string, second: string): boolean {
   return consonants.length >= 2 && consonants === getConsonants(second)
 }
 
+/** A recogniser's "Taric" for Tariq. Two listed names stay apart. */
+function isMisspelling(key: string, knownKey: string): boolean {
+  if (isArabic(key) || key.length < 5 || (isGivenName(key) && isGivenName(knownKey))) return false
+  // The ending keeps Daniel and Daniela apart.
+  const getShape = (name: string) =>
+    [name.slice(0, 2), getConsonants(name), /[aeiouy]*$/.exec(name)].join()
+  return getShape(key) === getShape(knownKey)
+}
+
 /** Returns the words of `name` that occur in `text`, joined by spaces. */
 export function keepHeardNameWords(name: string, text: string): string {
   const heardKeys = listNameKeys(text).flatMap((key) => [
@@ -80,7 +90,9 @@ export function createNameMatcher(knownNames: Iterable<string>): (name: string) 
     const [firstKey] = keys
     if (!firstKey) return []
     const matches = entries.filter((entry) =>
-      keys.every((key) => entry.keys.some((entryKey) => isSameNameKey(key, entryKey)))
+      keys.every((key) =>
+        entry.keys.some((entryKey) => isSameNameKey(key, entryKey) || isMisspelling(key, entryKey))
+      )
     )
     // «حسن» is «حسن علي» rather than «أحمد حسن».
     const givenNameMatches = matches.filter((entry) => isSameNameKey(firstKey, entry.keys[0] ?? ''))

@@ -1,4 +1,5 @@
 import { compileCues, hasCue } from './cues.ts'
+import { isFunctionWord } from './functionWords.ts'
 import { foldSpelling, parsePhrase } from './phrase.ts'
 import { collapseNumbers } from './spokenNumbers.ts'
 
@@ -25,7 +26,7 @@ const TIME_PATTERN = new RegExp(
     '(?:(?<lead>half|quarter|5|10|20|25) (?<direction>past|to|after) |(?<half>half) )?',
     '(?<hour>\\d{1,2})(?:[:.](?<digits>\\d\\d)| (?<words>[1-5][05]))?',
     '(?: (?<sign>و ?|الا )(?:ال)?(?<fraction>نصف?|ربعا?|تلت))?',
-    `(?<suffix> (?:o'clock|(?:بعد |من |في |ديال |د )?(?:${foldSpelling(`${MORNING}|${AFTERNOON}`)})))?(?![^ ])`,
+    `(?<suffix> (?:o'clock|(?:بعد |من |في |ديال |د )?(?:${foldSpelling(`${MORNING}|${AFTERNOON}`)})))?(?= (?<next>\\S+)|$)`,
   ].join(''),
   'g'
 )
@@ -47,6 +48,7 @@ function spellOutHour(folded: string): string {
       'الساعه '
     )
     .replace(/ساعه (ال)?وحده/g, 'ساعه 1')
+    .replace(/(?<=(?:at|ساعه) \d\d?)\.(?=\d\d(?: [ap] ?m|$))/g, ':')
 }
 
 /** Returns the unambiguous times of day in `text`, as `HH:mm`, in spoken order. */
@@ -56,6 +58,15 @@ export function findSpokenTimes(text: string): string[] {
     const { marker, lead, direction, half, hour, digits, words, sign, fraction, suffix } = groups
     const endsWithMinutes =
       /^(15|30|45)$/.test(words ?? '') && phrase.folded.endsWith(`${hour} ${words}`)
+    // "At two sites" is a count.
+    if (
+      marker === 'at ' &&
+      !suffix &&
+      !digits &&
+      !/^(|sharp|tomorrow|tonight|.*day)$/.test(groups.next ?? '') &&
+      !isFunctionWord(groups.next ?? '')
+    )
+      return []
     const hasColon = phrase.folded.includes(`${hour}:${digits}`)
     if (!marker && !suffix && !hasColon && direction !== 'past' && !half && !endsWithMinutes)
       return []

@@ -5,6 +5,7 @@ import {
   createTextItem,
   findMostSimilar,
   getSegmentDistance,
+  MAX_COMPARED_ITEM_COUNT,
   removeDuplicateIds,
 } from '../items.ts'
 import { collectStems } from '../language/stems.ts'
@@ -25,19 +26,22 @@ function collectTaskStems({
 }
 
 function findSameTask(later: Assignment, assignments: Assignment[]): Assignment | undefined {
-  const match = findMostSimilar(later.stems, assignments)
   const isRecent = (earlier: Assignment) =>
     getSegmentDistance(earlier, later) <= MAX_CORRECTION_DISTANCE
   if (later.isCorrection || later.isCancellation) {
+    const match = findMostSimilar(later.stems, assignments)
     if (match && (match.sharedCount >= 2 || isRecent(match.item))) return match.item
     const previous = assignments.at(-1)
     return previous && isRecent(previous) ? previous : match?.item
   }
+  // Two people may be given like tasks, so only a correction moves a task between owners.
+  const ownAssignments = assignments
+    .slice(-MAX_COMPARED_ITEM_COUNT)
+    .filter(({ owner }) => !owner || !later.owner || owner === later.owner)
+  const match = findMostSimilar(later.stems, ownAssignments)
   if (!match) return undefined
   const { item, containment, similarity } = match
-  // Two people may be given like tasks, so only a correction moves a task between owners.
-  if (item.owner && later.owner && item.owner !== later.owner) return undefined
-  return similarity >= 0.7 || (isRecent(item) && containment >= 0.75) ? item : undefined
+  return similarity >= 0.8 || (isRecent(item) && containment === 1) ? item : undefined
 }
 
 export function extractActions({ input, getOutput }: StepContext): Action[] {

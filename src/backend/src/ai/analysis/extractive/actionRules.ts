@@ -107,7 +107,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     isRequested || holder !== undefined || mentionsWork(source)
   )
   const deadline = findDeadline(source, meetingDate)
-  const isDated = deadline?.isToday === false
+  const isDated = hasDeadline(source, meetingDate)
   const isHandedOn =
     names.length > 0 &&
     exchange.sinceLastTask &&

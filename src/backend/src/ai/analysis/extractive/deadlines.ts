@@ -1,6 +1,6 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
-import { findSpokenDates } from '#src/pipeline/language/spokenDates.ts'
+import { findSpokenDates, type SpokenDate } from '#src/pipeline/language/spokenDates.ts'
 import { findSpokenTimes } from '#src/pipeline/language/spokenTimes.ts'
 import { DEADLINE_LEAD_CUES, DEADLINE_TAIL_CUES, TIME_LIMIT_CUES } from './cues/actions.ts'
 import { countContentWords } from './matching.ts'
@@ -17,6 +17,11 @@ export interface Deadline {
   hasTime?: boolean
   /** Where the utterance can be cut to leave out a deadline that ends it. */
   cutIndex?: number
+}
+
+function weighDate({ isBareWeekday, isSpecific }: SpokenDate, isToday: boolean): number {
+  if (isToday) return 0
+  return isSpecific && !isBareWeekday ? 1.5 : 0.5
 }
 
 /** Of several dates, one after "by" or «قبل» wins, and then the last, which corrects the others. */
@@ -38,7 +43,7 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
         spokenDate: text.slice(date.start, date.end),
         isResolved: resolvedDate !== undefined,
         isToday: resolvedDate === meetingDate,
-        weight: isLimit ? 2 : resolvedDate === meetingDate ? 0 : date.isBareWeekday ? 0.5 : 1.5,
+        weight: isLimit ? 2 : weighDate(date, resolvedDate === meetingDate),
         cutIndex:
           resolvedDate && isLast
             ? findTrailingIndex(slicePhrase(utterance, 0, startIndex), DEADLINE_LEAD_CUES)

@@ -120,7 +120,7 @@ function findProposal(
     if (!isAnswered && matchesAny(earlier, cues.PROPOSAL_CUES)) return earlier
     if (!isClosing || distance >= ADJACENT_DISTANCE || earlier.isQuestion || !isConcise(earlier))
       continue
-    if (matchesAny(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
+    if (findAsserted(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
     if (isAdopted && wordCount >= 3) statements.push(earlier)
   }
   return (

@@ -35,7 +35,13 @@ export function mentionsWork(utterance: Utterance): boolean {
 
 /** "Today" is too common in speech to show that a task is being set. */
 export function hasDeadline(utterance: Utterance, meetingDate: string): boolean {
-  return findDeadline(utterance, meetingDate)?.isToday === false
+  const deadline = findDeadline(utterance, meetingDate)
+  return (
+    deadline?.isToday === false &&
+    (deadline.isResolved ||
+      /next|قادم|مقبل|[جي]اي/i.test(deadline.spokenDate) ||
+      deadline.weight > 1)
+  )
 }
 
 export function listSpeaker(utterance?: Utterance): string[] {

@@ -34,7 +34,7 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
     })
     return mergeCandidates(sectionContent, {
       titles: findTitles(utterances),
-      venues: findVenues(utterances),
+      venues: findVenues(utterances, meetingDate),
       people: findPeople(utterances),
       points: findPoints(utterances, discussions, quotedIndexes),
       topics,

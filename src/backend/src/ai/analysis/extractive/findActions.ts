@@ -57,8 +57,12 @@ function findDue(
     )
       break
     const continuesReply = remark.segmentIndexes[0] === reply?.segmentIndexes.at(-1)
-    const cutIndex = findDeadline(remark, meetingDate)?.cutIndex
-    const isBareDate = cutIndex !== undefined && countContentWords(remark, 0, cutIndex) <= 1
+    const { cutIndex, isToday } = findDeadline(remark, meetingDate) ?? {}
+    const isBareDate =
+      !isToday &&
+      !findDeadline(source, meetingDate) &&
+      cutIndex !== undefined &&
+      countContentWords(remark, 0, cutIndex) <= 1
     if (continuesReply || isBareDate) remarks.push(remark)
   }
   const dues = [reply, source, utterance, ...remarks].flatMap((dueSource) => {
@@ -66,6 +70,24 @@ function findDue(
     return deadline ? [{ ...deadline, source: dueSource }] : []
   })
   return dues.find((due) => due.isResolved) ?? dues[0]
+}
+
+/** Whether the task moves the previous one. "You take it instead" keeps the previous wording. */
+function readCorrection(
+  exchange: Exchange,
+  { source, startIndex, owners }: TaskStatement,
+  previousText: string
+) {
+  const { utterance, sinceLastTask } = exchange
+  const sharedCount = countSharedStems(source.stems, collectStems(previousText))
+  const isAnaphoric =
+    startIndex === undefined || (countContentWords(source, startIndex) < 3 && !mentionsWork(source))
+  const isMoved =
+    (followsRefusal(exchange) && (sharedCount > 0 || isAnaphoric || !mentionsWork(source))) ||
+    (!!sinceLastTask?.length && sharedCount >= 2 && matchesAny(utterance, CONCLUSION_CUES))
+  const isCorrection = owners.length > 0 && (isMoved || matchesAny(utterance, REASSIGNMENT_CUES))
+  const keepsWording = isCorrection && sinceLastTask && (isAnaphoric || !mentionsWork(source))
+  return keepsWording ? { isCorrection, text: previousText } : { isCorrection }
 }
 
 /** Also returns the utterances that state the actions, so that none is read as a decision too. */
@@ -95,35 +117,23 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     const task = readTask(exchange)
     if (!task || claimed.has(task.source)) return
     const due = findDue(exchange, task)
-    if (!due?.isResolved && (matchesAny(task.source, HOUSEKEEPING_CUES) || utterance.isRollCall))
-      return
+    const isDated = due?.isResolved && !due.isToday
+    if (!isDated && (matchesAny(task.source, HOUSEKEEPING_CUES) || utterance.isRollCall)) return
 
     const sources = [task.source, utterance, task.reply, due?.source].filter((source) => !!source)
     for (const source of sources) claimed.add(source)
+    const remark = following.slice(0, 1).find(({ stems }) => stems.size <= 2)
     const action = {
       text: quoteTask(task, meetingDate),
       segmentIndexes: listSegmentIndexes(...sources),
       spokenDue: due?.spokenDate,
-      priority: PRIORITY_CUES.find(([, cues]) => matchesAny(task.source, cues))?.[0],
+      priority: PRIORITY_CUES.find(([, cues]) =>
+        [task.source, remark].some((source) => matchesAny(source, cues))
+      )?.[0],
     }
-    // The same task, given to someone else after a remark, has been moved.
-    const repeatsLastTask =
-      !!sinceLastTask?.length &&
-      countSharedStems(collectStems(action.text), collectStems(actions.at(-1)?.text ?? '')) >= 2 &&
-      matchesAny(utterance, CONCLUSION_CUES)
-    const isCorrection =
-      matchesAny(utterance, REASSIGNMENT_CUES) ||
-      (task.owners.length > 0 && (followsRefusal(exchange) || repeatsLastTask))
-    // "You take it instead" is worded by the assignment that it corrects.
-    const isAnaphoric =
-      task.startIndex === undefined ||
-      countContentWords(task.source, task.startIndex) < 3 ||
-      !mentionsWork(task.source)
-    if (isCorrection && sinceLastTask && isAnaphoric)
-      action.text = actions.at(-1)?.text ?? action.text
     const [owner, ...otherOwners] = task.owners
     actions.push(
-      { ...action, owner, isCorrection },
+      { ...action, owner, ...readCorrection(exchange, task, actions.at(-1)?.text ?? '') },
       ...otherOwners.map((name) => ({ ...action, owner: name }))
     )
   })

@@ -9,6 +9,7 @@ import {
   VENUE_CUES,
 } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
+import { hasDeadline } from './exchange.ts'
 import { countContentWords, followsPunctuation, matchesAny } from './matching.ts'
 import { isAsserted } from './modality.ts'
 import { quoteWords } from './quote.ts'
@@ -29,10 +30,10 @@ function quoteVenue(utterance: Utterance): string | undefined {
   return /^(the room|the office|ال\S+)$/i.test(venue) || !venue.includes(' ') ? undefined : venue
 }
 
-export function findVenues(utterances: readonly Utterance[]): TextCandidate[] {
+export function findVenues(utterances: readonly Utterance[], meetingDate: string): TextCandidate[] {
   return utterances.slice(0, OPENING_UTTERANCE_COUNT).flatMap((utterance) => {
     const isConvening =
-      matchesAny(utterance, CONVENING_CUES, TITLE_CUES) && !matchesAny(utterance, NEXT_MEETING_CUES)
+      matchesAny(utterance, CONVENING_CUES, TITLE_CUES) && !hasDeadline(utterance, meetingDate)
     const text = isConvening && quoteVenue(utterance)
     return text ? { text, segmentIndexes: utterance.segmentIndexes } : []
   })
@@ -93,7 +94,11 @@ export function findFollowUp(
     const offers = exchange.flatMap((source, position) => {
       const deadline = findDeadline(source, meetingDate)
       const isRefused = matchesAny(exchange[position + 1], OBJECTION_CUES)
-      return deadline?.isResolved && !isRefused ? [{ source, spokenDate: deadline.spokenDate }] : []
+      // «نجتمع اليوم» is this meeting, unless it is given an hour as the meeting closes.
+      const isLater = !deadline?.isToday || (deadline.hasTime && index > utterances.length / 2)
+      return deadline?.isResolved && isLater && !isRefused
+        ? [{ source, spokenDate: deadline.spokenDate }]
+        : []
     })
     const [offer] = offers
     if (!offer) return

@@ -1,6 +1,8 @@
+import { hasCue } from '#src/pipeline/language/cues.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import type { TopicCandidate } from '../candidates.ts'
 import { RULING_CUES, VOTE_CALL_CUES } from './cues/decisions.ts'
-import { NEXT_MEETING_CUES, OTHER_BUSINESS_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import { MODAL_CUES, NEXT_MEETING_CUES, OTHER_BUSINESS_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { countContentWords, followsPunctuation, matchCues, matchesAny } from './matching.ts'
 import { isConcise } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
@@ -36,6 +38,7 @@ export function findTopics(utterances: readonly Utterance[]): TopicCandidate[] {
     const [first, ...others] = matchCues(utterance, TOPIC_CUES)
     if (!first || countContentWords(utterance, 0, first.startIndex) > MAX_PRECEDING_WORD_COUNT)
       return []
+    if (hasCue(slicePhrase(utterance, 0, first.startIndex), MODAL_CUES)) return []
     if (
       matchesAny(utterance, RULING_CUES, NEXT_MEETING_CUES, VOTE_CALL_CUES) &&
       !/بند|item/.test(utterance.folded)

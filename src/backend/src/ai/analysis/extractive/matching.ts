@@ -1,5 +1,5 @@
 import { findCues, type CueMatch } from '#src/pipeline/language/cues.ts'
-import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { listContentWords } from '#src/pipeline/language/stems.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -52,4 +52,12 @@ export function followsPunctuation({ text, tokens }: Utterance, index: number): 
 /** Adds the weights of the signs that are present. */
 export function sumWeights(...signs: [isPresent: unknown, weight: number][]): number {
   return signs.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0)
+}
+
+/** The number of tokens at the start of `phrase` that consecutive matches of `cues` cover. */
+export function countLeadingTokens(phrase: Phrase, cues: RegExp): number {
+  return findCues(phrase, cues).reduce(
+    (count, match) => (match.startIndex === count ? match.endIndex : count),
+    0
+  )
 }

@@ -2,7 +2,8 @@ import { findCues } from '#src/pipeline/language/cues.ts'
 import { isArabic, slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { findNumbers } from '#src/pipeline/language/spokenNumbers.ts'
 import { LEAD_IN_CUES, TRAILING_CUES } from './cues/discourse.ts'
-import { countLeadingTokens, type Utterance } from './utterances.ts'
+import { countLeadingTokens } from './matching.ts'
+import type { Utterance } from './utterances.ts'
 
 const HESITATION_PATTERN =
   /[,،]? (?:u[mh]+|erm?|[mh]m+|يعني(?=[,،])|(?<= و )يعني|[اإ]?مم+)[,،]?(?= )/giu

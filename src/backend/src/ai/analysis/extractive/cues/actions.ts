@@ -44,7 +44,7 @@ export const FUTURE_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*)
 `)
 export const PRESENT_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
+  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
 `)
 /** In formal Arabic the verb precedes its subject. */
 export const VERB_FIRST_TASK_CUES = compileCues(
@@ -54,7 +54,7 @@ export const VERB_FIRST_TASK_CUES = compileCues(
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, أباك, أريدج, نبيك, نبغاك, أريدك, (أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
-  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
 `)
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
@@ -99,7 +99,7 @@ export const FOLLOW_THROUGH_CUES = compileCues(`
 `)
 
 export const UNOWNED_TASK_CUES = compileCues(`
-  (لازم|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) {{[ب]ي__*|من*}}, (أحد|حد|حدا) لازم
+  (لازم|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) <[ب]ي__*|من*>, (أحد|حد|حدا) لازم
   (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to), (someone's|somebody's) got to, (need|get) (someone|somebody) to
 `)
 /** An instruction to record the task that was just stated. */
@@ -116,7 +116,7 @@ export const OBLIGATION_CUES = compileCues(`
 
 export const REASSIGNMENT_CUES = compileCues(`
   (بدل|بدال|بدلا من|بدلا عن|عوض|عوضا عن|مكان|بمكان|بلاصة|فبلاصة|مب|مو|مش|ماشي|وليس) @, (بدله|بدلها|بداله|بدالها|بدالك|بدلك|بدلا (منه|منها|منك|عنه|عنها|عنك)|عوضه|مكانك), *(عفي|عفى|شيل|سحب)* [من|عن] @
-  instead [of @], (rather than|in place of|not) @, take[s] [it|that] over, reassign*, off the hook, off (your|his|her) plate
+  instead {of}, instead of @, (rather than|in place of|not) @, take[s] [it|that] over, reassign*, off the hook, off (your|his|her) plate
 `)
 export const CANCELLATION_CUES = compileCues(`
   *(لغي|لغاء|شطب)* (المهمة|مهمة|التكليف|تكليف), (cancel|drop|scrap|strike) (that|the) [*] [*] (action|task)

@@ -113,7 +113,7 @@ export const OBJECTION_CUES = compileCues(`
 
 /** Steps of the meeting itself, which are not decisions. */
 export const PROCEDURE_CUES = compileCues(`
-  ${WE}(بدأ|بدا|بتدي|بلش|نتقل|خش|دوز|ختم|ختتم|صوت|سمع|ستمع|شوف|ناقش|تكلم|حكي|لتقي|جتمع|تقابل|تلاقا)[و|وا], ${WE}(كمل|رفع الجلسة|أخذ استراحة|أخذ بريك)$
+  ${WE}(بدأ|بدا|بتدي|بلش|نتقل|خش|دوز|ختم|ختتم|صوت|سمع|ستمع|شوف|ناقش|تكلم|تحدث|تناول|ستعرض|حكي|لتقي|جتمع|تقابل|تلاقا)[و|وا], ${WE}(كمل|رفع الجلسة|أخذ استراحة|أخذ بريك)$
   (we'll|we will|let's|let us|shall we|we're going to) [just|now] (start|begin|move on|get started|vote|take a (vote|break|look)|wrap|finish|see|hear|talk|discuss|look at|go (on|through|round|around)|come (back|to)|meet|crack on|leave it there|stop there)
 `)
 

@@ -85,3 +85,13 @@ export const HOUSEKEEPING_CUES = compileCues(`
 export const VAGUENESS_CUES = compileCues(
   "i think, kind of, kinda, sort of, you know {the}, i mean, i guess, (it's|was|just|so|and) like, ^like, or (something|whatever), i don't know, dunno"
 )
+
+/** Words that start a new turn or sentence in speech without punctuation. */
+export const TURN_START_CUES = compileCues(`
+  يا @, @ (ممكن|لو سمحت*|[ب]تقدر*|فيك|فيكي|عافاك|ما علي* أمر|أرجو), (طيب|طب|إنزين|خلاص|صافي|عيل|لعد), و(لازم|مطلوب|عايزين|بدنا|خاص), أنا (ه|ح|سأ|راح|رح)*
+  @ (can|could|would|will) you, @ (please|kindly), (okay|right|alright) so, and (i'll|i will|i shall), (and|also) (someone|somebody)
+`)
+/** A cue after one of these is its object, and opens no clause. */
+export const GOVERNING_CUES = compileCues(
+  '(على|مع|عند|بدل|ل|ب|هو|هي|to|at|for|with|on|in|that|is|as)$'
+)

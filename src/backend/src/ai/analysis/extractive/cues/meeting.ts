@@ -1,4 +1,4 @@
-import { compileCues, createWordSet, defineChoice } from '#src/pipeline/language/cues.ts'
+import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
 
 const ITEM = '(بند|نقطة|موضوع|محور|فقرة|ملف|مسألة|جند|topic|item|point)'
 const THING = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة)`
@@ -15,14 +15,18 @@ const ENGLISH_LINK =
 /** The topic follows the cue. */
 export const TOPIC_CUES = compileCues(`
   (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|اللي (بعد|عقب|ورا)*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
-  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا|أعمالنا|اجتماعنا|جلستنا] {{ب*|ل*}}
+  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا|أعمالنا|اجتماعنا|جلستنا] <ب*|ل*>
   ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^(باقي|بقي|فاضل|ضل|ظل) [عندنا|لنا|عنا] ${ITEM}
   [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, ^(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
   (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to [number ${NUMBER}], (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
   ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نمشي (لي|ل|إلى) موضوع,  (switching|shifting) [gears] to, ^now for
-  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] {{ل*}}
+  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] <ل*>
   top of the agenda [is], moving (along|right along), ^to the (question|matter) of, (one|the) (remaining|other|last) (matter|item) is, that leaves, ^(next|now) we have, let's (take up|get into|go to|jump to|dive into)
 `)
+/** «نقدر نبدأ بشعبة واحدة» starts a piece of work, not a topic. */
+export const MODAL_CUES = compileCues(
+  '([ب|م]نقدر*|ممكن|فينا|لازم|يمكن|أن|قبل ما|بعد ما|لما|لو|إذا|حتى|عشان|can|could|might|if|when|until)$'
+)
 export const OTHER_BUSINESS_CUES = compileCues('ما يستجد [من] [أعمال], any other business, aob')
 
 const NEXT = '(ال(قادم|مقبل|جاي|ياي|تالي|ماجي)[ة]|اللي (جاي[ة]|بعد*))'
@@ -47,10 +51,10 @@ export const CONVENING_CUES = compileCues(`
 /** The title starts with the last word of the cue. */
 export const TITLE_CUES = compileCues(`
   (هذا|هذي|هذه|هاد|هاي|ده|دي|هيدا|نفتتح|أفتتح|نفتح|نفتتحو|نبدأ|افتتاح|(بكم|بيكم|فيكم|الله) في) [هو|هي] [أعمال|أشغال] [ال](اجتماع|جلسة|دورة|مناقشة|لقاء|جولة)
-  (welcome [everyone|everybody|all] to|this is|i call|calling|i declare|open) (the|our|this|today's) {{... (meeting|review|session|call|committee|council|board|viva|standup|sync|panel)}} *
+  (welcome [everyone|everybody|all] to|this is|i call|calling|i declare) (the|our|this|today's) <... (meeting|review|session|call|committee|council|board|viva|standup|sync|panel)> *
 `)
 export const TITLE_END_CUES = compileCues(`
-  معكم, معنا, معانا, ويانا, أنا, حاضر*, الحضور, بحضور, برئاسة, المقدمة, المنعقد*, اليوم, في (قاعة|مقر|مكتب), @, i'm, i, we, we're, we've, to order, open, with, so, thanks, today, let's, present
+  معكم, معنا, معانا, ويانا, أنا, حاضر*, الحضور, بحضور, برئاسة, المقدمة, المنعقد*, اليوم, في (قاعة|مقر|مكتب), @, i'm, i, we, we're, we've, to order, open, for our, already, with, so, thanks, today, let's, present
 `)
 
 export const OFFICE_CUES = {
@@ -77,20 +81,4 @@ export const PROXY_CUES = compileCues(
 export const MENTION_CUES = compileCues(`
   (ب|ل|إلى|عن|*تصل*|*كلم*|قابلت|شفت|سألت|تحيات|سلام|مكان|بدل) @, @ (قال*|يسلم|بيسلم|كلمني)
   (to|about|for|replacing|(spoke|talked|talking|met) with|met|saw|asked|told) @, @ (said|says|told)
-`)
-
-/** Words after a name or title that are not part of the name. */
-export const NON_NAME_WORDS = createWordSet(`
-  رئيس رئيسة رئيسا نائب نائبة مدير مديرة عضو عضوة عضوا أمين أمينة أمينا مقرر مقررة مقررا سكرتير سكرتيرة كاتب كاتبة ممثل ممثلة ممثلا مندوب مندوبة وكيل وكيلة
-  عميد عميدة مشرف مشرفة مناقش مسؤول مسؤولة منسق منسقة مرشد مرشدة موجه موجهة معلم معلمة محاسب مراقب مراجع مدقق استشاري مقاول أخصائي أخصائية خبير
-  مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
-  قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
-  اخد اخذ شخصي كيل كيلة سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
-  chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
-`)
-
-/** Given names that are also ordinary words. They are names only after a title or in a roll call. */
-export const AMBIGUOUS_NAMES = createWordSet(`
-  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع حصة فاضل رياض عدي سامية مي جهاد حبيب زينة عزة ألفة حميد مختار فريد نادر حكيم مجيد ماهر هادي آمنة رحمة نجاة فهمي إخلاص الطيب الفاتح الهادي المنصف الحبيب الصادق الطاهر المصطفى الحسين الحسن
-  will mark bill grace frank sue pat rose joy dawn ray rob jack nick faith hope jean penny
 `)

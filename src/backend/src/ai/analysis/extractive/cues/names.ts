@@ -1,0 +1,32 @@
+import { compileCues, createWordSet } from '#src/pipeline/language/cues.ts'
+
+/** In the slot cues, `§` is a word that is in no list of names, and is one because of where it stands. */
+export const TITLE_SLOT_CUES = compileCues(`
+  [ب|ل]*ل(دكتور|أستاذ|مهندس|مستشار|باشمهندس)[ة] §, (^|و|@ )(دكتور|أستاذ|مهندس|باشمهندس)[ة] §, (ميس|مستر|مدام|أبلة|آنسة|الآنسة|السيدة|السيد|السي|لالة) §
+  (dr|mr|mrs|ms|prof|professor|councillor|councilor|cllr) §
+`)
+export const OWNER_SLOT_CUES = compileCues(`
+  (يكلف|نكلف|تكليف|كلفنا) § ب*, ^[و] § (يتولى|تتولى)
+  ^[and] § (will|is to) (send|prepare|draft|write|update|review|check|book|call|contact|submit|share|follow|organi*|arrange|negotiate|finali*|set up)
+`)
+export const ROLL_CALL_SLOT_CUES = compileCues(`
+  @ (و|and) §, (أنا|آني|معكم|معاكم|محدثكم|معنا|معانا|ويانا|معي|معايا|وياي|حاضر*|حضر*|بحضور|الحضور) § (ال*|و*)
+  (myself|my name is|my name's|apologies from) §
+`)
+export const SUBJECT_SLOT_CUES = compileCues('(^|و |and )§')
+
+/** Words after a name or title that are not part of the name. */
+export const NON_NAME_WORDS = createWordSet(`
+  رئيس رئيسة رئيسا نائب نائبة مدير مديرة عضو عضوة عضوا أمين أمينة أمينا مقرر مقررة مقررا سكرتير سكرتيرة كاتب كاتبة ممثل ممثلة ممثلا مندوب مندوبة وكيل وكيلة
+  عميد عميدة مشرف مشرفة مناقش مسؤول مسؤولة منسق منسقة مرشد مرشدة موجه موجهة معلم معلمة محاسب مراقب مراجع مدقق استشاري مقاول أخصائي أخصائية خبير
+  مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
+  قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
+  اخد اخذ شخصي وجود وزير وفد سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
+  chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
+`)
+
+/** Given names that are also ordinary words. They are names only after a title or in a roll call. */
+export const AMBIGUOUS_NAMES = createWordSet(`
+  علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع حصة فاضل رياض عدي سامية مي جهاد حبيب زينة عزة ألفة حميد مختار فريد نادر حكيم مجيد ماهر هادي آمنة رحمة نجاة فهمي إخلاص الطيب الفاتح الهادي المنصف الحبيب الصادق الطاهر المصطفى الحسين الحسن
+  will mark bill grace frank sue pat rose joy dawn ray rob jack nick faith hope jean penny
+`)

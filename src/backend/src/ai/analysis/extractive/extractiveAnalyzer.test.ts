@@ -1,0 +1,259 @@
+import { tokenizeText } from '@tadween/domain/text/normalize.ts'
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
+
+const listTexts = (items) => items.map((item) => item.text)
+const extractMinutes = async (lines, overrides) => (await runExtractive(lines, overrides)).minutes
+
+describe('decisions', () => {
+  it.each([
+    [['طيب، واضح، قررت اللجنة استبعاد العرض الثالث.'], 'قررت اللجنة استبعاد العرض الثالث.'],
+    [['Okay, so, um, we decided to, uh, renew the the lease.'], 'We decided to renew the lease.'],
+    [['شو رأيكم نمدد الدوام ساعة', 'ما حدا عنده مانع توكلنا على الله'], 'نمدد الدوام ساعة.'],
+    [['I propose we close the Leeds office.', 'Seconded.', 'Carried.'], 'Close the Leeds office.'],
+    [['قررت اللجنة', 'تأجيل الزيارة الميدانية'], 'قررت اللجنة تأجيل الزيارة الميدانية.'],
+  ])('quotes %j', async (lines, expected) => {
+    expect(listTexts((await extractMinutes(lines)).decisions)).toEqual([expected])
+  })
+
+  it.each([
+    'هو احنا اتفقنا على تغيير المورد',
+    'إحنا ما قررنا تمديد عقد الحراسات',
+    'لو وصل التمويل يمكن نعتمد الخطة الجديدة',
+    'في الاجتماع الماضي قررنا إغلاق الفرع القديم',
+    'أقترح إلغاء الرحلة المدرسية',
+    'Did we agree to move the launch date?',
+    'We have not decided to sell the warehouse.',
+    'Back in March the board resolved to cap borrowing.',
+    'If the survey is clean, Tom will sign the lease.',
+    'Tom sent the report on Friday.',
+    'Sarah will be on holiday next week.',
+  ])('records nothing for "%s"', async (line) => {
+    expect(await extractMinutes([line])).toMatchObject({ decisions: [], actions: [] })
+  })
+
+  it('does not adopt a proposal that was turned down before the assent', async () => {
+    const { decisions } = await extractMinutes([
+      'أقترح إيقاف القبول في الجيولوجيا كليًا.',
+      'لا يسعنا الأخذ بذلك.',
+      'فليكن العدد ثلاثمئة طالب للكلية.',
+      'رأي سديد، والجميع يؤيده.',
+      'ننتقل إلى سلامة المختبرات.',
+    ])
+    expect(listTexts(decisions)).toEqual(['فليكن العدد ثلاثمئة طالب للكلية.'])
+  })
+
+  it('says that a defeated motion was defeated', async () => {
+    const { decisions } = await extractMinutes([
+      'I move we double the membership fee.',
+      'The motion fails.',
+    ])
+    expect(decisions).toMatchObject([
+      { text: 'Double the membership fee. The motion fails.', outcome: 'rejected' },
+    ])
+  })
+
+  it('drops only the decision that a later one reverses', async () => {
+    const { decisions } = await extractMinutes([
+      'نعتمد اختبار البرمجة إلكتروني في المعامل',
+      'وافق المجلس على تمديد البعثة ستة أشهر',
+      'نرجع عن كلامنا الأول اختبار البرمجة يكون ورقي في القاعات',
+    ])
+    expect(listTexts(decisions)).toEqual([
+      'وافق المجلس على تمديد البعثة ستة أشهر.',
+      'اختبار البرمجة يكون ورقي في القاعات.',
+    ])
+  })
+
+  it('records a spoken tally, and no unanimity from silence', async () => {
+    const { decisions } = await extractMinutes([
+      "That's four for, one against, no abstentions.",
+      'The board approves the Doncaster lease.',
+      'Any objections?',
+      'The board approves the insurance renewal.',
+    ])
+    expect(decisions.map((decision) => decision.vote)).toEqual([
+      { forCount: 4, againstCount: 1, abstainCount: 0 },
+      undefined,
+    ])
+  })
+})
+
+describe('actions', () => {
+  it.each([
+    [
+      ['يكلف الدكتور فهد بإعداد جدول المراقبات وموعده ١٥ نوفمبر'],
+      ['إعداد جدول المراقبات', 'فهد', '2026-11-15'],
+    ],
+    [
+      ['ميس عبير ممكن تجهزي كشف الغياب', 'من عينيا بكره يكون جاهز'],
+      ['تجهزي كشف الغياب', 'عبير', '2026-11-03'],
+    ],
+    [
+      ['Priya will instruct the solicitors', 'by Friday.'],
+      ['Instruct the solicitors', 'Priya', '2026-11-06'],
+    ],
+    [
+      [{ speaker: 'Nkem Obi', text: "I'll draft the press notice tomorrow." }],
+      ['Draft the press notice', 'Nkem Obi', '2026-11-03'],
+    ],
+    [
+      [{ speaker: 'Nkem Obi', text: 'Somebody needs to order new headsets.' }],
+      ['Order new headsets', undefined, undefined],
+    ],
+    [
+      ['Tom will update the risk register next week.'],
+      ['Update the risk register next week', 'Tom', undefined],
+    ],
+  ])('reads %j', async (lines, expected) => {
+    const { actions } = await extractMinutes(lines)
+    expect(actions.map(({ text, owner, due }) => [text, owner, due])).toEqual([expected])
+  })
+
+  it('moves a reassigned task with its wording and deadline', async () => {
+    const { actions } = await extractMinutes([
+      'Teresa will call the largest accounts by Friday.',
+      "I'm away all week.",
+      'Greg, you take it instead.',
+    ])
+    expect(actions).toMatchObject([
+      { text: 'Call the largest accounts', owner: 'Greg', due: '2026-11-06' },
+    ])
+  })
+
+  it('keeps an earlier task when "instead" is about something else', async () => {
+    const { actions } = await extractMinutes([
+      'Teresa will call the largest accounts.',
+      'Greg will send a summary instead of the full report.',
+      'This is urgent.',
+      'That is all for today.',
+    ])
+    expect(actions.map(({ owner, priority, due }) => [owner, priority, due])).toEqual([
+      ['Teresa', 'medium', undefined],
+      ['Greg', 'high', undefined],
+    ])
+  })
+
+  it('gives an owner the full name from the roll call or vocabulary, despite a misspelling', async () => {
+    const { actions } = await extractMinutes(
+      [
+        'Present are James and Tariq.',
+        'TARIC will negotiate the lease.',
+        'Wanjiru takes the supplier audit.',
+      ],
+      { vocabulary: ['Wanjiru Kamau'] }
+    )
+    expect(actions.map((action) => action.owner)).toEqual(['Tariq', 'Wanjiru Kamau'])
+  })
+
+  it('ignores a request about the room', async () => {
+    expect(
+      (await extractMinutes(['Anna, could you share your screen?', 'Sure, will do.'])).actions
+    ).toEqual([])
+  })
+})
+
+describe('attendance and identity', () => {
+  it.each([
+    'حضر سالم وهند، واعتذر ماجد. سنتصل بنورة غدًا',
+    'حضر سالم وهند واعتذر ماجد سنتصل بنوره غدا',
+  ])('lists nobody who was only talked about in "%s"', async (line) => {
+    expect((await extractMinutes([line])).attendees).toMatchObject([
+      { name: 'سالم', status: 'present' },
+      { name: 'هند', status: 'present' },
+      { name: 'ماجد', status: 'excused' },
+    ])
+  })
+
+  it('finds the venue, chair, secretary, agenda and next meeting', async () => {
+    const { minutes, events } = await runExtractive([
+      'نجتمع اليوم في قاعة المؤتمرات.',
+      'أنا خالد السبيعي رئيس اللجنة، ومعنا أمين اللجنة بندر العنزي.',
+      'البند الأول، عقد الصيانة.',
+      'جلستنا الجاية الاثنين 16 نوفمبر الساعة عشر الصبح.',
+    ])
+    expect(minutes.identity).toMatchObject({
+      venue: { value: 'قاعة المؤتمرات' },
+      chairName: { value: 'خالد السبيعي' },
+      secretaryName: { value: 'بندر العنزي' },
+    })
+    expect(listTexts(minutes.agenda)).toEqual(['عقد الصيانة'])
+    expect(events[1]).toMatchObject({ kind: 'follow_up', start: '2026-11-16T07:00:00.000Z' })
+  })
+})
+
+describe("a template's own sections", () => {
+  it('fills fields from their labels and offers table quotes without cells', async () => {
+    const { sections } = await extractMinutes(
+      [
+        'في التقييم الفني أخذت مدار الإتقان 86.',
+        'توصي اللجنة بالترسية على شركة مدار الإتقان بمبلغ مليونين وثلاثمية ألف ريال.',
+      ],
+      { templateId: 'bid-evaluation-committee' }
+    )
+    const sourceRange = { startMs: 5000, endMs: 9000 }
+    expect(sections.award.values).toEqual({
+      bidder: { value: 'شركة مدار الإتقان', valueOrigin: 'ai', sourceRange },
+      amount: { value: '2300000 SAR', valueOrigin: 'ai', sourceRange },
+    })
+    expect(sections['technical-evaluation']).toMatchObject({
+      rows: [],
+      suggestions: [{ text: 'في التقييم الفني أخذت مدار الإتقان 86.' }],
+    })
+  })
+
+  it('takes the longest choice that is not negated', async () => {
+    const { sections } = await extractMinutes(
+      ['قررت اللجنة، دون إعادة المناقشة، قبول الرسالة مع تعديلات.'],
+      { templateId: 'thesis-defence' }
+    )
+    expect(sections['thesis-verdict'].values.result.value).toBe('accepted_with_corrections')
+  })
+
+  it("withholds the student's name in a case conference", async () => {
+    const result = await runExtractive(
+      ['Present are Helen and Tom.', "Helen will write Oliver's support plan."],
+      { templateId: 'student-case-conference' }
+    )
+    expect(result.tasks).toMatchObject([{ title: "Write […]'s support plan", owner: 'Helen' }])
+    expect(JSON.stringify(result)).not.toContain('Oliver')
+  })
+
+  it("omits a candidate's protected traits", async () => {
+    const result = await runExtractive(
+      [
+        'The first candidate led a payroll migration. The first candidate is married with two sons.',
+      ],
+      { templateId: 'interview-panel' }
+    )
+    expect(JSON.stringify(result)).toContain('payroll')
+    expect(JSON.stringify(result)).not.toContain('married')
+  })
+})
+
+it('gives key sentences and a title to a recording that is not a meeting', async () => {
+  const { title, summary } = await runExtractive([
+    'Coral reefs shelter a quarter of all marine species.',
+    'Warmer water makes coral expel its algae.',
+  ])
+  expect(summary.insights).toContain('Coral reefs shelter a quarter of all marine species.')
+  expect(title).toBe('Coral reefs shelter a quarter of all marine species')
+})
+
+it('quotes only spoken words from any sequence of cues', async () => {
+  const words =
+    "قررت اللجنة يكلف الدكتور فهد وهند يتولى بدل البند الأول حاضر غدًا ؟ ، . we agreed Tom will Tom's send report could you sure item one 12 $ ( \u200f".split(
+      ' '
+    )
+  const lineArbitrary = fc
+    .array(fc.constantFrom(...words), { maxLength: 20, size: 'max' })
+    .map((parts) => parts.join(' '))
+  const property = fc.asyncProperty(fc.array(lineArbitrary), async (lines) => {
+    const { agenda, decisions, actions } = await extractMinutes(['hello', ...lines])
+    const quotedWords = listTexts([...agenda, ...decisions, ...actions]).flatMap(tokenizeText)
+    const transcript = tokenizeText(lines.join(' ')).join(' ')
+    expect(quotedWords.filter((word) => word !== 'hello' && !transcript.includes(word))).toEqual([])
+  })
+  await fc.assert(property, { seed: 1, numRuns: 100 })
+})

@@ -1,0 +1,151 @@
+import { detectTextDirection } from '@tadween/domain/text/direction.ts'
+import { hasCue } from '#src/pipeline/language/cues.ts'
+import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
+import { isGivenName } from '#src/pipeline/language/givenNames.ts'
+import { getNameKey, isTitle } from '#src/pipeline/language/names.ts'
+import { NUMBER_WORDS } from '#src/pipeline/language/numberWords.ts'
+import { isArabic } from '#src/pipeline/language/phrase.ts'
+import { ATTENDANCE_CUES } from '#src/pipeline/language/procedureCues.ts'
+import {
+  AMBIGUOUS_NAMES,
+  NON_NAME_WORDS,
+  OWNER_SLOT_CUES,
+  ROLL_CALL_SLOT_CUES,
+  SUBJECT_SLOT_CUES,
+  TITLE_SLOT_CUES,
+} from './cues/names.ts'
+import type { Sentence } from './sentences.ts'
+
+export interface KnownNames {
+  givenKeys: Set<string>
+  familyKeys: Set<string>
+}
+
+/** A word that may be part of a name, without its clitic or possessive. */
+export interface NameCandidate {
+  word: string
+  /** As written, which tells «علي» from «على» and "Will" from "will". */
+  spelling: string
+  /** A few words on each side. Names already found appear as `@`. */
+  precedingWords: string[]
+  followingWords: string[]
+  sentence: Sentence
+}
+
+function hasAttendanceCue(words: string[]): boolean {
+  return ATTENDANCE_CUES.some(([, cues]) => hasCue({ folded: words.join(' ') }, cues))
+}
+
+function canBeName(word = ''): boolean {
+  return (
+    /^\p{L}{3}|^[a-z]{2}/u.test(word) &&
+    !/day$/.test(word) &&
+    !isFunctionWord(word) &&
+    !isTitle(word) &&
+    !NUMBER_WORDS.has(word) &&
+    ![word, word.replace(/^[وف]?(ال)?/, '')].some((form) => NON_NAME_WORDS.has(form)) &&
+    !hasAttendanceCue([word])
+  )
+}
+
+/** Whether an unlisted word has the form of a verb, or carries an article or a clitic. */
+function isInflected(word: string): boolean {
+  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[هحس]ن...|[بل]....)|..(نا|كم|هم|ها)$|...(ing|ed|ly)$/.test(
+    word
+  )
+}
+
+function canBeFamilyName(word = ''): boolean {
+  return (
+    canBeName(word) && (/^(ال|ب[نو])/.test(word) || AMBIGUOUS_NAMES.has(word) || !isInflected(word))
+  )
+}
+
+/** In text that uses capitals, a Latin name has one. */
+function hasNameCase({ spelling, sentence }: NameCandidate): boolean {
+  return !/^\p{Ll}/u.test(spelling) || !/\p{Lu}\p{Ll}/u.test(sentence.text)
+}
+
+function isInNameSlot(candidate: NameCandidate): boolean {
+  const { word, spelling, precedingWords, followingWords, sentence } = candidate
+  const context = { folded: [...precedingWords, '§', ...followingWords].join(' ') }
+  const isCapitalised = /^\p{Lu}/u.test(spelling)
+  // «يا دكتور» is often the whole address, with no name after it.
+  if (precedingWords.at(-2) === 'يا' && !sentence.isRollCall) return false
+  if (hasCue(context, TITLE_SLOT_CUES))
+    return sentence.isRollCall ? !/^(ال|و|لل|بال)/.test(word) : isCapitalised || !isInflected(word)
+  if (isCapitalised ? detectTextDirection(sentence.text) === 'rtl' : isInflected(word)) return false
+  if (!sentence.isRollCall)
+    return (isCapitalised || isArabic(word)) && hasCue(context, OWNER_SLOT_CUES)
+
+  const hasFamilyName = canBeFamilyName(followingWords[0])
+  const isSubject =
+    hasCue(context, SUBJECT_SLOT_CUES) &&
+    (hasFamilyName || isCapitalised) &&
+    hasAttendanceCue(followingWords.slice(hasFamilyName ? 1 : 0))
+  if (isSubject || hasCue(context, ROLL_CALL_SLOT_CUES)) return true
+  // Other capitalised words in a roll call are people, unless they name a place or an organisation.
+  const previous = precedingWords.at(-1) ?? 'the'
+  const continuesProperNoun =
+    previous !== '@' && new RegExp(` \\p{Lu}\\p{L}+ ${spelling}`, 'u').test(sentence.text)
+  return (
+    /^\p{Lu}\p{Ll}/u.test(spelling) &&
+    !continuesProperNoun &&
+    !/^(of|at|the|in|for|on|to|our|via|by|from|over)$/.test(previous)
+  )
+}
+
+export function startsName(candidate: NameCandidate, { givenKeys }: KnownNames): boolean {
+  const { word, spelling, precedingWords, followingWords, sentence } = candidate
+  const previous = precedingWords.at(-1) ?? ''
+  if (isGivenName(word)) return word.length > 3 || !/^[بل]$/.test(previous) || givenKeys.has(word)
+  if (/^(عبد|ابو)$/.test(word)) return followingWords.length > 0
+
+  const isIntroduced = isTitle(previous) || previous === 'يا'
+  const isKnown =
+    givenKeys.has(getNameKey(word)) &&
+    (!word.startsWith('ال') || AMBIGUOUS_NAMES.has(word) || isIntroduced)
+  if (isFunctionWord(word)) {
+    const isSpelledAsName =
+      /^(علي|منى|هناء|بهاء|Will)$/.test(spelling) && followingWords[0] !== 'you'
+    const isExpected =
+      sentence.isRollCall || (isKnown && (isIntroduced || followingWords.length > 0))
+    return (
+      AMBIGUOUS_NAMES.has(word) &&
+      [isSpelledAsName, isIntroduced, isExpected].filter(Boolean).length >= 2
+    )
+  }
+  if (!hasNameCase(candidate)) return false
+  if (isKnown) return true
+  if (AMBIGUOUS_NAMES.has(word) && (isIntroduced || (sentence.isRollCall && canBeName(word))))
+    return true
+  const isSlotPossible = sentence.isRollCall || isIntroduced || precedingWords.length <= 2
+  return isSlotPossible && isInNameSlot(candidate) && canBeName(word)
+}
+
+/** `nameWords` are the words of the name so far. */
+export function continuesName(
+  candidate: NameCandidate,
+  nameWords: string[],
+  { givenKeys, familyKeys }: KnownNames
+): boolean {
+  const { word, spelling, sentence } = candidate
+  const previous = nameWords.at(-1) ?? ''
+  if (/^(عبد|ابو|بو|بن|بنت|ال|ولد|al|el|bin|van|de)$/.test(previous)) return true
+  if (isArabic(word) !== isArabic(previous)) return false
+  if (familyKeys.has(getNameKey(word))) return !isFunctionWord(word)
+
+  const hasFamilyName = nameWords.filter((nameWord) => nameWord !== 'عبد').length > 1
+  if (isArabic(word)) {
+    if (isGivenName(word) || /^(عبد|بن|بنت|ابو)$/.test(word)) return true
+    return sentence.isRollCall && canBeFamilyName(word) && (!hasFamilyName || /^ال.+ي$/.test(word))
+  }
+  // In a list without commas, a given name starts the next person.
+  const isNextPerson =
+    !sentence.text.includes(',') &&
+    (hasFamilyName || isGivenName(word) || givenKeys.has(getNameKey(word)))
+  const isFamilyName =
+    /^\p{Lu}/u.test(spelling) ||
+    (sentence.isRollCall && hasNameCase(candidate) && !isInflected(word))
+  return isFamilyName && !isNextPerson && canBeName(word)
+}
