@@ -32,3 +32,22 @@ export const taskSchema = defineExtensibleObject({
 
 export type Task = z.infer<typeof taskSchema>
 export type TaskStatus = z.infer<typeof taskStatusSchema>
+
+export function createEmptyTask(id: string, createdAt: string): Task {
+  return {
+    id,
+    recordingId: null,
+    actionId: null,
+    sourceRange: null,
+    title: '',
+    owner: null,
+    priority: 'medium',
+    due: null,
+    progress: 0,
+    status: 'open',
+    reminderAt: null,
+    editedFields: [],
+    createdAt,
+    updatedAt: createdAt,
+  }
+}

@@ -4,6 +4,7 @@ import { startMinutesAutosave } from '#src/features/minutes/autosaveService.ts'
 import { startPlans } from '#src/features/plans/plansService.ts'
 import { startProcessing } from '#src/features/processing/processingService.ts'
 import { startRecorderController } from '#src/features/recorder/recorderController.ts'
+import { startReminders } from '#src/features/reminders/reminderService.ts'
 import type { PlatformServices } from '#src/platform/PlatformServices.ts'
 import { createAppCore } from './core.ts'
 
@@ -23,6 +24,7 @@ export async function startAppServices(platform: PlatformServices) {
 
   return {
     ...core,
+    reminders: startReminders(core),
     account,
     backup: startBackup(core),
     plans: startPlans(core),

@@ -1,44 +1,20 @@
 import { formatCalendarDate, formatHijriDate } from '@tadween/domain/time/format.ts'
-import { addCalendarMonths, toCalendarDate } from '@tadween/domain/time/zonedTime.ts'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTimeZone } from '#src/app/deviceState.ts'
+import { useToday } from '#src/app/useClock.ts'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
-import { AppText } from './AppText.tsx'
-import { IconButton } from './Button.tsx'
 import { FieldButton } from './Field.tsx'
-import { formatHijriMonths, MonthGrid } from './MonthGrid.tsx'
+import { MonthGrid } from './MonthGrid.tsx'
+import { MonthHeader } from './PeriodHeader.tsx'
 import { PickerSheet, type PickerFieldProps, type PickerState } from './PickerSheet.tsx'
-import { Column, Row } from './Stack.tsx'
+import { Column } from './Stack.tsx'
 
 function DatePicker({ draft, submitValue }: PickerState) {
-  const { t } = useTranslation()
-  const language = useLanguage()
-  const timeZone = useTimeZone()
-  const [today] = useState(() => toCalendarDate(Date.now(), timeZone))
+  const today = useToday()
   const [monthDate, setMonthDate] = useState(draft ?? today)
   return (
     <Column gap="sm">
-      <Row>
-        <IconButton
-          icon="chevron-left"
-          label={t('common.pickers.previousMonth')}
-          onPress={() => setMonthDate(addCalendarMonths(monthDate, -1))}
-        />
-        <Column isFlexible aria-live="polite">
-          <AppText variant="rowTitle" align="center">
-            {formatCalendarDate(monthDate, language, 'MMMM yyyy')}
-          </AppText>
-          <AppText variant="caption" color="textMuted" align="center">
-            {formatHijriMonths(monthDate, language)}
-          </AppText>
-        </Column>
-        <IconButton
-          icon="chevron-right"
-          label={t('common.pickers.nextMonth')}
-          onPress={() => setMonthDate(addCalendarMonths(monthDate, 1))}
-        />
-      </Row>
+      <MonthHeader date={monthDate} onChange={setMonthDate} />
       <MonthGrid monthDate={monthDate} selectedDate={draft} today={today} onSelect={submitValue} />
     </Column>
   )

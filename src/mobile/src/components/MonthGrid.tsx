@@ -21,6 +21,8 @@ const WEEK_LENGTH = 7
 /** Always six, so that the buttons around the grid stay in place from month to month. */
 const WEEK_COUNT = 6
 const MAX_FONT_SCALE = 1.3
+/** Arabic does not abbreviate weekdays; its short form only drops the article. */
+export const WEEKDAY_PATTERNS = { ar: 'EEEEEE', en: 'EEE' }
 
 function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`
@@ -44,9 +46,7 @@ export function formatHijriMonths(date: string, language: Language): string {
   return `${getHijriMonthName(first.month, language)}${firstYear} – ${lastText}`
 }
 
-interface MonthGridProps {
-  /** Any date in the month to show. */
-  monthDate: string
+interface DaySelectionProps {
   selectedDate: string | null
   today: string
   onSelect: (date: string) => void
@@ -56,19 +56,41 @@ interface MonthGridProps {
   describeMarker?: (date: string) => string | undefined
 }
 
-/** The days of one month, each with its Hijri day below. */
-export function MonthGrid(props: MonthGridProps) {
-  const { monthDate, selectedDate, today, onSelect, renderMarker, describeMarker } = props
+/** `monthDate` is any date in the month to show. */
+export function MonthGrid({ monthDate, ...props }: DaySelectionProps & { monthDate: string }) {
+  const monthStart = getMonthStart(monthDate)
+  return (
+    <DayGrid
+      {...props}
+      firstDate={monthStart}
+      weekCount={WEEK_COUNT}
+      isShown={(date) => getMonthStart(date) === monthStart}
+    />
+  )
+}
+
+export function WeekStrip({ weekDate, ...props }: DaySelectionProps & { weekDate: string }) {
+  return <DayGrid {...props} firstDate={weekDate} weekCount={1} isShown={() => true} />
+}
+
+interface DayGridProps extends DaySelectionProps {
+  firstDate: string
+  weekCount: number
+  isShown: (date: string) => boolean
+}
+
+/** Weeks of days, each day with its Hijri day below. */
+function DayGrid({ firstDate, weekCount, isShown, ...props }: DayGridProps) {
+  const { selectedDate, today, onSelect, renderMarker, describeMarker } = props
   const language = useLanguage()
   const styles = useStyles()
-  const monthStart = getMonthStart(monthDate)
-  const weeks = Array.from({ length: WEEK_COUNT }, (_, index) =>
-    listWeekDates(addCalendarDays(monthStart, index * WEEK_LENGTH), language)
+  const weeks = Array.from({ length: weekCount }, (_, index) =>
+    listWeekDates(addCalendarDays(firstDate, index * WEEK_LENGTH), language)
   )
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALE } as const
 
   function renderDay(date: string) {
-    if (getMonthStart(date) !== monthStart) return <View key={date} style={styles.day} />
+    if (!isShown(date)) return <View key={date} style={styles.day} />
     const isSelected = date === selectedDate
     const labels = [formatCalendarDate(date, language, 'EEEE d MMMM yyyy'), describeMarker?.(date)]
     return (
@@ -102,7 +124,7 @@ export function MonthGrid(props: MonthGridProps) {
   }
 
   return (
-    <View role="radiogroup" aria-label={formatCalendarDate(monthStart, language, 'MMMM yyyy')}>
+    <View role="radiogroup" aria-label={formatCalendarDate(firstDate, language, 'MMMM yyyy')}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
           <AppText
@@ -113,7 +135,7 @@ export function MonthGrid(props: MonthGridProps) {
             numberOfLines={1}
             style={styles.weekday}
           >
-            {formatCalendarDate(date, language, 'EEE')}
+            {formatCalendarDate(date, language, WEEKDAY_PATTERNS[language])}
           </AppText>
         ))}
       </View>

@@ -81,6 +81,11 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
   return <View style={useStyles().footer}>{children}</View>
 }
 
+/** Controls that stay between the header and the scrolling body. */
+export function ScreenToolbar({ children }: { children: ReactNode }) {
+  return <View style={useStyles().toolbar}>{children}</View>
+}
+
 /** The scrolling body of a screen, with the standard padding and gap. */
 export function ScrollContent({ contentContainerStyle, ...scrollProps }: ScrollViewProps) {
   const styles = useStyles()
@@ -105,8 +110,14 @@ const useStyles = createStylesHook((colors) => ({
     paddingStart: SPACING.xs,
     paddingEnd: SPACING.sm,
   },
-  tabHeader: { minHeight: 60, paddingStart: SPACING.lg },
+  tabHeader: { minHeight: 60, paddingStart: SPACING.lg, paddingEnd: SPACING.md },
   fill: { flex: 1 },
+  toolbar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   scrollContent: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
   footer: {
     paddingHorizontal: SPACING.lg,

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { FlatList } from 'react-native'
 import { FieldButton } from './Field.tsx'
 import { Icon } from './Icon.tsx'
 import { ListRow, type ListRowProps } from './ListRow.tsx'
@@ -25,21 +26,25 @@ export function OptionSheet<Value>({
   onClose,
 }: SelectProps<Value> & { onClose: () => void }) {
   return (
-    <Sheet title={label} onClose={onClose} hasPadding={false}>
-      {options.map((option) => (
-        <ListRow
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          title={option.label}
-          subtitle={option.description}
-          trailing={option.value === value ? <Icon name="check" color="primary" /> : null}
-          onPress={() => {
-            onClose()
-            return onChange(option.value)
-          }}
-        />
-      ))}
+    <Sheet title={label} onClose={onClose} hasPadding={false} isScrollable={false}>
+      <FlatList
+        data={options}
+        keyExtractor={(option) => String(option.value)}
+        initialNumToRender={16}
+        renderItem={({ item: option }) => (
+          <ListRow
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            subtitle={option.description}
+            trailing={option.value === value ? <Icon name="check" color="primary" /> : null}
+            onPress={() => {
+              onClose()
+              return onChange(option.value)
+            }}
+          />
+        )}
+      />
     </Sheet>
   )
 }

@@ -11,7 +11,11 @@ export function Column({ gap, isFlexible, style, ...viewProps }: StackProps) {
   return (
     <View
       {...viewProps}
-      style={[gap && { gap: SPACING[gap] }, isFlexible && layoutStyles.flexible, style]}
+      style={[
+        gap && { rowGap: SPACING[gap], columnGap: SPACING[gap] },
+        isFlexible && layoutStyles.flexible,
+        style,
+      ]}
     />
   )
 }

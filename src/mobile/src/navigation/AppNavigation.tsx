@@ -13,6 +13,9 @@ import { PlansScreen } from '#src/screens/PlansScreen.tsx'
 import { RecorderScreen } from '#src/screens/RecorderScreen.tsx'
 import { RecordingDetailScreen } from '#src/screens/RecordingDetailScreen.tsx'
 import { TemplatePickerScreen } from '#src/screens/TemplatePickerScreen.tsx'
+import { EventDetailScreen } from '#src/screens/EventDetailScreen.tsx'
+import { EventEditorScreen } from '#src/screens/EventEditorScreen.tsx'
+import { TaskEditorScreen } from '#src/screens/TaskEditorScreen.tsx'
 import { ColorSchemeContext } from '#src/theme/theme.ts'
 import { PALETTES, type ColorScheme } from '#src/theme/tokens.ts'
 import { createLinking } from './linking.ts'
@@ -55,6 +58,17 @@ export function AppNavigation() {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />
+        <Stack.Screen
+          name="TaskEditor"
+          component={TaskEditorScreen}
+          getId={({ params }) => params?.taskId}
+        />
+        <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        <Stack.Screen
+          name="EventEditor"
+          component={EventEditorScreen}
+          getId={({ params }) => params?.eventId}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   )

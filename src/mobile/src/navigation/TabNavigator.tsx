@@ -1,7 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useStore } from 'zustand'
+import { useApp } from '#src/app/AppContext.ts'
 import { ActiveRecordingBar } from '#src/features/recorder/ActiveRecordingBar.tsx'
 import { useRecordRequests } from '#src/features/recorder/useRecordRequests.ts'
 import { HomeScreen } from '#src/screens/HomeScreen.tsx'
+import { CalendarScreen } from '#src/screens/CalendarScreen.tsx'
+import { SettingsScreen } from '#src/screens/SettingsScreen.tsx'
+import { TasksScreen } from '#src/screens/TasksScreen.tsx'
 import type { TabParams } from './routes.ts'
 import { renderScreenBoundary } from './ScreenBoundary.tsx'
 import { TabBar } from './TabBar.tsx'
@@ -9,6 +14,7 @@ import { TabBar } from './TabBar.tsx'
 const Tab = createBottomTabNavigator<TabParams>()
 
 export function TabNavigator() {
+  const { taskBadgeCount, eventBadgeCount } = useStore(useApp().reminders.store)
   useRecordRequests()
   return (
     <Tab.Navigator
@@ -22,6 +28,13 @@ export function TabNavigator() {
       )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} options={{ tabBarBadge: taskBadgeCount }} />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={{ tabBarBadge: eventBadgeCount }}
+      />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )
 }

@@ -1,10 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { AppMark } from '#src/components/AppMark.tsx'
 import { OfflineBanner } from '#src/components/OfflineBanner.tsx'
-import { Screen } from '#src/components/Screen.tsx'
-import { Column } from '#src/components/Stack.tsx'
+import { Screen, ScreenToolbar } from '#src/components/Screen.tsx'
 import { SearchField } from '#src/components/TextField.tsx'
 import { SessionExpiredBanner } from '#src/features/auth/SessionExpiredBanner.tsx'
 import { UnsavedCaptureBanner } from '#src/features/recorder/UnsavedCaptureBanner.tsx'
@@ -12,7 +10,6 @@ import { useRecorderState } from '#src/features/recorder/useRecorderState.ts'
 import { MinutesMeter } from '#src/features/recordings/MinutesMeter.tsx'
 import { RecordingActions } from '#src/features/recordings/RecordingActions.tsx'
 import { RecordingList } from '#src/features/recordings/RecordingList.tsx'
-import { SPACING } from '#src/theme/tokens.ts'
 
 export function HomeScreen() {
   const { t } = useTranslation()
@@ -26,17 +23,13 @@ export function HomeScreen() {
       actions={<MinutesMeter />}
       footer={isIdle && query === '' && <RecordingActions />}
     >
-      <Column gap="sm" style={styles.header}>
+      <ScreenToolbar>
         <OfflineBanner message={t('home.offline')} />
         <SessionExpiredBanner />
         <UnsavedCaptureBanner />
         <SearchField label={t('home.search')} value={query} onChangeText={setQuery} />
-      </Column>
+      </ScreenToolbar>
       <RecordingList query={query.trim()} />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-})

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { Screen } from '#src/components/Screen.tsx'
+import { Screen, ScreenToolbar } from '#src/components/Screen.tsx'
 import { SegmentedControl } from '#src/components/SegmentedControl.tsx'
-import { Column } from '#src/components/Stack.tsx'
 import { MinutesTab } from '#src/features/minutes/MinutesTab.tsx'
 import { PlayerBar } from '#src/features/player/PlayerBar.tsx'
 import { PlayerProvider, usePlayer } from '#src/features/player/PlayerProvider.tsx'
@@ -16,7 +14,6 @@ import { SummaryTab } from '#src/features/recordings/SummaryTab.tsx'
 import { TranscriptTab } from '#src/features/transcript/TranscriptTab.tsx'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { DETAIL_TABS, type ScreenProps } from '#src/navigation/routes.ts'
-import { SPACING } from '#src/theme/tokens.ts'
 
 type Props = ScreenProps<'RecordingDetail'>
 
@@ -43,7 +40,7 @@ function RecordingDetail({ recording, route, navigation }: Props & { recording: 
       actions={<RecordingMenu recording={recording} />}
       footer={<RecordingFooter recording={recording} tab={tab} />}
     >
-      <Column gap="sm" style={styles.header}>
+      <ScreenToolbar>
         <PlayerBar />
         <SegmentedControl
           role="tab"
@@ -52,7 +49,7 @@ function RecordingDetail({ recording, route, navigation }: Props & { recording: 
           options={DETAIL_TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
           onChange={(newTab) => navigation.setParams({ tab: newTab, query: undefined })}
         />
-      </Column>
+      </ScreenToolbar>
       {tab === 'transcript' && <TranscriptTab recording={recording} initialQuery={query} />}
       {tab === 'summary' && <SummaryTab recording={recording} />}
       {tab === 'minutes' && <MinutesTab recording={recording} />}
@@ -71,7 +68,3 @@ export function RecordingDetailScreen(props: Props) {
     </RecordingGate>
   )
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-})

@@ -41,11 +41,15 @@ export async function findCurrentMinutes(
   )
 }
 
-async function syncTasks(scope: Scope, recordingId: string): Promise<void> {
+async function syncTasks(
+  scope: Scope,
+  recordingId: string,
+  addedActions?: Minutes['actions']
+): Promise<void> {
   const current = await findCurrentMinutes(scope, recordingId)
   if (!current) return
   const actions = listLatestActions(current, await findOtherVersion(scope, current))
-  await syncTasksWithActions(scope, recordingId, actions)
+  await syncTasksWithActions(scope, recordingId, actions, addedActions)
 }
 
 /** Selects the version that the screens show. The tasks take their wording from it. */
@@ -76,7 +80,13 @@ export async function saveMinutesChange(
   const other = isTranslation ? null : await findOtherVersion(scope, after)
   const markedOther = other && markOutOfDate(other, before, after)
   if (markedOther && markedOther !== other) await saveRecord(scope, 'minutes', markedOther)
-  if (after.actions !== before.actions) await syncTasks(scope, after.recordingId)
+  if (after.actions === before.actions) return
+  const previousIds = new Set(before.actions.map((action) => action.id))
+  await syncTasks(
+    scope,
+    after.recordingId,
+    after.actions.filter((action) => !previousIds.has(action.id))
+  )
 }
 
 /** Returns `minutes` with what it inherits from the recording `previousRecordingId`, or from none. */

@@ -14,7 +14,7 @@ export function getRecordingTitle(recording: Pick<Recording, 'title'>, t: TFunct
 
 /** The date and time at the place of the meeting. */
 export function formatRecordingStart(
-  { createdAt, timeZone }: Recording,
+  { createdAt, timeZone }: Pick<Recording, 'createdAt' | 'timeZone'>,
   language: Language
 ): string {
   return `${formatCalendarDate(toCalendarDate(createdAt, timeZone), language)} · ${formatClockTime(toClockTime(createdAt, timeZone), language)}`
