@@ -3,16 +3,9 @@ import { createContext } from './content/context.ts'
 import { buildFrontMatter } from './content/frontMatter.ts'
 import { buildFooter, buildHeader } from './content/pageFrame.ts'
 import { buildSections } from './content/sections.ts'
-import { getTableHeightPt } from './content/tables.ts'
-import { estimateHeightPt, sumValues } from './content/textMetrics.ts'
+import { estimateBlocksHeightPt } from './content/tables.ts'
 import { sanitizeText } from './directionalRuns.ts'
-import {
-  CONTENT_WIDTH_PT,
-  EDGE_MARGIN_PT,
-  SIDE_MARGIN_PT,
-  type Block,
-  type MinutesDocument,
-} from './model.ts'
+import { EDGE_MARGIN_PT, SIDE_MARGIN_PT, type Block, type MinutesDocument } from './model.ts'
 import type { DocumentSource } from './options.ts'
 import type { Theme } from './theme.ts'
 
@@ -20,12 +13,8 @@ import type { Theme } from './theme.ts'
 const FRAME_GAP_PT = 16
 
 function computeMarginPt(frameBlocks: Block[], theme: Theme): number {
-  const heightsPt = frameBlocks.map((block) =>
-    block.kind === 'table'
-      ? getTableHeightPt(block)
-      : estimateHeightPt(block, theme, CONTENT_WIDTH_PT)
-  )
-  return Math.ceil(Math.max(SIDE_MARGIN_PT, EDGE_MARGIN_PT + sumValues(heightsPt) + FRAME_GAP_PT))
+  const heightPt = estimateBlocksHeightPt(frameBlocks, theme)
+  return Math.ceil(Math.max(SIDE_MARGIN_PT, EDGE_MARGIN_PT + heightPt + FRAME_GAP_PT))
 }
 
 export function buildDocument(source: DocumentSource): MinutesDocument {

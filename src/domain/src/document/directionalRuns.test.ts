@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
-import { sanitizeText, splitDirectionalRuns } from './directionalRuns.ts'
+import { getParagraphDirection, sanitizeText, splitDirectionalRuns } from './directionalRuns.ts'
 
 /** Wraps each run of the other direction in square brackets. */
 function markRuns(text, baseDirection, digitStyle = 'latin') {
@@ -36,7 +36,22 @@ it.each(['The thesis “[كشف التصيد 2 بالتعلم]” scored 95.', '
 it('writes one digit style and leaves Latin codes alone', () => {
   const text = 'مقرر CS 461: ١٢ شعبة، 1,250.5 ساعة، 15%'
   expect(markRuns(text, 'rtl', 'arabic_indic')).toBe('مقرر [CS 461]: ١٢ شعبة، ١٬٢٥٠٫٥ ساعة، ١٥٪')
+  expect(markRuns('عام 1447-1448، هاتف +966 11 234', 'rtl', 'arabic_indic')).toBe(
+    'عام ١٤٤٧-١٤٤٨، هاتف [+966 11 234]'
+  )
   expect(markRuns('نسبة ١٢٫٥٪', 'rtl')).toBe('نسبة [12.5%]')
+})
+
+it.each([
+  ['en', 'اعتماد Windows Server 2025 (المرحلة 2) بنسبة 15%.', 'rtl'],
+  ['en', 'هند السالم will send the report.', 'ltr'],
+  ['en', 'هند السالم', 'ltr'],
+  ['ar', 'Ask هند to send the report.', 'ltr'],
+  ['ar', 'اعتماد Microsoft Windows Server Datacenter', 'rtl'],
+  ['ar', 'ERP هو النظام', 'rtl'],
+  ['ar', 'Omar Khalid', 'rtl'],
+])('in %s minutes, sets the paragraph %s as %s', (language, text, expected) => {
+  expect(getParagraphDirection({ style: 'body', spans: [{ text }] }, language)).toBe(expected)
 })
 
 it('removes control characters, overrides and lone surrogates, and keeps emoji', () => {

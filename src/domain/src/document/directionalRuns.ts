@@ -1,6 +1,8 @@
+import type { Language } from '../language.ts'
 import type { Branding } from '../records/branding.ts'
-import type { Direction } from '../text/direction.ts'
+import { countWordsByScript, getLanguageDirection, type Direction } from '../text/direction.ts'
 import { normalizeDigits } from '../text/normalize.ts'
+import type { Paragraph } from './model.ts'
 
 export interface DirectionalRun {
   text: string
@@ -8,6 +10,9 @@ export interface DirectionalRun {
 }
 
 export const DIRECTIONAL_MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' }
+
+const RUNNING_TEXT_STYLES: Paragraph['style'][] = ['body', 'listItem', 'tableText']
+const MIN_SENTENCE_WORD_COUNT = 6
 
 const LATIN_LETTERS = 'A-Za-zÀ-ÖØ-öø-\u024F\u0370-\u052F\u1E00-\u1EFF'
 const ARABIC_LETTERS = '\u0620-\u065F\u066E-\u06D3\u0750-\u077F\uFB50-\uFDFC\uFE70-\uFEFC'
@@ -20,7 +25,7 @@ const JOINER = `[ !#-'*-/:-@\\\\_~’\u00A0]{1,4}`
 /** A count after a clause break belongs to the Arabic word that follows it. */
 const ARABIC_COUNT = ` ?[-.,:;] [\\d.,%]{1,20} [${ARABIC_LETTERS}]`
 const BRACKETED = ` ?\\([ -'*-~]{1,80}\\)`
-const LATIN_PHRASE = `[@#]?(?:\\d{1,12}[-/._]?)?[${LATIN_LETTERS}](?:${BRACKETED}|(?!${ARABIC_COUNT})(?:${JOINER})?${WORD})*[%+#/]*`
+const LATIN_PHRASE = `[@#<]?(?:\\d{1,12}[-/._]?)?[${LATIN_LETTERS}](?:${BRACKETED}|(?!${ARABIC_COUNT})(?:${JOINER})?${WORD})*[%+#/>]*`
 const PHONE_NUMBER = `[+0]\\d{1,4}(?:[ -]\\d{2,8}){2,5}`
 const NUMBER = `[$€£]?\\d+(?:[-.,:/]\\d+)*(?:[-/]?[A-Za-z]\\w*)?%?`
 /** A sign belongs to a number only after a space or bracket, which the first group captures. */
@@ -49,19 +54,37 @@ function toLatinDigits(text: string): string {
 }
 
 function toArabicIndicRun(run: DirectionalRun): DirectionalRun {
-  if (LATIN_LETTER.test(run.text) || run.direction === 'rtl') return run
-  const isQuantity = /^[-−+]?\d+(,\d{3})*(\.\d+)?%?$/.test(run.text)
-  const text = run.text.replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)))
-  if (isQuantity) {
-    return { text: text.replace(/,/g, '٬').replace('.', '٫').replace('%', '٪'), direction: 'rtl' }
-  }
-  // Between Arabic-Indic digits, a space or hyphen resolves right to left even inside an isolate.
-  return { ...run, text: text.replace(/[ -]/g, `${DIRECTIONAL_MARKS.ltr}$&`) }
+  const isPhoneNumber = /^[+0].*[ -]/.test(run.text)
+  if (run.direction === 'rtl' || LATIN_LETTER.test(run.text) || isPhoneNumber) return run
+  const isQuantity = /^\D?\d+(,\d{3})*(\.\d+)?%?$/.test(run.text)
+  const text = (isQuantity ? run.text.replace(/,/g, '٬').replace('.', '٫') : run.text)
+    .replace('%', '٪')
+    .replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)))
+  return { text, direction: 'rtl' }
+}
+
+/**
+ * A sentence in the other language, such as an untranslated quote, takes that language's direction.
+ * A name or a short term keeps the document's, so that it lines up with its neighbours.
+ */
+export function getParagraphDirection({ style, spans }: Paragraph, language: Language): Direction {
+  const documentDirection = getLanguageDirection(language)
+  const isRunningText =
+    style === 'decision' || (spans.length === 1 && RUNNING_TEXT_STYLES.includes(style))
+  if (!isRunningText) return documentDirection
+  const text = spans.map((span) => span.text).join('')
+  const { ar, en } = countWordsByScript(text)
+  const startsInArabic = ARABIC_LETTER.test(/\p{L}/u.exec(text)?.[0] ?? '')
+  // Arabic sentences borrow English terms far more often than the reverse.
+  const isArabic =
+    language === 'ar' ? startsInArabic || ar * 2 >= en : ar > (startsInArabic ? en : 1.5 * en)
+  const isSentence = (ar > 0 && en > 0) || ar + en >= MIN_SENTENCE_WORD_COUNT
+  return isSentence ? getLanguageDirection(isArabic ? 'ar' : 'en') : documentDirection
 }
 
 /**
  * Splits the text of a paragraph so that phrases of the other direction keep their own order, and
- * writes its numbers in `digitStyle`. Digits that belong to a Latin term or code stay Latin.
+ * writes its numbers in `digitStyle`. Digits that belong to a Latin term or a phone number stay Latin.
  */
 export function splitDirectionalRuns(
   rawText: string,

@@ -58,7 +58,7 @@ function distributeWidthsPt(
   let widthsPt = naturalsPt
   for (let limitPt = totalPt; sumValues(widthsPt) > totalPt && limitPt > 0; limitPt -= 2) {
     widthsPt = naturalsPt.map((naturalPt, index) => {
-      const allowedPt = limitPt * (1 + naturalPt / totalPt)
+      const allowedPt = limitPt * (0.4 + (2 * naturalPt) / totalPt)
       return Math.max(minimumsPt[index] ?? 0, Math.min(naturalPt, allowedPt))
     })
   }
@@ -92,9 +92,10 @@ export function createDataTable(
     const singleLinePt = column.isSingleLine ? estimateColumnWidthPt(valueCells, theme) : 0
     return {
       cells: [createLabelCell(column.label, column.alignment), ...valueCells],
-      minPt: column.isHandwritten
-        ? HANDWRITING_WIDTH_PT
-        : Math.min(MAX_WORD_WIDTH_PT, singleLinePt),
+      minPt:
+        column.isHandwritten || valueCount === 0
+          ? HANDWRITING_WIDTH_PT
+          : Math.min(MAX_WORD_WIDTH_PT, singleLinePt),
     }
   })
 

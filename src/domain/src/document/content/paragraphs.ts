@@ -1,4 +1,4 @@
-import type { ListFormat, Paragraph, Span } from '../model.ts'
+import type { Block, ListFormat, Paragraph, Span } from '../model.ts'
 import type { ParagraphStyleName } from '../theme.ts'
 
 export function createParagraph(
@@ -8,6 +8,11 @@ export function createParagraph(
 ): Paragraph {
   const spans = typeof content === 'string' ? [{ text: content.trim() }] : content
   return { kind: 'paragraph', style, spans, ...properties }
+}
+
+export function keepLastWithNext(blocks: Block[]): void {
+  const lastBlock = blocks[blocks.length - 1]
+  if (lastBlock) lastBlock.keepsWithNext = true
 }
 
 export function createLabelledSpans(label: string, value: string): Span[] {

@@ -8,9 +8,13 @@ import { buildAttendance } from './attendance.ts'
 import type { DocumentContext } from './context.ts'
 import { buildCustomSection, isPrintedWhenEmpty } from './customSections.ts'
 import { buildDecisions } from './decisions.ts'
-import { createList, createParagraph } from './paragraphs.ts'
+import { createList, createParagraph, keepLastWithNext } from './paragraphs.ts'
 import { buildClosing } from './signatures.ts'
+import { estimateBlocksHeightPt } from './tables.ts'
 import { buildTopics, listAgendaItems, listUnlinkedItems } from './topics.ts'
+
+/** Leaves room on the page for the last section and the approval. */
+const MAX_CHAINED_CLOSING_HEIGHT_PT = 340
 
 /** The decisions section, when some of its decisions print under their agenda items. */
 function findInlineSection({ template, minutes }: DocumentContext): DecisionsSection | undefined {
@@ -89,9 +93,12 @@ export function buildSections(context: DocumentContext): Block[] {
     getHeadingFormat(context)
   )
   const closingBlocks = buildClosing(context)
-  const lastMainBlock = mainBlocks[mainBlocks.length - 1]
-  // A page of signatures alone could be attached to any document.
-  if (lastMainBlock && closingBlocks.length > 0) lastMainBlock.keepsWithNext = true
+  // A page with nothing but signatures, or the approval, could be attached to any document.
+  if (estimateBlocksHeightPt(closingBlocks, context.theme) <= MAX_CHAINED_CLOSING_HEIGHT_PT) {
+    if (closingBlocks.length > 0) keepLastWithNext(mainBlocks)
+    if (sections[annexIndex]?.id === 'endorsement')
+      keepLastWithNext([...mainBlocks, ...closingBlocks])
+  }
   return [
     ...mainBlocks,
     ...closingBlocks,

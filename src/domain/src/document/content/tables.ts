@@ -1,4 +1,11 @@
-import type { Cell, Paragraph, Row, Table } from '../model.ts'
+import {
+  CONTENT_WIDTH_PT,
+  type Block,
+  type Cell,
+  type Paragraph,
+  type Row,
+  type Table,
+} from '../model.ts'
 import type { TableStyleName, Theme } from '../theme.ts'
 import { createParagraph } from './paragraphs.ts'
 import { estimateHeightPt, estimateWidthsPt, getMaximum, sumValues } from './textMetrics.ts'
@@ -34,8 +41,18 @@ export function estimateColumnWidthPt(cells: Cell[], theme: Theme, separator = /
   return getMaximum(widthsPt) + 2 * theme.tables.ruled.horizontalPaddingPt + 4
 }
 
-export function getTableHeightPt({ headerRow, rows }: Pick<Table, 'headerRow' | 'rows'>): number {
+function getTableHeightPt({ headerRow, rows }: Pick<Table, 'headerRow' | 'rows'>): number {
   return sumValues([headerRow, ...rows].map((row) => row?.estimatedHeightPt ?? 0))
+}
+
+export function estimateBlocksHeightPt(blocks: Block[], theme: Theme): number {
+  return sumValues(
+    blocks.map((block) =>
+      block.kind === 'table'
+        ? getTableHeightPt(block)
+        : estimateHeightPt(block, theme, CONTENT_WIDTH_PT)
+    )
+  )
 }
 
 export function createTable(definition: TableDefinition, theme: Theme): Table {

@@ -1,7 +1,9 @@
 import type { Paragraph } from '../model.ts'
 import type { Theme } from '../theme.ts'
 
-const BOLD_WIDTH_FACTOR = 1.08
+const BOLD_WIDTH_FACTOR = 1.12
+/** A wrapped line ends at a word, short of its full width. */
+const WRAPPED_LINE_FILL = 0.85
 /** Stands in for a tick box and its gap. */
 const TICK_BOX_TEXT = 'MM'
 
@@ -49,7 +51,7 @@ export function estimateHeightPt(paragraph: Paragraph, theme: Theme, widthPt: nu
   if (paragraph.image) return paragraph.image.heightPt
   const { lineHeightPt, spaceBeforePt = 0, spaceAfterPt = 0 } = theme.paragraphs[paragraph.style]
   const lineCounts = estimateWidthsPt(paragraph, theme, /\n/).map((lineWidthPt) =>
-    Math.max(1, Math.ceil(lineWidthPt / widthPt - 0.001))
+    lineWidthPt <= widthPt ? 1 : Math.ceil(lineWidthPt / (widthPt * WRAPPED_LINE_FILL))
   )
   return spaceBeforePt + sumValues(lineCounts) * lineHeightPt + spaceAfterPt
 }

@@ -5,7 +5,7 @@ import { formatArabicOrdinal } from '../listMarkers.ts'
 import type { Block } from '../model.ts'
 import type { DocumentContext } from './context.ts'
 import { createDecisionParagraph } from './decisions.ts'
-import { createBodyParagraphs, createParagraph } from './paragraphs.ts'
+import { createBodyParagraphs, createParagraph, keepLastWithNext } from './paragraphs.ts'
 
 /** Any other business is always last. */
 export function listAgendaItems(minutes: Minutes): AgendaItem[] {
@@ -48,10 +48,12 @@ export function buildTopics(context: DocumentContext, inlineSection?: DecisionsS
     const blocks = minutes.discussions
       .filter(isLinked)
       .flatMap(({ text }) => createBodyParagraphs(text))
-    if (inlineSection) {
-      for (const decision of minutes.decisions.filter(isLinked)) {
-        blocks.push(createDecisionParagraph(context, inlineSection, decision))
-      }
+    const decisions = minutes.decisions.filter(isLinked)
+    if (inlineSection && decisions.length > 0) {
+      keepLastWithNext(blocks)
+      blocks.push(
+        ...decisions.map((decision) => createDecisionParagraph(context, inlineSection, decision))
+      )
     }
     if (blocks.length === 0) return []
     const heading = [

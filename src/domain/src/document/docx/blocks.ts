@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js'
 import * as docx from 'docx'
+import { getParagraphDirection } from '../directionalRuns.ts'
 import { formatListMarker } from '../listMarkers.ts'
 import {
   canSplitRow,
@@ -30,20 +31,21 @@ export function renderParagraph(
   extraChildren: docx.ParagraphChild[] = []
 ): docx.Paragraph {
   const { style, spans, marker, alignment, keepsWithNext, image } = paragraph
-  const isRtl = document.language === 'ar' || undefined
+  const direction = getParagraphDirection(paragraph, document.language)
+  const isRtl = direction === 'rtl'
   const isNumbered = hasAutomaticNumbering(paragraph, document)
-  const children = [...createRuns(spans, document), ...extraChildren]
+  const children = [...createRuns(spans, direction, document), ...extraChildren]
   if (marker && !isNumbered) {
     const gap = document.theme.paragraphs[style].hangingIndentPt ? new docx.Tab() : ' '
     if (spans.length > 0)
-      children.unshift(new docx.TextRun({ children: [gap], rightToLeft: isRtl }))
-    children.unshift(...createRuns([{ text: formatListMarker(marker) }], document))
+      children.unshift(new docx.TextRun({ children: [gap], rightToLeft: isRtl || undefined }))
+    children.unshift(...createRuns([{ text: formatListMarker(marker) }], direction, document))
   }
   if (image) children.push(createImageRun(image))
   return new docx.Paragraph({
     children,
     style: getStyleId(style),
-    bidirectional: isRtl,
+    bidirectional: document.language === 'ar' ? isRtl : isRtl || undefined,
     alignment: alignment && ALIGNMENTS[alignment],
     keepNext: keepsWithNext || undefined,
     numbering: marker && isNumbered ? { reference: marker.listId, level: 0 } : undefined,

@@ -48,8 +48,8 @@ export async function renderDocx(
           text: document.watermark,
           font: 'Times New Roman',
           opacity: 0.25,
-          width: 300,
-          height: 130,
+          width: 280,
+          height: document.language === 'ar' ? 120 : 90,
           rotation: -35,
         }),
       ]

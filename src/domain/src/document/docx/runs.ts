@@ -1,5 +1,5 @@
 import { PageNumber, TextRun, type ParagraphChild } from 'docx'
-import { getLanguageDirection, type Direction } from '../../text/direction.ts'
+import type { Direction } from '../../text/direction.ts'
 import { DIRECTIONAL_MARKS, splitDirectionalRuns, type DirectionalRun } from '../directionalRuns.ts'
 import type { MinutesDocument, Span } from '../model.ts'
 
@@ -27,9 +27,9 @@ function addDirectionalMarks(
 
 export function createRuns(
   spans: Span[],
-  { language, digitStyle, theme }: MinutesDocument
+  baseDirection: Direction,
+  { digitStyle, theme }: MinutesDocument
 ): ParagraphChild[] {
-  const baseDirection = getLanguageDirection(language)
   const children: ParagraphChild[] = []
   let previousDirection = baseDirection
   for (const { text, isBold, color, isTicked, field } of spans) {

@@ -1,5 +1,5 @@
-import { getLanguageDirection } from '../../text/direction.ts'
-import { splitDirectionalRuns } from '../directionalRuns.ts'
+import { getLanguageDirection, type Direction } from '../../text/direction.ts'
+import { getParagraphDirection, splitDirectionalRuns } from '../directionalRuns.ts'
 import { formatListMarker } from '../listMarkers.ts'
 import {
   canSplitRow,
@@ -39,18 +39,28 @@ function formatClassAttribute(...classNames: (string | false | undefined)[]): st
   return value && ` class="${value}"`
 }
 
-function renderText(text: string, { language, digitStyle }: HtmlContext): string {
-  const baseDirection = getLanguageDirection(language)
+/** The language selects Amiri's Arabic or Latin punctuation. */
+function formatDirectionAttributes(direction: Direction): string {
+  return ` dir="${direction}" lang="${direction === 'rtl' ? 'ar' : 'en'}"`
+}
+
+function renderText(text: string, baseDirection: Direction, { digitStyle }: HtmlContext): string {
   return splitDirectionalRuns(text, baseDirection, digitStyle)
     .map((run) => {
       const html = escapeHtml(run.text).replace(/\n/g, '<br>')
-      return run.direction === baseDirection ? html : `<bdi dir="${run.direction}">${html}</bdi>`
+      return run.direction === baseDirection
+        ? html
+        : `<bdi${formatDirectionAttributes(run.direction)}>${html}</bdi>`
     })
     .join('')
 }
 
-function renderSpan(span: Span, context: HtmlContext): string {
-  let html = renderText(span.field ? String(context.fieldValues?.[span.field]) : span.text, context)
+function renderSpan(span: Span, direction: Direction, context: HtmlContext): string {
+  let html = renderText(
+    span.field ? String(context.fieldValues?.[span.field]) : span.text,
+    direction,
+    context
+  )
   if (span.isBold) html = `<b>${html}</b>`
   if (span.color) html = `<span class="${span.color}">${html}</span>`
   if (span.isTicked === undefined) return html
@@ -68,10 +78,11 @@ export function keepsWithNext(block: Block, { theme }: HtmlContext): boolean {
 function renderParagraph(paragraph: Paragraph, context: HtmlContext): string {
   const { style, spans, marker, alignment, image } = paragraph
   if (!context.fieldValues && spans.some((span) => span.field)) return ''
-  let html = spans.map((span) => renderSpan(span, context)).join('')
+  const direction = getParagraphDirection(paragraph, context.language)
+  let html = spans.map((span) => renderSpan(span, direction, context)).join('')
   if (marker) {
     const gap = context.theme.paragraphs[style].hangingIndentPt ? '' : ' '
-    html = `<span class="marker">${renderText(formatListMarker(marker), context)}</span>${gap}${html}`
+    html = `<span class="marker">${renderText(formatListMarker(marker), direction, context)}</span>${gap}${html}`
   }
   if (image) {
     const source = escapeHtml(`data:${image.logo.mediaType};base64,${image.logo.base64}`)
@@ -83,7 +94,9 @@ function renderParagraph(paragraph: Paragraph, context: HtmlContext): string {
     alignment,
     keepsWithNext(paragraph, context) && 'keepsWithNext'
   )
-  return `<${tag}${classAttribute}>${html}</${tag}>`
+  const directionAttributes =
+    direction === getLanguageDirection(context.language) ? '' : formatDirectionAttributes(direction)
+  return `<${tag}${classAttribute}${directionAttributes}>${html}</${tag}>`
 }
 
 function renderRow(row: Row, context: HtmlContext, minHeightPt?: number): string {
