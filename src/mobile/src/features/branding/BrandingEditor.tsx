@@ -96,6 +96,6 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  form: { flex: 2 },
+  form: { flexGrow: 2.2, flexBasis: 0 },
   formContent: { paddingTop: SPACING.lg, gap: SPACING.xl },
 }))

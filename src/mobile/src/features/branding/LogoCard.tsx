@@ -18,12 +18,12 @@ export function LogoCard({ branding: { logo }, draft }: BrandingFieldsProps) {
 
   async function chooseLogo() {
     const importedLogo = await importLogo(app)
-    if (importedLogo) await draft.applyEdit({ logo: importedLogo })
+    if (importedLogo) draft.applyEdit({ logo: importedLogo })
   }
 
   function removeLogo() {
     app.feedback.showUndoToast(t('branding.logoRemoved'), () => draft.applyEdit({ logo }))
-    return draft.applyEdit({ logo: null })
+    draft.applyEdit({ logo: null })
   }
 
   return (

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useApp } from '#src/app/AppContext.ts'
 import { AppText } from '#src/components/AppText.tsx'
-import { Button, IconButton } from '#src/components/Button.tsx'
+import { IconButton } from '#src/components/Button.tsx'
 import { RowGroup } from '#src/components/Card.tsx'
 import { ListRow } from '#src/components/ListRow.tsx'
 import { Column, Row } from '#src/components/Stack.tsx'
@@ -35,7 +35,7 @@ export function SignatureFields({
   const isFull = rows.length >= MAX_SIGNATURE_ROWS
 
   function appendRows(newRows: SignatureRow[]) {
-    return draft.applyEdit({
+    draft.applyEdit({
       signatureRows: [...rows, ...newRows.slice(0, MAX_SIGNATURE_ROWS - rows.length)],
     })
   }
@@ -50,9 +50,9 @@ export function SignatureFields({
     feedback.showUndoToast(t('branding.signatoryRemoved'), () => {
       const signatureRows = [...(draft.store.getState().edits.signatureRows ?? [])]
       signatureRows.splice(index, 0, removedRow)
-      return draft.applyEdit({ signatureRows })
+      draft.applyEdit({ signatureRows })
     })
-    return draft.applyEdit({ signatureRows: rows.filter((row) => row !== removedRow) })
+    draft.applyEdit({ signatureRows: rows.filter((row) => row !== removedRow) })
   }
 
   return (

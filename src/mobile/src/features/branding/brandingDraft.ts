@@ -43,9 +43,9 @@ export function createBrandingDraft({
     saveTimer = setTimeout(saveEdits, TYPING_DELAY_MS)
   }
 
-  function applyEdit(edit: Partial<Branding>): Promise<void> {
+  function applyEdit(edit: Partial<Branding>): void {
     applyTypedEdit(edit)
-    return saveEdits()
+    void saveEdits()
   }
 
   return { store, applyEdit, applyTypedEdit, saveEdits }
