@@ -118,7 +118,7 @@ export const audioRecording = {
   },
   FileDirectory: { Document: 0 },
   FileFormat: { M4A: 2 },
-  FilePreset: { Low: { bitRate: LOW_BIT_RATE } },
+  FilePreset: { Low: { bitRate: LOW_BIT_RATE, sampleRate: 22_050 } },
   AudioManager: {
     setAudioSessionOptions() {},
     async setAudioSessionActivity(isActive) {
