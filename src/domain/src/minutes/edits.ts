@@ -54,7 +54,7 @@ export function editItem(
   const storedItems = listItems(minutes, collection)
   const items = storedItems.some(({ id }) => id === item.id) ? storedItems : [...storedItems, item]
   function applyChange(storedItem: Item): Item {
-    const editedItem = markAsEdited(change(storedItem))
+    const editedItem = change(markAsEdited(storedItem))
     if (storedItem.valueOrigin !== 'ai') return editedItem
     return { ...editedItem, generatedText: getItemText(collection, storedItem) }
   }

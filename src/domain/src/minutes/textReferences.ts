@@ -29,6 +29,10 @@ function listTextColumnKeys(templateId: string, sectionId: string): string[] {
     .map(({ key }) => key)
 }
 
+export function isTranslatableKey(key: string): boolean {
+  return !VERBATIM_KEY.test(key)
+}
+
 export function cloneMinutes(minutes: Minutes): Minutes {
   return JSON.parse(JSON.stringify(minutes))
 }
@@ -44,7 +48,7 @@ export function listTextReferences(minutes: Minutes): TextReference[] {
   ) {
     for (const key of keys) {
       const text = texts[key]
-      const isTranslatable = !VERBATIM_KEY.test(columnKey ?? key)
+      const isTranslatable = isTranslatableKey(columnKey ?? key)
       if (text)
         references.push({ item, text, isTranslatable, setText: (value) => (texts[key] = value) })
     }

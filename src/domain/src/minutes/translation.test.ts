@@ -4,6 +4,7 @@ import { approveMinutes, deleteItem, editField, editItem, swapItems } from './ed
 import {
   copyForTranslation,
   hasReplaceableEdits,
+  isTranslationEdit,
   listLatestActions,
   markOutOfDate,
   mergeTranslation,
@@ -55,6 +56,16 @@ it('marks the version after a reorder or a new field, but not after a confirmati
     true,
     false,
   ])
+})
+
+it('counts only new wording of an untranslated item as its translation', () => {
+  const [action] = copyForTranslation(english).actions
+  const columns = [
+    { key: 'text', type: 'text' },
+    { key: 'owner', type: 'text' },
+    { key: 'due', type: 'date' },
+  ]
+  expect(columns.map((column) => isTranslationEdit(action, column))).toEqual([true, false, false])
 })
 
 it('takes changes, additions and deletions, and keeps what was typed in the other language', () => {

@@ -1,5 +1,6 @@
 import { getMinutesId } from '../ids.ts'
 import { getOtherLanguage } from '../language.ts'
+import type { Column } from '../templates/types.ts'
 import { detectTextDirection, getLanguageDirection } from '../text/direction.ts'
 import { reopenMinutes, REVIEW_FLAGS } from './edits.ts'
 import {
@@ -13,7 +14,7 @@ import {
   setItems,
 } from './items.ts'
 import type { Action, Minutes, Provenance } from './schema.ts'
-import { cloneMinutes, listTextReferences } from './textReferences.ts'
+import { cloneMinutes, isTranslatableKey, listTextReferences } from './textReferences.ts'
 
 const METADATA_KEYS = new Set([
   'valueOrigin',
@@ -90,6 +91,15 @@ export function markOutOfDate(other: Minutes, before: Minutes, after: Minutes): 
     }
   }
   return hasChanged && !marked.isOutOfDate ? { ...marked, isOutOfDate: true } : marked
+}
+
+/**
+ * Whether an edit to `column` of `value` only brings it level with the other version. A new date or
+ * owner on an untranslated item does not, and the other version needs it too.
+ */
+export function isTranslationEdit(value: Provenance | undefined, { type, key }: Column): boolean {
+  const isTranslatable = type === 'text' && isTranslatableKey(key)
+  return Boolean(value?.isOutOfDate || (value?.needsTranslation && isTranslatable))
 }
 
 /** Whether `mergeTranslation` would replace something that the user wrote in `existing`. */

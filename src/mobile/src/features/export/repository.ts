@@ -1,5 +1,5 @@
 import type { DocumentSource } from '@tadween/domain/document/options.ts'
-import { getTemplate } from '@tadween/domain/templates/catalogue.ts'
+import { getMinutesTemplate } from '@tadween/domain/minutes/minutesTemplate.ts'
 import type { Scope } from '#src/db/database.ts'
 import { getBranding } from '#src/features/branding/repository.ts'
 import { findCurrentMinutes } from '#src/features/minutes/repository.ts'
@@ -12,7 +12,7 @@ export async function findDocumentSource(
   const minutes = await findCurrentMinutes(scope, recordingId)
   return (
     minutes && {
-      template: getTemplate(minutes.templateId),
+      template: getMinutesTemplate(minutes),
       minutes,
       branding: await getBranding(scope),
     }

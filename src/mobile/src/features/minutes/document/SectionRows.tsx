@@ -45,6 +45,8 @@ export const HeadingRow = memo(function HeadingRow(
         <Button
           variant="muted"
           size="compact"
+          icon="square"
+          iconSize={16}
           label={t('minutes.none', { lng: language })}
           accessibilityLabel={t('minutes.confirmNone', { heading })}
           onPress={() => actions.setConfirmedEmpty(section, true)}

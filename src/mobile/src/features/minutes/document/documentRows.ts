@@ -38,6 +38,12 @@ export function isCalculated(section: Section, column?: Column): boolean {
   return (column ?? section).valueOrigin === 'computed'
 }
 
+/** A meeting always has attendees, and particulars such as a company's name always exist. */
+export function canBeNone(section: Section): boolean {
+  if (section.kind === 'fields') return section.valueOrigin === 'ai'
+  return section.kind !== 'attendance'
+}
+
 /** By decision id, such as "Resolution 2/7/2027". */
 export function getDecisionLabels({ template, minutes, yearCalendar }: MinutesView) {
   const noun = DECISION_NOUN_LABELS[template.decisionNoun].singular[minutes.language]
@@ -113,7 +119,7 @@ function listSectionRows(section: Section, view: MinutesView, isEditable: boolea
   for (const item of isEditable ? listItems(minutes, getSuggestionCollection(section.id)) : []) {
     rows.push({ type: 'suggestion', key: item.id, section, item })
   }
-  const canConfirmEmpty = !hasContent && !isConfirmed && section.kind !== 'attendance'
+  const canConfirmEmpty = !hasContent && !isConfirmed && canBeNone(section)
   return [{ type: 'heading', key: '', section, canConfirmEmpty }, ...rows]
 }
 

@@ -1,6 +1,7 @@
 import { deleteItem, editField } from '@tadween/domain/minutes/edits.ts'
 import { listItemColumns, type ItemColumn } from '@tadween/domain/minutes/itemColumns.ts'
 import { getFields, getSuggestionCollection, type Item } from '@tadween/domain/minutes/items.ts'
+import { isTranslationEdit } from '@tadween/domain/minutes/translation.ts'
 import { calendarDateSchema } from '@tadween/domain/primitives.ts'
 import { IDENTITY_COLUMNS } from '@tadween/domain/templates/labels.ts'
 import type { Template } from '@tadween/domain/templates/types.ts'
@@ -16,7 +17,7 @@ import type { MinutesView } from '../useMinutesView.ts'
 import { ReviewBanner } from './ReviewBanner.tsx'
 import { SaveFailureBanner } from './SaveFailureBanner.tsx'
 import { SourceQuote } from './SourceQuote.tsx'
-import { awaitsTranslation, useMinutesEditor } from './useMinutesEditor.ts'
+import { useMinutesEditor } from './useMinutesEditor.ts'
 import { useValueForm } from './useValueForm.ts'
 import { ValueField } from './ValueField.tsx'
 
@@ -72,10 +73,10 @@ export function FieldsSheet(props: FieldsTarget & { view: MinutesView; onClose: 
         quorumRule: template.quorum?.rule ?? 'none',
       }
 
-  function saveValue(key: string, value?: string) {
+  function saveValue(column: ItemColumn, value?: string) {
     applyEdit(
-      (stored) => editField(stored, group, key, value),
-      awaitsTranslation(initialFields[key])
+      (stored) => editField(stored, group, column.key, value),
+      isTranslationEdit(initialFields[column.key], column)
     )
   }
   const form = useValueForm(
@@ -123,7 +124,7 @@ export function FieldsSheet(props: FieldsTarget & { view: MinutesView; onClose: 
             {...(column.key === 'hijriDate' && hijriProps)}
           />
           {(!section || column.key === focusedKey) && renderQuote(fields[column.key])}
-          <ReviewBanner value={fields[column.key]} onConfirm={() => saveValue(column.key)} />
+          <ReviewBanner value={fields[column.key]} onConfirm={() => saveValue(column)} />
         </Column>
       ))}
     </Sheet>

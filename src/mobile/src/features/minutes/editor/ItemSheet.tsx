@@ -1,98 +1,57 @@
-import { deleteItem, editItem, swapItems } from '@tadween/domain/minutes/edits.ts'
-import {
-  getItemValue,
-  listItemColumns,
-  setItemValue,
-  type ItemColumn,
-} from '@tadween/domain/minutes/itemColumns.ts'
-import { getCollection, getSuggestionCollection, type Item } from '@tadween/domain/minutes/items.ts'
-import type { Section } from '@tadween/domain/templates/types.ts'
+import { editItem, swapItems } from '@tadween/domain/minutes/edits.ts'
+import type { ItemColumn } from '@tadween/domain/minutes/itemColumns.ts'
+import { getCollection, type Item } from '@tadween/domain/minutes/items.ts'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, IconButton } from '#src/components/Button.tsx'
 import { Sheet } from '#src/components/Sheet.tsx'
 import { Column, layoutStyles, Row } from '#src/components/Stack.tsx'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
-import { groupItems, isCalculated } from '../document/documentRows.ts'
+import { groupItems } from '../document/documentRows.ts'
 import type { MinutesView } from '../useMinutesView.ts'
 import { ReviewBanner } from './ReviewBanner.tsx'
 import { SaveFailureBanner } from './SaveFailureBanner.tsx'
 import { SourceQuote } from './SourceQuote.tsx'
-import { awaitsTranslation, useMinutesEditor } from './useMinutesEditor.ts'
-import { useValueForm } from './useValueForm.ts'
+import { useItemForm, type ItemTarget } from './useItemForm.ts'
+import { useMinutesEditor } from './useMinutesEditor.ts'
 import { ValueField } from './ValueField.tsx'
-import { inflectRole } from './valueOptions.ts'
 
-export interface ItemTarget {
-  section: Section
-  /** As it was when the sheet opened. A new item is stored at its first change. */
-  item: Item
-  isNew?: boolean
-  /** The quote from which the user fills a new row. */
-  suggestion?: Item
-}
-
-interface ItemSheetProps extends ItemTarget {
+interface ItemSheetProps {
   view: MinutesView
+  target: ItemTarget
   onAddAnother: () => void
   onClose: () => void
 }
 
-export function ItemSheet(props: ItemSheetProps) {
-  const { view, section, item: initialItem, isNew, suggestion, onAddAnother, onClose } = props
+export function ItemSheet({ view, target, onAddAnother, onClose }: ItemSheetProps) {
   const { minutes } = view
+  const { section, isNew } = target
   const { t } = useTranslation()
   const heading = section.heading[useLanguage()]
-  const { applyEdit, deleteWithUndo } = useMinutesEditor(minutes.id)
+  const { applyEdit } = useMinutesEditor(minutes.id)
   const collection = getCollection(section)
-  const isOpenItem = ({ id }: Item) => id === initialItem.id
+  const isOpenItem = ({ id }: Item) => id === target.item.id
   const siblings =
     groupItems(section, minutes).find(({ items }) => items.some(isOpenItem))?.items ?? []
   const index = siblings.findIndex(isOpenItem)
-  const item = siblings[index] ?? initialItem
-  const columns = listItemColumns(section).filter((column) => !isCalculated(section, column))
+  const item = siblings[index] ?? target.item
+  const { columns, form, removeItem, finishEditing } = useItemForm(view, target, item)
   const countColumns = columns.filter(({ subtype }) => subtype === 'count')
+  const hasSiblings = !isNew && siblings.length > 1
 
-  function changeItem(change?: (storedItem: Item) => Item) {
-    applyEdit(
-      (stored) => editItem(stored, collection, initialItem, change),
-      awaitsTranslation(initialItem)
-    )
-  }
-
-  const form = useValueForm(
-    minutes.language,
-    (key) => getItemValue(item, key),
-    (key, value) =>
-      changeItem((storedItem) => {
-        const changedItem = setItemValue(storedItem, key, value)
-        if (key !== 'isFeminine' || !changedItem.role) return changedItem
-        return { ...changedItem, role: inflectRole(view, changedItem.role, value !== '') }
-      })
-  )
-
-  function removeItem(restorableItem: Item) {
-    deleteWithUndo(collection, restorableItem, t('minutes.deleted', { heading }))
-  }
-
-  function finishEditing(proceed: () => void) {
-    const isBlank = columns
-      .filter(({ type, subtype }) => item.cells || (type === 'text' && subtype !== 'agendaItem'))
-      .every((column) => form.getInput(column).trim() === '')
-    if (form.isTouched && isBlank) {
-      if (isNew) applyEdit((stored) => deleteItem(stored, collection, initialItem))
-      else removeItem(initialItem)
-    } else if (form.isTouched && suggestion) {
-      applyEdit((stored) => deleteItem(stored, getSuggestionCollection(section.id), suggestion))
-    }
+  function leaveItem(proceed = onClose) {
+    finishEditing()
     proceed()
+  }
+
+  function deleteAndClose() {
+    removeItem(item)
+    onClose()
   }
 
   function renderField(column: ItemColumn) {
     const hasFocus = isNew && column === columns[0]
-    return (
-      <ValueField key={column.key} column={column} form={form} view={view} hasFocus={hasFocus} />
-    )
+    return <ValueField key={column.key} {...{ column, form, view, hasFocus }} />
   }
 
   function renderMoveButton(offset: -1 | 1) {
@@ -109,7 +68,6 @@ export function ItemSheet(props: ItemSheetProps) {
     )
   }
 
-  const hasSiblings = !isNew && siblings.length > 1
   return (
     <Sheet
       title={
@@ -117,7 +75,7 @@ export function ItemSheet(props: ItemSheetProps) {
           ? t('minutes.itemTitle', { heading, number: index + 1, total: siblings.length })
           : heading
       }
-      onClose={() => form.guardDiscard(() => finishEditing(onClose))}
+      onClose={() => form.guardDiscard(leaveItem)}
       footer={
         <>
           <SaveFailureBanner />
@@ -127,7 +85,7 @@ export function ItemSheet(props: ItemSheetProps) {
                 variant="tinted"
                 label={t('minutes.addAnother')}
                 isDisabled={!form.isTouched}
-                onPress={() => form.proceedIfValid(() => finishEditing(onAddAnother))}
+                onPress={() => form.proceedIfValid(() => leaveItem(onAddAnother))}
               />
             ) : (
               <IconButton
@@ -135,39 +93,38 @@ export function ItemSheet(props: ItemSheetProps) {
                 icon="trash-2"
                 iconSize={20}
                 label={t('common.delete')}
-                onPress={() => {
-                  removeItem(item)
-                  onClose()
-                }}
+                onPress={deleteAndClose}
               />
             )}
             {hasSiblings && renderMoveButton(-1)}
             {hasSiblings && renderMoveButton(1)}
             <Button
               label={t('common.done')}
-              onPress={() => form.proceedIfValid(() => finishEditing(onClose))}
+              onPress={() => form.proceedIfValid(leaveItem)}
               style={layoutStyles.flexible}
             />
           </Row>
         </>
       }
     >
-      <ReviewBanner value={item} onConfirm={() => changeItem()} />
+      <ReviewBanner
+        value={item}
+        onConfirm={() => applyEdit((stored) => editItem(stored, collection, item))}
+      />
       {item.sourceRange && (
         <SourceQuote recordingId={minutes.recordingId} sourceRange={item.sourceRange} />
       )}
       {columns.map((column) => {
         if (column.subtype !== 'count') return renderField(column)
+        if (column !== countColumns[0]) return null
         return (
-          column === countColumns[0] && (
-            <Row key={column.key} style={styles.counts}>
-              {countColumns.map((countColumn) => (
-                <Column key={countColumn.key} isFlexible>
-                  {renderField(countColumn)}
-                </Column>
-              ))}
-            </Row>
-          )
+          <Row key={column.key} style={styles.counts}>
+            {countColumns.map((countColumn) => (
+              <Column key={countColumn.key} isFlexible>
+                {renderField(countColumn)}
+              </Column>
+            ))}
+          </Row>
         )
       })}
     </Sheet>

@@ -13,6 +13,7 @@ import { Column, Row } from '#src/components/Stack.tsx'
 import { EmptyState } from '#src/components/StateViews.tsx'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { SPACING } from '#src/theme/tokens.ts'
+import { canBeNone } from '../document/documentRows.ts'
 import type { MinutesView } from '../useMinutesView.ts'
 import { describeReviewPoint, findReviewTarget, type ReviewPoint } from './reviewPoints.ts'
 import type { EditTarget } from './TargetSheet.tsx'
@@ -58,8 +59,7 @@ export function ReviewSheet({ view, points, onOpenTarget, onClose, children }: R
       )
     }
     const section = view.template.sections.find(({ id }) => id === point.sectionId)
-    if (point.code !== 'required_section_empty' || !section || section.kind === 'attendance')
-      return null
+    if (point.code !== 'required_section_empty' || !section || !canBeNone(section)) return null
     return (
       <Button
         variant="tinted"
@@ -94,17 +94,18 @@ export function ReviewSheet({ view, points, onOpenTarget, onClose, children }: R
         renderItem={({ item: point }) => {
           const { title, subtitle } = describeReviewPoint(point, view, language, t)
           const excerpt = truncateText(title, MAX_TITLE_LENGTH)
+          const shortcut = renderShortcut(point, excerpt)
           return (
-            <Row gap="xxs" style={styles.row}>
+            <Row gap="xxs" style={shortcut && styles.row}>
               <Column isFlexible>
                 <ListRow
                   title={excerpt}
                   subtitle={subtitle}
-                  trailing={null}
+                  trailing={shortcut ? null : undefined}
                   onPress={() => onOpenTarget(findReviewTarget(point, view))}
                 />
               </Column>
-              {renderShortcut(point, excerpt)}
+              {shortcut}
             </Row>
           )
         }}

@@ -3,7 +3,8 @@ import type { Item } from '@tadween/domain/minutes/items.ts'
 import type { Section } from '@tadween/domain/templates/types.ts'
 import type { MinutesView } from '../useMinutesView.ts'
 import { FieldsSheet, type FieldsTarget } from './FieldsSheet.tsx'
-import { ItemSheet, type ItemTarget } from './ItemSheet.tsx'
+import { ItemSheet } from './ItemSheet.tsx'
+import type { ItemTarget } from './useItemForm.ts'
 
 export type EditTarget = ItemTarget | FieldsTarget
 
@@ -27,7 +28,7 @@ export function TargetSheet({ view, target, onChangeTarget }: TargetSheetProps) 
   return (
     <ItemSheet
       key={target.item.id}
-      {...target}
+      target={target}
       view={view}
       onAddAnother={() => onChangeTarget(createEmptyTarget(target.section, target.suggestion))}
       onClose={onClose}

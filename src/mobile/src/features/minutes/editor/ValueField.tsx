@@ -110,7 +110,7 @@ export function ValueField({ column, form, view, hasFocus, placeholder, hint }: 
         inputMode={subtype === 'count' ? 'numeric' : 'text'}
         multiline={isMultiline}
         style={
-          isMultiline && [styles.multiline, { height: getInputHeight(value, subtype ? 3 : 1) }]
+          isMultiline && [styles.multiline, { height: getInputHeight(value, subtype ? 2 : 1) }]
         }
       />
       {suggestions.length > 0 && (

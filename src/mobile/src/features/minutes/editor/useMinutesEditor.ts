@@ -1,13 +1,7 @@
 import { deleteItem, restoreItem, type MinutesEdit } from '@tadween/domain/minutes/edits.ts'
 import { listItems, type Item } from '@tadween/domain/minutes/items.ts'
-import type { Provenance } from '@tadween/domain/minutes/schema.ts'
 import { useMemo } from 'react'
 import { useApp } from '#src/app/AppContext.ts'
-
-/** Whether an edit to `value` brings it level with the other language, and so leaves that current. */
-export function awaitsTranslation(value: Provenance | undefined): boolean {
-  return Boolean(value?.needsTranslation || value?.isOutOfDate)
-}
 
 export function useMinutesEditor(minutesId: string) {
   const { minutesAutosave, feedback } = useApp()

@@ -26,7 +26,7 @@ export function isNumeric({ type }: ItemColumn): boolean {
 export function useValueForm(
   minutesLanguage: Language,
   getValue: (key: string) => string,
-  saveValue: (key: string, value: string) => void
+  saveValue: (column: ItemColumn, value: string) => void
 ) {
   const { t } = useTranslation()
   const uiLanguage = useLanguage()
@@ -52,7 +52,7 @@ export function useValueForm(
     setEntries((current) => ({ ...current, [key]: { input, initialValue, error } }))
     setTypingKey(key)
     // Otherwise the valid beginning of an invalid number would stay in the minutes.
-    saveValue(key, value ?? initialValue)
+    saveValue(column, value ?? initialValue)
   }
 
   function getInput(column: ItemColumn): string {

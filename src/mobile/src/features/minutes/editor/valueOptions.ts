@@ -21,13 +21,11 @@ export function listLinkOptions(column: ItemColumn, view: MinutesView): SelectOp
     }))
   }
   const labels = getDecisionLabels(view)
-  return view.minutes.decisions
-    .filter(hasText)
-    .map(({ id, text }) => ({
-      value: id,
-      label: labels.get(id) ?? '',
-      description: getExcerpt(text),
-    }))
+  return view.minutes.decisions.filter(hasText).map(({ id, text }) => ({
+    value: id,
+    label: labels.get(id) ?? '',
+    description: getExcerpt(text),
+  }))
 }
 
 /** The attendees whose name contains `input`, or any of them once `input` is a full name. */
