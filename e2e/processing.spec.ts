@@ -10,6 +10,7 @@ import {
   getVisibleText,
   openTab,
   processRecording,
+  selectOption,
   waitForMinutes,
 } from './support/steps.ts'
 
@@ -49,19 +50,8 @@ test('acceptance check 4: preferred Arabic output gives right-to-left Arabic min
   t,
 }) => {
   await openTab(page, t('common.tabs.Settings'))
-  await page.getByRole('button', { name: t('settings.outputMode') }).click()
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: t('settings.outputModes.preferred') })
-    .click()
-  await page
-    .getByRole('button', { name: t('settings.preferredOutput') })
-    .last()
-    .click()
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: t('common.languages.ar') })
-    .click()
+  await selectOption(page, t('settings.preferredOutput'), t('common.languages.ar'))
+  await selectOption(page, t('settings.outputMode'), t('settings.outputModes.preferred'))
   await openTab(page, t('common.tabs.Home'))
 
   await device.importAudio(30)

@@ -47,3 +47,17 @@ export async function readDurationSec({ page, t }: Device): Promise<number> {
     ) / 1000
   )
 }
+
+/** Opens the select that is labelled `label` and picks the option named `optionName`. */
+export async function selectOption(page: Page, label: string, optionName: string) {
+  await page.getByRole('button', { name: label }).first().click()
+  await page.getByRole('dialog').getByRole('radio', { name: optionName }).first().click()
+}
+
+/** Types a date or a time into the picker of the field that is labelled `label`. */
+export async function fillPickerField({ page }: Device, label: string, text: string) {
+  await page.getByRole('button', { name: label }).click()
+  const input = page.getByRole('dialog').getByRole('textbox')
+  await input.fill(text)
+  await input.press('Enter')
+}

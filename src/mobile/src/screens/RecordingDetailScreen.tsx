@@ -11,6 +11,7 @@ import { RecordingMenu } from '#src/features/recordings/RecordingMenu.tsx'
 import { formatRecordingStart, getRecordingTitle } from '#src/features/recordings/recordingText.ts'
 import type { LocalRecording } from '#src/features/recordings/repository.ts'
 import { SummaryTab } from '#src/features/recordings/SummaryTab.tsx'
+import { RecordingTasksTab } from '#src/features/tasks/RecordingTasksTab.tsx'
 import { TranscriptTab } from '#src/features/transcript/TranscriptTab.tsx'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { DETAIL_TABS, type ScreenProps } from '#src/navigation/routes.ts'
@@ -53,6 +54,7 @@ function RecordingDetail({ recording, route, navigation }: Props & { recording: 
       {tab === 'transcript' && <TranscriptTab recording={recording} initialQuery={query} />}
       {tab === 'summary' && <SummaryTab recording={recording} />}
       {tab === 'minutes' && <MinutesTab recording={recording} />}
+      {tab === 'tasks' && <RecordingTasksTab recordingId={recording.id} />}
     </Screen>
   )
 }
