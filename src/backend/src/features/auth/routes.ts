@@ -47,7 +47,7 @@ const verifyRoute = createRoute({
 const refreshRoute = createRoute({
   method: 'post',
   path: '/auth/refresh',
-  summary: 'Rotate the tokens. Send it from the same device, without an Authorization header',
+  summary: 'Rotate the tokens. Send it from the device that signed in',
   request: { body: describeJsonBody(refreshRequestSchema) },
   responses: {
     ...COMMON_ERROR_RESPONSES,
