@@ -21,15 +21,8 @@ export async function generateAudio(
     ? 'anullsrc=r=8000:cl=mono:n=8000'
     : 'sine=f=200:r=8000:samples_per_frame=8000'
   const inputArguments = ['-v', 'error', '-f', 'lavfi', '-i', source]
-  const codecArguments = extension === 'flac' ? ['-frame_size', '8000'] : []
   try {
-    await promisify(execFile)('ffmpeg', [
-      ...inputArguments,
-      ...codecArguments,
-      '-t',
-      `${durationSec}`,
-      outputPath,
-    ])
+    await promisify(execFile)('ffmpeg', [...inputArguments, '-t', `${durationSec}`, outputPath])
     return await readFile(outputPath)
   } finally {
     await rm(directory, { recursive: true })
