@@ -40,13 +40,14 @@ test('acceptance check 9: a Word file has the logo, the letterhead and two signa
   await expect(getButton(page, t('branding.changeLogo'))).toBeVisible()
   await page.getByRole('textbox', { name: t('branding.organisationName') }).fill('جامعة الأفق')
   await page.getByRole('textbox', { name: t('branding.line', { number: 2 }) }).fill('إدارة R&D')
-  for (const [index, [name, role]] of signatories.entries()) {
+  for (const [index, [name, role]] of signatories.toReversed().entries()) {
     await getButton(page, t('branding.addSignatory')).click()
     await getSignatoryField(device, 'name', index + 1).fill(name)
     await getSignatoryField(device, 'role', index + 1).fill(role)
   }
+  await getButton(page, t('branding.numbered.moveUp', { number: 2 })).click()
   await getButton(page, t('common.back')).click()
-  await expect(getDocumentPreview(page).getByRole('row').last()).toContainText('أمين السر')
+  await expect(getDocumentPreview(page).locator('main tr').last()).toContainText('أمين السر')
   await page.getByRole('radio', { name: t('export.formats.docx') }).click()
   const { fileName, bytes } = await shareDocument(device)
 

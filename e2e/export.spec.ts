@@ -18,13 +18,17 @@ test('acceptance check 10: Email draft opens the composer with the PDF attached,
   t,
 }) => {
   const { id } = createRecording()
-  const records = await createMeetingRecords('ar', { id })
+  const records = await createMeetingRecords('ar', {
+    id,
+    title: 'مراجعة الميزانية',
+    isTitleEdited: true,
+  })
   await device.seedRecords(records, `/recordings/${id}`)
   await device.setState({ isAirplaneMode: true })
 
   const draft = await readMailDraft(page, () => getButton(page, t('detail.emailDraft')).click())
 
-  expect(draft.subject).toMatch(/^محضر/)
+  expect(draft.subject).toMatch(/^محضر مراجعة الميزانية/)
   expect(draft.body).toContain('عمر خالد')
   expect(draft.attachments).toMatchObject([
     { mediaType: 'application/pdf', fileName: expect.stringMatching(/^محضر.*\.pdf$/) },

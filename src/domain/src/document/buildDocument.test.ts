@@ -169,7 +169,8 @@ describe('page frame and signatures', () => {
 
   it('takes signatories from those who attended, chair first and secretary last', () => {
     const attendees = createItems(
-      { name: 'نورة', status: 'guest', isFeminine: true },
+      { name: 'نورة', status: 'present', isNonMember: true, isFeminine: true },
+      { name: 'مترجم', status: 'present', isNonMember: true },
       { name: 'سالم', status: 'remote' },
       { name: 'ماجد', status: 'excused' },
       { name: 'زائر', status: 'guest' },

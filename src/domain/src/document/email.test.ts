@@ -18,6 +18,7 @@ it('names a student case by its code, even when the body names the student', () 
     identity: createFieldValues({ bodyName: 'Case of Salem Omar' }),
     sections: { 'case-details': { values: createFieldValues({ caseCode: 'SC-17' }) } },
   })
+  source.meetingTitle = 'Salem'
   const { subject, body } = createEmailText(source)
   for (const text of [subject, body, getExportFileName(source, 'docx')]) {
     expect(text).toContain('SC-17')

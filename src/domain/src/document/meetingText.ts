@@ -60,7 +60,7 @@ export function getMeetingValues(template: Template, minutes: Minutes): MeetingV
   return values
 }
 
-export function getDocumentTitle(template: Template, minutes: Minutes): string {
+export function getDocumentTitle(template: Template, minutes: Minutes, meetingTitle = ''): string {
   const { language } = minutes
   const values = getMeetingValues(template, minutes)
   if (template.title) return fillFormula(template.title[language], values)
@@ -68,5 +68,8 @@ export function getDocumentTitle(template: Template, minutes: Minutes): string {
   const name = values.bodyName?.replace(/^(the|اجتماع) /i, '')
   return name
     ? fillFormula(WORDING.bodyTitle[language], { name })
-    : fillFormula(WORDING.namedTitle[language], { name: template.name[language] })
+    : fillFormula(WORDING.namedTitle[language], {
+        name:
+          meetingTitle.trim().replace(/^(محضر|minutes( of|:)?) /i, '') || template.name[language],
+      })
 }

@@ -15,6 +15,8 @@ export interface DocumentSource {
   template: Template
   minutes: Minutes
   branding: Branding
+  /** The title that the user typed for the recording. It names minutes that have no body. */
+  meetingTitle?: string
   /** Overrides of the defaults in `resolveOptions`. */
   options?: Partial<DocumentOptions>
 }

@@ -17,6 +17,10 @@ function isRoleNamed(role: SignatureRole, name: string | undefined): boolean {
   )
 }
 
+function isMember({ status, isNonMember }: Attendee): boolean {
+  return status !== 'guest' && !isNonMember
+}
+
 function findRole(attendee: Attendee, template: Template, { identity }: Minutes) {
   const roles = template.signatureRoles
   const officerRole = roles.find(
@@ -25,16 +29,16 @@ function findRole(attendee: Attendee, template: Template, { identity }: Minutes)
       (holder === 'secretary' && isSameText(attendee.name, identity.secretaryName?.value))
   )
   const ownRole = officerRole ?? roles.find((role) => isRoleNamed(role, attendee.role))
-  if (ownRole || attendee.status === 'guest') return ownRole
+  if (ownRole || !isMember(attendee)) return ownRole
   return roles.find(({ holder }) => holder === 'member')
 }
 
-/** Everyone who attended, chair first. A guest signs only in one of the template's roles. */
+/** Everyone who attended, chair first. A non-member signs only in one of the template's roles. */
 function listAttendeeSignatories(template: Template, minutes: Minutes): SignatureRow[] {
   const signers = minutes.attendees
     .filter(({ name, status }) => name.trim() && status !== 'excused' && status !== 'absent')
     .map((attendee) => ({ attendee, role: findRole(attendee, template, minutes) }))
-    .filter(({ attendee, role }) => role || attendee.status !== 'guest')
+    .filter(({ attendee, role }) => role || isMember(attendee))
   return SIGNING_ORDER.flatMap((holder) =>
     signers.filter(({ role }) => (role?.holder ?? 'other') === holder)
   ).map(({ attendee, role }) => {

@@ -76,15 +76,7 @@ function buildQuorum({ template, minutes, layout, formatWording }: DocumentConte
 }
 
 export function buildAttendance(context: DocumentContext, section: AttendanceSection): Block[] {
-  const secretaryName = normalizeText(context.values.secretaryName ?? '')
-  const attendees = context.minutes.attendees
-    .filter((attendee) => attendee.name.trim())
-    .map((attendee): Attendee => {
-      // A secretary who is not a member is a guest only for the quorum.
-      const isSecretary =
-        attendee.status === 'guest' && normalizeText(attendee.name) === secretaryName
-      return isSecretary ? { ...attendee, status: 'present' } : attendee
-    })
+  const attendees = context.minutes.attendees.filter((attendee) => attendee.name.trim())
   return [
     ...(context.layout === 'brief'
       ? buildLines(context, section, attendees)

@@ -38,7 +38,7 @@ export function createContext(source: DocumentSource): DocumentContext {
     options: resolveOptions(source),
     layout: template.layout,
     theme: createTheme(template.layout, language),
-    title: getDocumentTitle(template, minutes),
+    title: getDocumentTitle(template, minutes, source.meetingTitle),
     decisionNumbers: new Map(
       decisionNumbers.map(([id, number]) => [id, number.replace(/\//g, numberSeparator)])
     ),

@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js'
 import * as docx from 'docx'
+import { createParagraph } from '../content/paragraphs.ts'
 import { getParagraphDirection } from '../directionalRuns.ts'
 import { formatListMarker } from '../listMarkers.ts'
 import {
@@ -103,7 +104,10 @@ export function renderBlocks(
   blocks: Block[],
   document: MinutesDocument
 ): (docx.Paragraph | docx.Table)[] {
-  return blocks.map((block) =>
-    block.kind === 'table' ? renderTable(block, document) : renderParagraph(block, document)
-  )
+  return blocks.flatMap((block, index) => {
+    if (block.kind === 'paragraph') return renderParagraph(block, document)
+    // LibreOffice strands a heading and subheading that directly follow a table.
+    const spacers = blocks[index + 2]?.style === 'heading2' ? [createParagraph('spacer')] : []
+    return [renderTable(block, document), ...renderBlocks(spacers, document)]
+  })
 }

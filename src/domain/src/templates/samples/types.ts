@@ -16,6 +16,7 @@ export interface SampleAttendee {
   /** Defaults to `present`. */
   status?: AttendanceStatus
   isFeminine?: boolean
+  isNonMember?: boolean
   jobTitle?: TextPair
   entity?: TextPair
   absenceReason?: TextPair

@@ -8,12 +8,13 @@ import { StyleSheet } from 'react-native'
 import { useApp } from '#src/app/AppContext.ts'
 import { AppText } from '#src/components/AppText.tsx'
 import { IconButton } from '#src/components/Button.tsx'
-import { RowGroup } from '#src/components/Card.tsx'
+import { Card, RowGroup } from '#src/components/Card.tsx'
 import { ListRow } from '#src/components/ListRow.tsx'
 import { Column, Row } from '#src/components/Stack.tsx'
 import { SwitchRow } from '#src/components/SwitchRow.tsx'
 import { TextField } from '#src/components/TextField.tsx'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
+import { SPACING } from '#src/theme/tokens.ts'
 import type { BrandingFieldsProps } from './brandingDraft.ts'
 
 interface SignatureFieldsProps extends BrandingFieldsProps {
@@ -55,6 +56,27 @@ export function SignatureFields({
     draft.applyEdit({ signatureRows: rows.filter((row) => row !== removedRow) })
   }
 
+  function moveRowUp(index: number) {
+    const signatureRows = [...rows]
+    signatureRows.splice(index - 1, 0, ...signatureRows.splice(index, 1))
+    draft.applyEdit({ signatureRows })
+  }
+
+  function renderField(row: SignatureRow, index: number, key: keyof SignatureRow) {
+    return (
+      <Column isFlexible>
+        <TextField
+          label={t(`branding.${key}`)}
+          aria-label={t(`branding.numbered.${key}`, { number: index + 1 })}
+          value={row[key]}
+          maxLength={MAX_BRANDING_TEXT_LENGTH}
+          onChangeText={(text) => updateRow(row, { [key]: text })}
+          onBlur={draft.saveEdits}
+        />
+      </Column>
+    )
+  }
+
   return (
     <Column gap="md">
       <AppText role="heading" variant="heading">
@@ -62,26 +84,27 @@ export function SignatureFields({
       </AppText>
       {rows.length === 0 && <AppText color="textMuted">{t('branding.noSignatories')}</AppText>}
       {rows.map((row, index) => (
-        <Row key={index} style={styles.row}>
-          {(['name', 'role'] as const).map((key) => (
-            <Column key={key} isFlexible>
-              <TextField
-                label={t(`branding.${key}`)}
-                aria-label={t(`branding.numbered.${key}`, { number: index + 1 })}
-                value={row[key]}
-                maxLength={MAX_BRANDING_TEXT_LENGTH}
-                onChangeText={(text) => updateRow(row, { [key]: text })}
-                onBlur={draft.saveEdits}
-              />
-            </Column>
-          ))}
-          <IconButton
-            icon="trash-2"
-            variant="muted"
-            label={t('branding.numbered.remove', { number: index + 1 })}
-            onPress={() => removeRow(row, index)}
-          />
-        </Row>
+        <Card key={index} style={styles.card}>
+          <Row gap="xs" style={styles.row}>
+            {renderField(row, index, 'name')}
+            <IconButton
+              icon="arrow-up"
+              variant="muted"
+              label={t('branding.numbered.moveUp', { number: index + 1 })}
+              isDisabled={index === 0}
+              onPress={() => moveRowUp(index)}
+            />
+          </Row>
+          <Row gap="xs" style={styles.row}>
+            {renderField(row, index, 'role')}
+            <IconButton
+              icon="trash-2"
+              variant="muted"
+              label={t('branding.numbered.remove', { number: index + 1 })}
+              onPress={() => removeRow(row, index)}
+            />
+          </Row>
+        </Card>
       ))}
       <RowGroup
         footnote={isFull ? t('branding.signatoryLimit', { limit: MAX_SIGNATURE_ROWS }) : undefined}
@@ -113,4 +136,7 @@ export function SignatureFields({
   )
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' } })
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.md, paddingEnd: SPACING.xs },
+  row: { alignItems: 'flex-end' },
+})

@@ -49,7 +49,7 @@ export function ExportForm({ storedSource }: { storedSource: DocumentSource }) {
   return (
     <Screen
       title={t('export.title')}
-      subtitle={getDocumentTitle(source.template, source.minutes)}
+      subtitle={getDocumentTitle(source.template, source.minutes, source.meetingTitle)}
       footer={footer}
     >
       <Column gap="sm" style={styles.controls}>

@@ -16,6 +16,7 @@ export function MinutesPreview({
   template,
   minutes,
   branding,
+  meetingTitle,
   options,
   style,
 }: DocumentSource & { style?: StyleProp<ViewStyle> }) {
@@ -27,9 +28,12 @@ export function MinutesPreview({
   const html = useMemo(
     () =>
       fonts
-        ? renderPreviewHtml(buildDocument({ template, minutes, branding, options }), fonts)
+        ? renderPreviewHtml(
+            buildDocument({ template, minutes, branding, meetingTitle, options }),
+            fonts
+          )
         : '',
-    [template, minutes, branding, options, fonts]
+    [template, minutes, branding, meetingTitle, options, fonts]
   )
   return (
     <View style={[styles.sheet, style]}>

@@ -35,7 +35,7 @@ export const auditCommittee: Sample = {
     {
       name: SECRETARY,
       role: ['مديرة المراجعة الداخلية وأمينة السر', 'Head of internal audit and secretary'],
-      status: 'guest',
+      isNonMember: true,
       isFeminine: true,
     },
   ],

@@ -40,7 +40,7 @@ export const boardOfDirectors: Sample = {
       proxyName: VICE_CHAIR,
     },
     { name: CHIEF_EXECUTIVE, role: ['الرئيس التنفيذي', 'Chief executive'], status: 'guest' },
-    { name: SECRETARY, role: ['أمينة السر', 'Secretary'], status: 'guest', isFeminine: true },
+    { name: SECRETARY, role: ['أمينة السر', 'Secretary'], isNonMember: true, isFeminine: true },
   ],
   topics: [
     {
