@@ -1,5 +1,6 @@
 import type { AnalysisInput } from './analysisTypes.ts'
 import type { VerifiedCandidates } from './evidence/verifyCandidates.ts'
+import { memoizeByWord } from './language/memoizeByWord.ts'
 import { createNameMatcher, isNamedSpeaker, listNameKeys } from './language/names.ts'
 
 /**
@@ -20,8 +21,8 @@ export function createNameResolver(input: AnalysisInput, people: VerifiedCandida
         findForms(name).sort((first, second) => countWords(second) - countWords(first))[0] === name
     )
   )
-  return (spokenName: string): string => {
+  return memoizeByWord((spokenName) => {
     const [fullName, ...otherNames] = findFullNames(spokenName)
     return (otherNames.length === 0 && fullName ? fullName : spokenName).trim()
-  }
+  })
 }

@@ -19,7 +19,7 @@ export interface ExecutionContext {
 }
 
 export interface AnalysisRequest extends ExecutionContext {
-  /** Unclear and off-the-record speech has empty text. */
+  /** At most 600 characters each. Unclear and off-the-record speech has empty text. */
   segments: readonly Segment[]
   template: Template
   outputLanguage: Language

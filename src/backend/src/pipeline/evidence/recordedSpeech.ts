@@ -23,11 +23,32 @@ const MAX_UNCLOSED_SEGMENT_COUNT = 8
 /** A declaration with no more content words than this holds no remark itself. */
 const DECLARATION_WORD_COUNT = 4
 
+/** Only pasted text is longer than this. Cutting it bounds the work and the prompt for one item. */
+const SEGMENT_PART_PATTERN = /\S.{0,599}$|\S.{200,598}[.!?؟،](?!\S)|\S.{0,599}(?!\S)|\S{1,600}/gs
+
+function splitLongSegment(segment: Segment): Segment[] {
+  const { text, startMs, endMs } = segment
+  const parts = [...text.matchAll(SEGMENT_PART_PATTERN)]
+  if (parts.length < 2) return [segment]
+  const getTimeMs = (offset: number) =>
+    Math.round(startMs + ((endMs - startMs) * offset) / text.length)
+  return parts.map(({ 0: part, index }) => ({
+    ...segment,
+    text: part,
+    startMs: getTimeMs(index),
+    endMs: getTimeMs(index + part.length),
+  }))
+}
+
 /**
  * Empties the text of unclear segments and of remarks declared off the record. Such a remark lasts
  * until the meeting returns to the record, or else to the end of the speaker's turn.
  */
-export function selectRecordedSpeech(segments: readonly Segment[], excludedCues?: Cues): Segment[] {
+export function selectRecordedSpeech(
+  transcript: readonly Segment[],
+  excludedCues?: Cues
+): Segment[] {
+  const segments = transcript.flatMap(splitLongSegment)
   const phrases = segments.map((segment) => parsePhrase(segment.text))
   const isExcluded = segments.map((segment) => segment.isUnclear === true)
   phrases.forEach((phrase, index) => {

@@ -1,5 +1,6 @@
 import { createWordSet } from './cues.ts'
 import { isGivenName } from './givenNames.ts'
+import { memoizeByWord } from './memoizeByWord.ts'
 import { isArabic, parsePhrase } from './phrase.ts'
 
 const TITLES = createWordSet(`
@@ -17,9 +18,9 @@ const CONSONANT_CLASSES: [RegExp, string][] = [
   [/[lل]/g, 'L'], [/[mم]/g, 'M'], [/[nن]/g, 'N'], [/[rر]/g, 'R'],
 ]
 
-export function isTitle(word: string): boolean {
-  return TITLES.has(word) || TITLES.has(word.replace(/^[وف]?(?:بال|لل|ال|ل)?/, ''))
-}
+export const isTitle = memoizeByWord(
+  (word) => TITLES.has(word) || TITLES.has(word.replace(/^[وف]?(?:بال|لل|ال|ل)?/, ''))
+)
 
 /** Whether `speaker` names a person, unlike "Speaker 2" or a label of the speaker model. */
 export function isNamedSpeaker(speaker: string | null | undefined): speaker is string {
@@ -35,18 +36,18 @@ export function listNameKeys(text: string): string[] {
     .map(getNameKey)
 }
 
-export function getNameKey(word: string): string {
-  return word
+export const getNameKey = memoizeByWord((word) =>
+  word
     .replace(/^ال(?=...)|'(s|ll)$|(?<=a)h$/g, '')
     .replace(/(?<=..)ا$/, 'ه')
     .replace(/([a-z])\1/g, '$1')
-}
+)
 
-function getConsonants(key: string): string {
-  return CONSONANT_CLASSES.reduce((rest, [letters, sound]) => rest.replace(letters, sound), key)
+const getConsonants = memoizeByWord((key) =>
+  CONSONANT_CLASSES.reduce((rest, [letters, sound]) => rest.replace(letters, sound), key)
     .replace(/[^A-Z]/g, '')
     .replace(/(.)\1/g, '$1')
-}
+)
 
 function isSameNameKey(first: string, second: string): boolean {
   if (isArabic(first) === isArabic(second)) return first === second

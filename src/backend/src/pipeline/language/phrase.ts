@@ -1,4 +1,5 @@
 import { normalizeText } from '@tadween/domain/text/normalize.ts'
+import { memoizeByWord } from './memoizeByWord.ts'
 
 /** Character offsets into the original text. `end` is exclusive. */
 export interface TextSpan {
@@ -41,12 +42,11 @@ export function createPhrase<PhraseToken extends Token>(
   return { tokens, folded: tokens.map((token) => token.value).join(' ') }
 }
 
+const foldWord = memoizeByWord((word) => foldSpelling(word).replaceAll(' ', ''))
+
 export function parsePhrase(text: string): Phrase {
-  const matches = [...text.matchAll(WORD_PATTERN)]
-  // One call for the whole text is several times faster than one for each word.
-  const values = foldSpelling(matches.join('|')).replaceAll(' ', '').split('|')
-  const tokens = matches.map((match, index) => ({
-    value: values[index] ?? '',
+  const tokens = Array.from(text.matchAll(WORD_PATTERN), (match) => ({
+    value: foldWord(match[0]),
     start: match.index,
     end: match.index + match[0].length,
   }))

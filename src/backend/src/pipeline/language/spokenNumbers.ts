@@ -1,3 +1,4 @@
+import { memoizeByWord } from './memoizeByWord.ts'
 import { NUMBER_WORDS, type NumberWord } from './numberWords.ts'
 import { createPhrase, isArabic, parsePhrase, type Phrase, type Token } from './phrase.ts'
 
@@ -8,13 +9,13 @@ export interface NumberToken extends Token {
 
 const DIGITS_PATTERN = /^(\d{1,3}(?:,\d{3})+(?:\.\d+)?|\d+(?:\.\d+)?)(st|nd|rd|th)?$/
 
-function lookUpNumberWord(word = ''): NumberWord | undefined {
+const lookUpNumberWord = memoizeByWord((word): NumberWord | undefined => {
   const [, digits, ordinalSuffix] = DIGITS_PATTERN.exec(word) ?? []
   if (digits) return { value: Number(digits.replaceAll(',', '')), isOrdinal: !!ordinalSuffix }
   return (
     NUMBER_WORDS.get(word) ?? NUMBER_WORDS.get(word.replace(/^و?(?:بال|لل|ال|ب|ل)?(?=...)/, ''))
   )
-}
+})
 
 /** Whether `value` fills a vacant decimal place of `group`, in the word order of the language. */
 function canAdd(group: number, value: number, word: string): boolean {
@@ -34,11 +35,13 @@ export function readNumber(
   tokens: readonly Token[],
   startIndex: number
 ): { token: NumberToken; endIndex: number } | undefined {
+  const firstWord = tokens[startIndex]?.value ?? ''
+  if (!lookUpNumberWord(firstWord) && !firstWord.includes('احد')) return undefined
   const getWord = (index: number) => tokens[index]?.value ?? ''
-  const isEleven = /^و?احدي?$/.test(getWord(startIndex)) && /^عشره?$/.test(getWord(startIndex + 1))
-  let last = isEleven ? { value: 1 } : lookUpNumberWord(getWord(startIndex))
+  const isEleven = /^و?احدي?$/.test(firstWord) && /^عشره?$/.test(getWord(startIndex + 1))
+  let last = isEleven ? { value: 1 } : lookUpNumberWord(firstWord)
   if (!last) return undefined
-  let total = last.value >= 1000 && !/^\d/.test(getWord(startIndex)) ? last.value : 0
+  let total = last.value >= 1000 && !/^\d/.test(firstWord) ? last.value : 0
   let group = last.value - total
   let index = startIndex + 1
   for (; index < tokens.length; index++) {

@@ -1,4 +1,5 @@
 import { isFunctionWord } from './functionWords.ts'
+import { memoizeByWord } from './memoizeByWord.ts'
 import { isArabic, parsePhrase, type Phrase } from './phrase.ts'
 
 /** Applied in order. Each keeps at least three letters, so the result approximates the root. */
@@ -11,19 +12,19 @@ const ARABIC_AFFIXES = [
 ]
 
 /** Maps inflections of a word, and in Arabic a verb and its verbal noun, to one comparison form. */
-function getStem(word: string): string {
+const getStem = memoizeByWord((word) => {
   if (!isArabic(word)) {
     return word.replace(/'s$|(?<=...)(?:ing|ed|es|s|al|e)$/, '').replace(/(\D)\1$/, '$1')
   }
   const stem = ARABIC_AFFIXES.reduce((rest, affix) => rest.replace(affix, ''), word)
   const consonants = stem.replace(/(?<=.)[اوي]/g, '')
   return consonants.length >= 3 ? consonants : stem
-}
+})
+
+const isContentWord = memoizeByWord((word) => /^\d|^\p{L}./u.test(word) && !isFunctionWord(word))
 
 export function listContentWords(phrase: Phrase): string[] {
-  return phrase.tokens
-    .map((token) => token.value)
-    .filter((word) => /^\d|^\p{L}./u.test(word) && !isFunctionWord(word))
+  return phrase.tokens.map((token) => token.value).filter(isContentWord)
 }
 
 export function collectStems(source: string | Phrase): Set<string> {

@@ -18,7 +18,13 @@ import {
   type Line,
 } from './chunks.ts'
 import type { ChatMessage, LanguageModel } from './languageModel.ts'
-import { CORE_QUESTIONS, OVERVIEW_QUESTION, type CiteItems, type Question } from './questions.ts'
+import {
+  CORE_QUESTIONS,
+  narrowToSource,
+  OVERVIEW_QUESTION,
+  type CiteItems,
+  type Question,
+} from './questions.ts'
 import { createSectionsQuestion } from './sectionsQuestion.ts'
 import { translateTexts } from './translateTexts.ts'
 
@@ -82,6 +88,7 @@ async function askQuestions(
       prefix,
       question: question.prompt,
       schema: question.schema,
+      narrowSchema: (node) => narrowToSource(node, lines),
       language: request.outputLanguage,
       listTexts: (answer) => listWrittenTexts(question.toCandidates(answer, cite)),
     })

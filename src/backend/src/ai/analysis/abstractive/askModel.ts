@@ -37,6 +37,8 @@ interface ModelQuestion<Answer> extends ExecutionContext {
   language: Language
   /** The texts of an answer that must be in `language`. */
   listTexts(answer: Answer): string[]
+  /** Narrows each node of the JSON schema that the server enforces. */
+  narrowSchema?: (node: z.core.JSONSchema.BaseSchema) => void
 }
 
 export function getMaxAnswerTokenCount(model: LanguageModel): number {
@@ -58,9 +60,20 @@ function isInLanguage(texts: string[], language: Language): boolean {
 /** Asks once, and once more with a correction when the answer is invalid or in the wrong language. */
 export async function askModel<Answer>(
   model: LanguageModel,
-  { prefix, question, schema, language, listTexts, signal, answerStore }: ModelQuestion<Answer>
+  {
+    prefix,
+    question,
+    schema,
+    language,
+    listTexts,
+    narrowSchema,
+    signal,
+    answerStore,
+  }: ModelQuestion<Answer>
 ): Promise<{ answer: Answer } | { failure: AnswerFailure }> {
-  const { $schema, ...jsonSchema } = z.toJSONSchema(schema)
+  const { $schema, ...jsonSchema } = z.toJSONSchema(schema, {
+    override: (context) => narrowSchema?.(context.jsonSchema),
+  })
 
   async function ask(content: string): Promise<{ answer: Answer } | { failure: AnswerFailure }> {
     const messages: ChatMessage[] = [...prefix, { role: 'user', content }]

@@ -13,8 +13,6 @@ export interface Line {
 const MIN_LINE_LENGTH = 60
 const OVERLAP_LINE_COUNT = 3
 const LINE_NUMBER_TOKEN_COUNT = 5
-/** Longer than any sentence. Only pasted text makes such a segment. */
-const LINE_PATTERN = /\S.{0,599}(?!\S)|\S{1,600}/g
 
 /** Three bytes a token overestimates English and Arabic for current multilingual tokenizers. */
 export function estimateTokenCount(text: string): number {
@@ -37,20 +35,20 @@ export function createLines(segments: readonly Segment[]): Line[] {
     const speaker = speakerNumber
       ? `S${speakerNumber}`
       : sanitizeText(segment.speaker ?? '').slice(0, 60)
-    for (const text of sanitizeText(segment.text).match(LINE_PATTERN) ?? []) {
-      const turn = speaker && speaker !== previousSpeaker ? `${speaker}: ${text}` : text
-      const line = lines.at(-1)
-      if (line && line.text.length < MIN_LINE_LENGTH) {
-        line.text += ` | ${turn}`
-        line.segmentIndexes.push(index)
-      } else
-        lines.push({
-          text: turn,
-          speaker: turn === text ? speaker : undefined,
-          segmentIndexes: [index],
-        })
-      previousSpeaker = speaker
-    }
+    const text = sanitizeText(segment.text)
+    if (!text) return
+    const turn = speaker && speaker !== previousSpeaker ? `${speaker}: ${text}` : text
+    const line = lines.at(-1)
+    if (line && line.text.length < MIN_LINE_LENGTH) {
+      line.text += ` | ${turn}`
+      line.segmentIndexes.push(index)
+    } else
+      lines.push({
+        text: turn,
+        speaker: turn === text ? speaker : undefined,
+        segmentIndexes: [index],
+      })
+    previousSpeaker = speaker
   })
   return lines
 }

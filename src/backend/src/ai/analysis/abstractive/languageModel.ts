@@ -12,7 +12,7 @@ export interface ChatMessage {
 
 export interface CompletionRequest {
   messages: ChatMessage[]
-  jsonSchema: object
+  jsonSchema: z.core.JSONSchema.BaseSchema
   maxTokenCount: number
   signal: AbortSignal
 }

@@ -7,6 +7,13 @@ import { prioritySchema } from '@tadween/domain/primitives.ts'
 import { z } from 'zod'
 import type { Candidate, Candidates } from '../candidates.ts'
 import { SUMMARY_SECTION_ID } from '../fillableSections.ts'
+import type { Line } from './chunks.ts'
+
+const MAX_CITED_LINE_COUNT = 8
+/** In characters. A name in a roll call takes fewer than any other item. */
+const MIN_NAME_LENGTH = 8
+const MIN_ITEM_LENGTH = 25
+const SHORT_SOURCE_LENGTH = 300
 
 type Cited<Item> = Candidate & {
   [Key in Exclude<keyof Item, 'lines'>]: null extends Item[Key]
@@ -30,7 +37,33 @@ export function defineQuestion<Answer>(question: Question<Answer>): Question {
 
 /** `lines` comes first, so that the model finds its source before it writes. */
 export function defineCitedList<Shape extends z.ZodRawShape>(shape: Shape, maxCount = 50) {
-  return z.array(z.object({ lines: z.array(z.int()).min(1).max(8) }).extend(shape)).max(maxCount)
+  return z
+    .array(z.object({ lines: z.array(z.int()).min(1).max(MAX_CITED_LINE_COUNT) }).extend(shape))
+    .max(maxCount)
+}
+
+/**
+ * Allows only line numbers that exist. On a short source it also bounds lists and strings, since
+ * greedy decoding with little to report can repeat itself up to the token limit.
+ */
+export function narrowToSource(node: z.core.JSONSchema.BaseSchema, lines: readonly Line[]): void {
+  const sourceLength = lines.reduce((length, line) => length + line.text.length, 0)
+  if (node.properties?.lines) {
+    const items = { type: 'integer', minimum: 1, maximum: lines.length } as const
+    node.properties.lines = {
+      type: 'array',
+      items,
+      minItems: 1,
+      maxItems: Math.min(MAX_CITED_LINE_COUNT, lines.length),
+    }
+  }
+  for (const [key, list] of Object.entries(node.properties ?? {})) {
+    if (typeof list === 'boolean' || !list.maxItems || key === 'lines') continue
+    const itemLength = key === 'people' ? MIN_NAME_LENGTH : MIN_ITEM_LENGTH
+    list.maxItems = Math.min(list.maxItems, Math.ceil(sourceLength / itemLength))
+  }
+  if (node.type === 'string' && !node.enum && sourceLength < SHORT_SOURCE_LENGTH)
+    node.maxLength = 3 * sourceLength
 }
 
 const text = z.string()

@@ -2,7 +2,9 @@ import { hasCue } from '#src/pipeline/language/cues.ts'
 import { isArabic, slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
 import {
+  ADOPTION_CUES,
   CLOSURE_CUES,
+  CONCLUSION_CUES,
   MOTION_CUES,
   OBJECTION_CUES,
   PROCEDURE_CUES,
@@ -13,6 +15,7 @@ import { SELF_INTRODUCTION_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import {
   findAcceptance,
+  followsExcuse,
   followsRefusal,
   hasDeadline,
   listAddressees,
@@ -42,6 +45,10 @@ export interface TaskStatement {
 
 /** No single sign, such as a name or a date, makes a task. */
 const MIN_TASK_WEIGHT = 3
+
+function followsDecision([previous]: Utterance[]): boolean {
+  return matchesAny(previous, RULING_CUES, CLOSURE_CUES, ADOPTION_CUES)
+}
 
 function selectOwners(...alternatives: string[][]): string[] {
   return alternatives.find((names) => names.length > 0) ?? []
@@ -111,7 +118,9 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
   const isHandedOn =
     names.length > 0 &&
     exchange.sinceLastTask &&
-    (followsRefusal(exchange) || matchesAny(source, cues.REASSIGNMENT_CUES))
+    (followsRefusal(exchange) ||
+      (followsExcuse(exchange) && matchesAny(source, CONCLUSION_CUES)) ||
+      matchesAny(source, cues.REASSIGNMENT_CUES))
   const weight =
     (acceptance?.weight ?? 0) +
     sumWeights(
@@ -119,6 +128,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
       [isRequested || holder, 1],
       [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
       [mentionsWork(source), 1],
+      [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
       [isHandedOn, 2]
     )
   // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
@@ -185,7 +195,7 @@ function readPromise({
     [hasDeadline(source, meetingDate), 1],
     [findDeadline(source, meetingDate), 2],
     [mentionsWork(source), 1],
-    [isThanks, 2],
+    [isThanks, matchesAny(next, cues.THANKS_CUES) ? 3 : 2],
     [matchesAny(source, cues.VOLUNTEER_CUES), 2]
   )
   if (weight < MIN_TASK_WEIGHT || countContentWords(source) < 2) return undefined
@@ -216,8 +226,8 @@ function readUnownedTask({
     const weight = sumWeights(
       [mentionsWork(utterance), 1],
       [matchesAny(utterance, cues.PASSIVE_OBLIGATION_CUES), 1],
-      [matchesAny(utterance, cues.ADDITION_CUES), 0.5],
-      [sinceLastTask ?? matchesAny(preceding[0], RULING_CUES, CLOSURE_CUES), 1.5]
+      [matchesAny(utterance, cues.ADDITION_CUES), sinceLastTask ? 1.5 : 0.5],
+      [sinceLastTask ?? followsDecision(preceding), 1.5]
     )
     if (
       weight < MIN_TASK_WEIGHT ||

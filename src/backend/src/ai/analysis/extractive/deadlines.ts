@@ -25,7 +25,7 @@ function weighDate({ isBareWeekday, isSpecific }: SpokenDate, isToday: boolean):
 }
 
 /** Of several dates, one after "by" or «قبل» wins, and then the last, which corrects the others. */
-export function findDeadline(utterance: Utterance, meetingDate: string): Deadline | undefined {
+function readDeadline(utterance: Utterance, meetingDate: string): Deadline | undefined {
   const { tokens } = utterance
   const offset = tokens[0]?.start ?? 0
   const text = utterance.text.slice(offset, tokens.at(-1)?.end)
@@ -63,4 +63,13 @@ export function findDeadline(utterance: Utterance, meetingDate: string): Deadlin
     hasTime: true,
     spokenDate: `${deadline?.spokenDate ?? ''} at ${time}`,
   }
+}
+
+/** Several rules ask about each utterance, which belongs to one meeting and so to one date. */
+const deadlinesByUtterance = new WeakMap<Utterance, Deadline | undefined>()
+
+export function findDeadline(utterance: Utterance, meetingDate: string): Deadline | undefined {
+  if (!deadlinesByUtterance.has(utterance))
+    deadlinesByUtterance.set(utterance, readDeadline(utterance, meetingDate))
+  return deadlinesByUtterance.get(utterance)
 }

@@ -1,4 +1,4 @@
-import { VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
+import { NEGATION_CUES, VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import { COMPLETION_CUES } from './cues/actions.ts'
 import * as cues from './cues/decisions.ts'
@@ -18,7 +18,7 @@ import {
   matchesAny,
   sumWeights,
 } from './matching.ts'
-import { findAsserted, isConcise } from './modality.ts'
+import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import { quoteSentence } from './quote.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -56,6 +56,13 @@ export function countSubjectWords(utterance: Utterance): number {
   const isTally =
     readTally(utterance) && !matchesAny(utterance, cues.RULING_CUES, cues.CLOSURE_CUES)
   return isTally ? 0 : countWordsOutside(utterance, ...FORMULA_CUES)
+}
+
+function isAssent(utterance: Utterance): boolean {
+  if (findAsserted(utterance, cues.ASSENT_CUES)) return true
+  const isUnreserved =
+    utterance.stems.size <= 3 && !matchesAny(utterance, NEGATION_CUES, cues.RESERVATION_CUES)
+  return isUnreserved && findAsserted(utterance, cues.PRAISE_CUES) !== undefined
 }
 
 function isProcedural(utterance: Utterance): boolean {
@@ -118,7 +125,13 @@ function findProposal(
       earlier.isQuestion &&
       statements.some(({ stems }) => countSharedStems(stems, adoption.stems) > 0)
     if (!isAnswered && matchesAny(earlier, cues.PROPOSAL_CUES)) return earlier
-    if (!isClosing || distance >= ADJACENT_DISTANCE || earlier.isQuestion || !isConcise(earlier))
+    if (
+      !isClosing ||
+      distance >= ADJACENT_DISTANCE ||
+      earlier.isQuestion ||
+      !isConcise(earlier) ||
+      isHesitant(earlier)
+    )
       continue
     if (findAsserted(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
     if (isAdopted && wordCount >= 3) statements.push(earlier)
@@ -137,7 +150,7 @@ function readAdoption({
 }: Deliberation): DecisionStatement | undefined {
   const isFormal = findAsserted(utterance, cues.RULING_CUES, cues.CLOSURE_CUES) !== undefined
   const isAdopted = isFormal || findAsserted(utterance, cues.ADOPTION_CUES) !== undefined
-  if (!isAdopted && !(isLastWord && findAsserted(utterance, cues.ASSENT_CUES))) return undefined
+  if (!isAdopted && !(isLastWord && isAssent(utterance))) return undefined
   if (!isConcise(utterance) || (!isAdopted && matchesAny(utterance, cues.OBJECTION_CUES)))
     return undefined
 
@@ -169,7 +182,7 @@ function readConclusion({
   next,
   isLastWord,
 }: Deliberation): DecisionStatement | undefined {
-  if (utterance.isQuestion || !isConcise(utterance)) return undefined
+  if (utterance.isQuestion || !isConcise(utterance) || isHesitant(utterance)) return undefined
   const weight = sumWeights(
     [findAsserted(utterance, cues.DECISION_WORD_CUES), 1.5],
     [
@@ -186,6 +199,7 @@ function readConclusion({
       ),
       1.5,
     ],
+    [matchesAny(utterance, cues.SUMMING_UP_CUES), 0.5],
     [isLastWord, 1.5]
   )
   if (

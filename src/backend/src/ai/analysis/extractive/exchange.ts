@@ -52,6 +52,16 @@ export function followsRefusal({ sinceLastTask = [] }: Exchange): boolean {
   return sinceLastTask.some((reply) => matchesAny(reply, cues.REFUSAL_CUES))
 }
 
+/** The last task was answered, not with an acceptance, but with the speaker's own circumstances. */
+export function followsExcuse({ preceding, sinceLastTask = [] }: Exchange): boolean {
+  const isUnanswered = preceding[sinceLastTask.length]?.folded.includes('@') === true
+  return (
+    isUnanswered &&
+    sinceLastTask.length <= 2 &&
+    matchesAny(sinceLastTask.at(-1), cues.CIRCUMSTANCE_CUES)
+  )
+}
+
 export function findAcceptance(
   { utterance, following, meetingDate }: Exchange,
   isExpected: boolean

@@ -11,7 +11,7 @@ import { CONCLUSION_CUES } from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
-import { followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
+import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
 import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
@@ -84,7 +84,8 @@ function readCorrection(
     startIndex === undefined || (countContentWords(source, startIndex) < 3 && !mentionsWork(source))
   const isMoved =
     (followsRefusal(exchange) && (sharedCount > 0 || isAnaphoric || !mentionsWork(source))) ||
-    (!!sinceLastTask?.length && sharedCount >= 2 && matchesAny(utterance, CONCLUSION_CUES))
+    (!!sinceLastTask?.length && sharedCount >= 2 && matchesAny(utterance, CONCLUSION_CUES)) ||
+    (followsExcuse(exchange) && sharedCount > 0)
   const isCorrection = owners.length > 0 && (isMoved || matchesAny(utterance, REASSIGNMENT_CUES))
   const keepsWording = isCorrection && sinceLastTask && (isAnaphoric || !mentionsWork(source))
   return keepsWording ? { isCorrection, text: previousText } : { isCorrection }

@@ -64,3 +64,8 @@ export function findAsserted(utterance: Utterance, ...cueSets: RegExp[]): CueMat
 export function isConcise(utterance: Utterance): boolean {
   return utterance.tokens.length <= MAX_CONCISE_WORD_COUNT && !hasCue(utterance, VAGUENESS_CUES)
 }
+
+/** Several hesitations or restarts show a speaker who is thinking aloud. */
+export function isHesitant({ text }: Utterance): boolean {
+  return (text.match(/\b(u[hm]|erm|(\w+) \2)/gi)?.length ?? 0) >= 2
+}

@@ -22,7 +22,7 @@ export const ASSIGNMENT_CUES = compileCues(`
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
   @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
-  @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
+  @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|take the lead [on|على]|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
   action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
 `)
 
@@ -36,7 +36,7 @@ export const HANDOVER_CUES = compileCues(`
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|مع|يم) @, @ you've got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @"
+  "(عند|على|مع|يم) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @"
 )
 
 /** The task starts with the last word of the cue. */
@@ -52,7 +52,7 @@ export const VERB_FIRST_TASK_CUES = compileCues(
 )
 
 export const REQUEST_CUES = compileCues(`
-  [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل تتكرم*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
+  [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, أباك, أريدج, نبيك, نبغاك, أريدك, (أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
   (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
 `)
@@ -63,17 +63,17 @@ export const VOLUNTEER_CALL_CUES = compileCues(`
 `)
 
 const VOLUNTEERING = defineChoice(`
-  (خل|سيب|اترك|حط|عوف)* (علي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) عليا
+  (خل|سيب|اترك|حط|عوف)* (علي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) (عليا|شغلتي|شغلي|مهمتي)
   (leave|put) ... (with me|to me|me down), that's mine, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
 export const THANKS_CUES = compileCues(
-  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
+  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
 )
 
 /** Words with which a person takes on a task. */
 export const UNDERTAKING_CUES = compileCues(`
-  أبشر[ي|وا], ^حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, ولا يهمك, ${VOLUNTEERING}, فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
+  أبشر[ي|وا], ^حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
   will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
@@ -85,12 +85,16 @@ export const REFUSAL_CUES = compileCues(`
   i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
 `)
 
+export const CIRCUMSTANCE_CUES = compileCues(
+  "أنا, آني, عندي, راني, تراني, i'm, i am, i've got, i have, my"
+)
+
 /** The speaker's own promise. The task starts with the last word of an Arabic cue. */
 export const ENGLISH_PROMISE_CUES = compileCues(`
-  (i'll|i will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
+  (i'll|i [myself] will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*|ساد*|سائ*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (أتعهد|ألتزم|نتعهد|نلتزم) *
+  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*|ساد*|سائ*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) *
 `)
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
@@ -99,8 +103,8 @@ export const FOLLOW_THROUGH_CUES = compileCues(`
 `)
 
 export const UNOWNED_TASK_CUES = compileCues(`
-  (لازم|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) <[ب]ي__*|من*>, (أحد|حد|حدا) لازم
-  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to), (someone's|somebody's) got to, (need|get) (someone|somebody) to
+  (لازم|فاضل|باقي|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) <[ب]ي__*|من*>, (أحد|حد|حدا) لازم
+  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to) [really], (someone's|somebody's) got to, (need|get) (someone|somebody) to
 `)
 /** An instruction to record the task that was just stated. */
 export const RECORD_TASK_CUES = compileCues(`
@@ -112,6 +116,7 @@ export const OBLIGATION_CUES = compileCues(`
   لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
   مطلوب, ينراد, يبيله[ا], يحتاج, محتاج[ة|ين], عايزين, بدنا, نبي, نبغى, نبا, نريد, دايرين, (need|needs|has|have) to (be|go out), (need|needs) *ing, must be, should be
   بدها, بده, يلزمنا, يبغى ل*, يبي ل*, (we|we'll) [also|still] need
+  (wants|want) {*thing} *ing, to be done, ^(يبقى|بقي) (استكمال|تحديث|إعداد|إرسال)
 `)
 
 export const REASSIGNMENT_CUES = compileCues(`
@@ -158,8 +163,9 @@ export const ADDITION_CUES = compileCues('^و*, كذلك, أيضا, كمان, ب
 
 /** Work that is reported as done is not a task. */
 export const COMPLETION_CUES = compileCues(`
-  أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل|انتهي)(ت|نا|وا)[ه|ها|هم], كان[ت]
+  أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل)(ت|نا|وا)[ه|ها|هم], انتهي(ت|نا) من, كان[ت]
   already, yesterday, (has|have|had|'s|i've|we've) (sent|done|finished|completed|submitted), (was|were) {going}
+  @ (خلص|أنهى|أنجز|سلم|كمل|انتهى) * و*, @ {[ب|ه|ح|س](ي|ت)*|ليت|ياريت} ___*ت, (@|^i) {need} *ed, (@|^i) sent, (أنا|آني) {[ب|ه|ح]أ*|هبعت|ببعت|أبعت|نبعت} ___*ت
 `)
 
 export const PERSONAL_CUES = compileCues(
@@ -170,7 +176,7 @@ export const PERSONAL_CUES = compileCues(
 export const TASK_WORDS = `
   تحديث تجهيز إعداد يعد كتابة رفع إرسال يبعث يطرش يدز يصيفط مراجعة مخاطبة مراسلة تواصل حجز يجمع حصر جرد إحصاء تصليح إصلاح ترجمة صياغة
   متابعة تنسيق تسليم طباعة توزيع تعميم تعديل فحص تصوير تعليق نشر شراء تركيب تغيير استبدال ترتيب تحضير إبلاغ اتصال يتصل تأكد تحقق تدقيق
-  تنظيم تصميم توثيق يسوي يجيب يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
+  تنظيم تصميم توثيق يسوي تجديد أرشفة استكمال يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
   send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
   order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
   finalise finalize investigate sign mail follow escalate upload document report

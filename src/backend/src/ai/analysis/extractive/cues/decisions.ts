@@ -26,6 +26,7 @@ export const RULING_CUES = compileCues(`
   تافقنا, (حصلت|صدرت) الموافقة, (متفقين|متفاهمين) ${WE}__*, ${BODY} ([ب](ي|ت)نسب|(ي|ت)رى), (ي|ت)(نسب|رى) ${BODY}, ${CONCLUSION} ${WE}(ثبت|لغي|وقف|ؤجل|أجل|مدد|قبل|ختار|ستبعد)*
   وقع (اختيار*|الاختيار), فوضنا, أجمعنا, أجزنا, ارتأينا, (خلصنا|انتهينا|توصلنا) [إذن] إلى, (رسى|رسا|استقر) (الأمر|الاختيار|العطاء), انعقد (الرأي|الإجماع), ^(أقر|اعتمد|أجيز|يقر|يجاز|يصادق)[ت] {على}
   (we have|we've got|there's|there is|we've reached) [a] (consensus|agreement|deal), (we've|we have) (landed on|zeroed in on|finalised|finalized|shortlisted|chosen|opted|picked|selected), (we|we're|we are|${BODY} [is|are]) (content|minded) to, ${BODY} (is|are) happy (to|with|for)
+  (we've|we have) (come to|reached) (an|a) (agreement|decision)
 `)
 
 /** Cues that follow or stand for the thing decided, or that have other senses in long speech. */
@@ -35,7 +36,7 @@ export const CLOSURE_CUES = compileCues(`
   (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, consider (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried)$, ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
   (هذا|هاد|ده|هيدا) (فاينل|final), (هذا|هاد|ده|هيدا) رأي ${BODY}, (^|من * )approved$, (got|have|has|gets|give it) (the|a) (green light|go ahead)
   [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع) {كذا|كده|كدا|هيك|جذي|هيج|هكا|هالأساس}, يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
-  (we're|we are) (going (with|ahead|for)|approving|adopting|finalising|finalizing|selecting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|stick with|settle on|approve|adopt) {that|it}, (we'll|we will) go for {that|it}
+  (we're|we are) (going (with|ahead|for)|approving|rejecting|adopting|finalising|finalizing|selecting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|proceed with|move (forward|ahead) with|stick with|settle on|approve|adopt) {that|it}, (we'll|we will) go for {that|it}
   (^|و)(هذا|هاد|ده|هيدا) القرار$, (نال|حاز|حظي)[ت] [على] [ب]موافقة, (عدى|عدت|مر|مرت|مشى|مشت) بال(إجماع|أغلبية), (is|are) (refused|granted|selected|shortlisted|appointed|elected), it's a (yes|go), good to go
 `)
 
@@ -55,28 +56,42 @@ export const ASSENT_CUES = compileCues(`
   ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us), (fine|good|happy|okay|ok) with (that|it), same here, (i|we) agree$
 `)
 
+/** Approval that counts only in a short reply with no reservation, after which the meeting moves on. */
+export const PRAISE_CUES = compileCues(`
+  تمام, ماشي, زين, خوش, منيح[ة], باهي, مزيان, ممتاز[ة], عظيم, حلو[ة], أحسن, الفل, عال, مظبوط, مضبوط, معقول, مناسب, في محله, (الكل|كلنا|الجميع), تم, أوكي, موافقين
+  perfect, brilliant, excellent, lovely, great, love (it|that), like (it|that), hear hear, fine, sensible, absolutely, definitely, (everyone|everybody), done
+`)
+export const RESERVATION_CUES = compileCues(
+  'بس, لكن, ولكن, إلا أن*, غير أن*, أما, بعدين, لاحقا, but, though, however, except, later, would'
+)
+
 export const MOTION_CUES = compileCues(`
   [أ|ن|ب|بن|كن]قترح, اقتراحي, مقترحي, عندي (اقتراح|مقترح|فكرة), (المقترح|الاقتراح) [هو], نصوت[و] على, التصويت على, [أ|ن]طرح ... للتصويت, (i'm|i am|we're) (asking for|proposing|requesting)
   i [would|will] (propose|move|suggest|recommend) [that] [we], i'd [like to] (propose|move|suggest|recommend) [that] [we], (my|the) (proposal|suggestion|motion) is [that|to] [we], (can|may) i (suggest|propose) [that] [we]
 `)
 
 export const PROPOSAL_CUES = compileCues(`
-  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول|نشوف) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رايكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا (لو|عن), حبذا لو, ودي, ما تيجوا, أحسن
+  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول|نشوف) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رايكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا (لو|عن), حبذا لو, (يا ليت|يا ريت|ياريت) <ن*>, ودي, ما تيجوا, أحسن
   خل(ونا|ينا|نا|يونا|ي|ل), (الأفضل|الأحسن|الأنسب|الحل|الأولى|أحسن) [شي|حل|حاجة] [أن|إنه|إننا], ما (لها|له|لنا|في|فيه) إلا
-  let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we)
+  let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we), ^maybe we
 `)
 
 export const CONCLUSION_CUES = compileCues(
-  `^[*] [*] ${CONCLUSION}, then$, (okay|ok|right|fine|alright) so we, ^fine, (عكل|على كل) حال, الخلاصة, الزبدة, بالمحصلة, آخر الكلام, bottom line`
+  `^[*] [*] {then (the|they|he|she|it|i|there|you)|يبقى (إحنا|أنت|هو|هي|عندنا)} ${CONCLUSION}, then$, بناء على ما (تقدم|سبق), في ضوء (ذلك|ما (تقدم|سبق)), من ثم, (okay|ok|right|fine|alright) so we, ^fine, (عكل|على كل) حال, الخلاصة, الزبدة, بالمحصلة, آخر الكلام, bottom line`
 )
 
 /** A statement of what "we" will do, or of how things are to be. */
 export const COURSE_OF_ACTION_CUES = compileCues(`
   (^|${CONCLUSION} ){نعم|نتمنى|نأمل|نعتقد|نعرف|نشكر*|نريد|نحتاج|نبي|نبغى|نقول|منطق*|نفس*|نسب*|نسيت|نحن|نحنا|نقط*|نتيج*|نتائج|نتايج|نص*|نهاي*|نظام*|نسخ*|ناقص*|من*ه|منها|منهم|منذ|هنا*|سنة|سنين|سنوات|بنت*|بند|بنك|كنا|كنت} ${WE}__*
   [ب|ه|ح](ي|ت)(صير|كون|بقى|تم|ولي) {عندك|عندكم}, [س]يتم, (ي|ت)(منع|ؤجل|لغى|وقف|قبل|ستبعد|منح|خصص|حال), ل(ي|ت)كن, ^لازم
-  (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
+  (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say|keep in mind|think|try|not forget}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {*ed|*n't|lost|went|spent|made|took|saw|have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
   ${CONCLUSION} {عندنا|علينا|معانا|كلنا|إحنا} ___*نا, {منطق*|مناسب*|مناقش*|منافس*} (من|هن|حن|سن)___*(ه|ها|هم|هن), (باش|راح|رح|غادي) ن__*
+  ^we (grant|keep|drop|cancel|close|buy|hire|extend|refuse|postpone|raise|cut|move|switch|stop), (goes|go) ahead
 `)
+
+export const SUMMING_UP_CUES = compileCues(
+  '^(طيب|تمام|زين|إنزين|حسنا|ماشي|باهي|واخا|أوكي|okay|ok|right|alright|all right|so|good|very well)'
+)
 
 /** The stronger members of `CONCLUSION_CUES` and `COURSE_OF_ACTION_CUES`. */
 export const FINALITY_CUES = compileCues(
@@ -90,6 +105,7 @@ export const DECISION_WORD_CUES = compileCues(`
   ^[ال]قرار[نا] {مو|مش|مب|ليس|ما|من|عند|بيد*}, متفقين, موافقين, (معتمد|مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|ألغي|لغي|استبعد)نا, نهائي[ا], رسمي[ا], رأي ${BODY}, اعتبارا من, ابتداء من, من (الآن فصاعدا|(اليوم|هنا|الحين|هلأ|هسة) (ورايح|وطالع))
   approved, final, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
   ^${BODY} {الجاي*|القادم*} (___*ت|[ب](ي|ت)___*), (اختيار|رأي)نا, [بال]إجماع, بالأغلبية, consensus, unanimous[ly], sign[ed|ing] off, (lock|locking) in, greenlit
+  ^{(حصل|اطلع|اشتغل|لف|مر|عدي|تعود|رد|دور|تكلم|حكي|صرف|عثر|كن|إحن|عند|عد|بد|خلي|خلو|كل|قدر|حاول|جرب|بدأ|بدي|قعد)*} ___*نا (على|ن___*), (انحسم|محسوم|حسم)[ت|ة], انتهينا$, انتهى (الموضوع|الأمر|النقاش), صار معلوم, green light, aligned on, consider ... (approved|agreed|settled)
 `)
 
 /** The decision itself is in the next sentence. */
@@ -99,7 +115,7 @@ export const ANNOUNCEMENT_CUES = compileCues(`
 
 export const SECOND_THOUGHT_CUES = compileCues(`
   ^(لحظة|استنى|استنوا|ثانية|دقيقة|أوه|عفوا|مهلا), نسيت, نسينا, فاتني, فاتنا, راحت عن بالي, (معك|معاك|عندك)[ي] [ال]حق, ^(صادق|صادقة|صدقت|صج), بدل, بدلا, بدال, تصحيح, أستدرك
-  ^(wait|hang on|hold on|oh|actually), i forgot, good catch, correction, instead, in that case
+  ^(wait|hang on|hold on|oh|actually), i forgot, good (catch|point), you're right, correction, instead, in that case
 `)
 
 export const REJECTION_CUES = compileCues(`
