@@ -198,7 +198,7 @@ test('the quorum follows attendance, and approval locks the numbered decisions',
     await getButton(page, t(`minutes.${step}`)).click()
     await pressDialogButton(device, t(`minutes.${step}`))
     await expect(getRow(device, 'Resolution 1/7/')).toHaveCount(expectedRowCount)
-    await expect(getVisibleText(page, 'For 4')).toBeVisible()
+    await expect(getVisibleText(page, /By majority · For 4/)).toBeVisible()
   }
 })
 

@@ -72,13 +72,14 @@ function mergeItem(collection: string, stored: Item, generated: Item): Item {
   if (stored.valueOrigin === 'user') {
     return stored.sourceRange ? stored : { ...stored, sourceRange: generated.sourceRange }
   }
+  // Its counterpart in the other language holds the user's change.
+  if (stored.isOutOfDate) return stored
   if (stored.valueOrigin === 'computed') return addHeardValues(stored, generated)
   const isSameText = getItemText(collection, stored) === getItemText(collection, generated)
   return {
     ...generated,
     id: stored.id,
     ...(stored.needsTranslation && isSameText && { needsTranslation: true }),
-    ...(stored.isOutOfDate && { isOutOfDate: true }),
   }
 }
 
@@ -102,7 +103,7 @@ function mergeCollection(
     if (item.valueOrigin === 'computed' && collection === 'attendees') {
       return { ...item, needsReview: true }
     }
-    if (item.valueOrigin !== 'ai') return item
+    if (item.valueOrigin !== 'ai' || item.isOutOfDate) return item
     return linkedIds.has(item.id) ? { ...item, needsReview: true } : []
   })
 
@@ -129,7 +130,7 @@ function mergeCollection(
 }
 
 function mergeField(idMap: IdMap, stored?: FieldValue, generated?: FieldValue) {
-  if (stored?.valueOrigin === 'user') return stored
+  if (stored?.valueOrigin === 'user' || stored?.isOutOfDate) return stored
   if (!generated) return stored?.valueOrigin === 'computed' ? stored : undefined
   const value = idMap.get(generated.value) ?? generated.value
   const isUnchanged = stored?.valueOrigin === generated.valueOrigin && stored.value === value
@@ -145,7 +146,8 @@ export function mergeMinutes(stored: Minutes, generated: Minutes): Minutes {
   const sectionIds = getTemplate(generated.templateId)
     .sections.filter(isCustomSection)
     .map(({ id }) => id)
-  const isOpen = (sectionId: string) => !stored.sections[sectionId]?.isConfirmedEmpty
+  const isOpen = (sectionId: string) =>
+    !stored.sections[sectionId]?.isConfirmedEmpty || listItems(stored, sectionId).length > 0
   const idMap: IdMap = new Map()
   const linkedIds = listLinkedIds(stored)
   let merged: Minutes = { ...stored, generationMethod: generated.generationMethod }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest'
 import { createHeardItem, createMinutes, editValue, listTexts } from '../../test/minutes.ts'
 import { approveMinutes, deleteItem, editField, editItem, swapItems } from './edits.ts'
+import { mergeMinutes } from './mergeMinutes.ts'
 import {
   copyForTranslation,
   hasReplaceableEdits,
@@ -90,6 +91,16 @@ it('does not bring back an item that was deleted from the translation', () => {
   expect(listTexts(mergeTranslation(existing, copyForTranslation(english)).actions)).toEqual([
     'مراجعة الموقع',
   ])
+})
+
+it('does not let a re-run of one version outdate an edit to the other', () => {
+  const edited = editValue(english, 'actions', 'plan', 'Prepare two plans')
+  const stale = markOutOfDate(copyForTranslation(english), english, edited)
+  const rerun = mergeMinutes(stale, {
+    ...stale,
+    actions: [createHeardItem('new', 1, 'وضع خطة'), english.actions[1]],
+  })
+  expect(markOutOfDate(edited, stale, rerun)).toBe(edited)
 })
 
 it('gives the tasks the latest actions when the out-of-date version is shown', () => {

@@ -2,7 +2,7 @@ import { getMinutesId } from '../ids.ts'
 import { getOtherLanguage } from '../language.ts'
 import type { Column } from '../templates/types.ts'
 import { detectTextDirection, getLanguageDirection } from '../text/direction.ts'
-import { reopenMinutes, REVIEW_FLAGS } from './edits.ts'
+import { reopenMinutes, REVIEW_FLAGS, setConfirmedEmpty } from './edits.ts'
 import {
   combineFields,
   getFields,
@@ -135,6 +135,9 @@ export function mergeTranslation(existing: Minutes | null, translation: Minutes)
       .flatMap((id) => selectValue(ownItems.get(id), incomingItems.get(id)) ?? [])
     for (const { id } of items) keptIds.add(collection + id)
     merged = setItems(merged, collection, items)
+    if (existing.sections[collection]?.isConfirmedEmpty && items.length === 0) {
+      merged = setConfirmedEmpty(merged, collection, true)
+    }
   }
   for (const group of listFieldGroups(existing, translated)) {
     const fields = combineFields(

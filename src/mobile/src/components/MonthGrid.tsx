@@ -140,7 +140,10 @@ function DayGrid({ firstDate, weekCount, isShown, ...props }: DayGridProps) {
         ))}
       </View>
       {weeks.map((dates, index) => (
-        <View key={index} style={styles.week}>
+        <View
+          key={index}
+          style={[styles.week, renderMarker && dates.some(isShown) && styles.ruledWeek]}
+        >
           {dates.map(renderDay)}
         </View>
       ))}
@@ -150,6 +153,11 @@ function DayGrid({ firstDate, weekCount, isShown, ...props }: DayGridProps) {
 
 const useStyles = createStylesHook((colors) => ({
   week: { flexDirection: 'row' },
+  ruledWeek: {
+    paddingVertical: SPACING.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.surfacePressed,
+  },
   weekday: { flex: 1, paddingBottom: SPACING.xs },
   day: {
     flex: 1,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { QueryView } from '#src/components/StateViews.tsx'
 import type { LocalRecording } from '#src/features/recordings/repository.ts'
 import { MinutesDocument } from './document/MinutesDocument.tsx'
@@ -7,6 +8,7 @@ import { useMinutesView } from './useMinutesView.ts'
 
 export function MinutesTab({ recording }: { recording: LocalRecording }) {
   const { query, view } = useMinutesView(recording.id)
-  if (view) return <MinutesDocument view={view} header={<SaveFailureBanner />} />
+  const isFocused = useIsFocused()
+  if (view) return <MinutesDocument view={view} isCovered={!isFocused} Header={SaveFailureBanner} />
   return <QueryView query={query}>{() => <NoMinutes recording={recording} />}</QueryView>
 }

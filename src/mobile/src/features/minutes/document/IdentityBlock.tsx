@@ -10,7 +10,7 @@ import { Chip } from '#src/components/Chip.tsx'
 import { Row } from '#src/components/Stack.tsx'
 import type { MinutesView } from '../useMinutesView.ts'
 import { DocumentLine } from './DocumentLine.tsx'
-import { Fact } from './ItemRow.tsx'
+import { Fact } from './Fact.tsx'
 import { ReviewChips } from './ReviewChips.tsx'
 import type { DocumentActions } from './types.ts'
 
@@ -26,8 +26,9 @@ export function IdentityBlock({ view, actions }: { view: MinutesView; actions?: 
     values[key] && `${getLabel(key)}: ${isolateText(values[key])}`
   const missingLabels = EXPECTED_KEYS.filter((key) => actions && !values[key]).map(getLabel)
   const labels = missingLabels.join(WORDING.comma[language])
+  const hijriDate = values.hijriDate?.replace(/ /g, '\u00A0')
   const facts = [
-    ['calendar', fillFormula(WORDING.dateLine[language], values)],
+    ['calendar', fillFormula(WORDING.dateLine[language], { ...values, hijriDate })],
     ['clock', [values.startTime, values.endTime].filter(Boolean).join(' – ')],
     ['map-pin', values.venue],
     ['user', describeOfficer('chairName')],

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '#src/components/AppText.tsx'
 import { Chip } from '#src/components/Chip.tsx'
-import { Icon, type IconName } from '#src/components/Icon.tsx'
 import { layoutStyles, Row } from '#src/components/Stack.tsx'
 import { SPACING } from '#src/theme/tokens.ts'
 import { describeItem } from './describeItem.ts'
 import { DocumentLine } from './DocumentLine.tsx'
+import { Fact } from './Fact.tsx'
 import { LabelledValue } from './LabelledValue.tsx'
 import { ReviewChips } from './ReviewChips.tsx'
 import type { SectionRowProps } from './types.ts'
@@ -21,17 +21,6 @@ interface ItemRowProps extends SectionRowProps {
   /** Shown above the text, such as a decision's number. */
   overline?: string
   decisionLabels?: ReadonlyMap<string, string>
-}
-
-export function Fact({ text, icon }: { text: string; icon?: IconName }) {
-  return (
-    <Row gap="xs" style={layoutStyles.shrinkable}>
-      {icon && <Icon name={icon} size={14} color="textMuted" />}
-      <AppText variant="caption" color="textMuted" style={layoutStyles.shrinkable}>
-        {text}
-      </AppText>
-    </Row>
-  )
 }
 
 export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
@@ -62,7 +51,11 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
               {String(marker)}
             </AppText>
           )}
-          <AppText variant={item.cells ? 'bodyStrong' : 'body'} style={layoutStyles.flexible}>
+          <AppText
+            variant={item.cells ? 'bodyStrong' : 'body'}
+            align={item.text && !marker ? 'content' : 'start'}
+            style={layoutStyles.flexible}
+          >
             {title}
           </AppText>
           {status && <Chip {...status} />}

@@ -3,10 +3,10 @@ import { AppText } from '#src/components/AppText.tsx'
 import { Chip } from '#src/components/Chip.tsx'
 import { Row } from '#src/components/Stack.tsx'
 import { useColors } from '#src/theme/theme.ts'
-import { SPACING, type Tone } from '#src/theme/tokens.ts'
+import { RADII, SPACING, type Tone } from '#src/theme/tokens.ts'
 
 /** A longer value goes below its label, where it has the full width. */
-const MAX_INLINE_LENGTH = 44
+const MAX_INLINE_LENGTH = 30
 
 interface LabelledValueProps {
   label: string
@@ -40,5 +40,11 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 2, paddingTop: SPACING.xxs },
   value: { flex: 3 },
-  blank: { height: 26, borderWidth: 1, borderStyle: 'dashed', borderRadius: 6, opacity: 0.6 },
+  blank: {
+    height: 26,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADII.sm,
+    opacity: 0.6,
+  },
 })

@@ -1,5 +1,14 @@
 import { getLanguageDirection } from '@tadween/domain/text/direction.ts'
-import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react'
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type Ref,
+} from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { AppText } from '#src/components/AppText.tsx'
 import { DirectionView } from '#src/components/DirectionView.tsx'
@@ -18,6 +27,7 @@ import { EmptyRow, FieldRow, HeadingRow, SuggestionRow } from './SectionRows.tsx
 import type { DocumentActions } from './types.ts'
 
 const SCROLL_RETRY_DELAY_MS = 30
+const COVERED_UPDATE_DELAY_MS = 1000
 
 export interface MinutesDocumentHandle {
   scrollToSection(sectionId: string): void
@@ -28,12 +38,16 @@ interface MinutesDocumentProps {
   /** Keep it stable, so that an edit renders only the row that changed. */
   actions?: DocumentActions
   /** Scrolls with the document, in the interface's direction. */
-  header?: ReactNode
+  Header: ComponentType<{ view: MinutesView }>
   ref?: Ref<MinutesDocumentHandle>
 }
 
-/** The minutes as a scrolling page, in their own language and direction. */
-export function MinutesDocument({ view, actions, header, ref }: MinutesDocumentProps) {
+const DocumentList = memo(function DocumentList({
+  view,
+  actions,
+  Header,
+  ref,
+}: MinutesDocumentProps) {
   const { language } = view.minutes
   const direction = getLanguageDirection(language)
   const rows = useMemo(() => listDocumentRows(view, Boolean(actions)), [view, actions])
@@ -88,11 +102,12 @@ export function MinutesDocument({ view, actions, header, ref }: MinutesDocumentP
       data={rows}
       initialNumToRender={16}
       maxToRenderPerBatch={24}
+      windowSize={9}
       tabIndex={0}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
-          {header}
+          <Header view={view} />
           <DirectionView direction={direction}>
             <IdentityBlock view={view} actions={actions} />
           </DirectionView>
@@ -108,6 +123,24 @@ export function MinutesDocument({ view, actions, header, ref }: MinutesDocumentP
       }}
     />
   )
+})
+
+/**
+ * The minutes as a scrolling page, in their own language and direction. While a sheet or a screen
+ * covers it, updates are debounced, so that typing does not render the list.
+ */
+export function MinutesDocument({
+  view,
+  isCovered,
+  ...listProps
+}: MinutesDocumentProps & { isCovered: boolean }) {
+  const [shownView, setShownView] = useState(view)
+  if (!isCovered && shownView !== view) setShownView(view)
+  useEffect(() => {
+    const timer = setTimeout(() => setShownView(view), COVERED_UPDATE_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [view])
+  return <DocumentList {...listProps} view={shownView} />
 }
 
 const styles = StyleSheet.create({

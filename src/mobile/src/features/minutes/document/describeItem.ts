@@ -47,6 +47,12 @@ export function describeItem(
     }
   }
 
+  function addFact(text: string, icon?: IconName) {
+    const lastFact = description.facts.at(-1)
+    if (lastFact && !lastFact.icon && !icon) lastFact.text += ` · ${text}`
+    else description.facts.push({ text, icon })
+  }
+
   for (const column of columns) {
     const { key, type, subtype } = column
     const label = column.label[language]
@@ -57,9 +63,9 @@ export function describeItem(
       if (isExpected) description.missingLabels.push(label)
     } else if (column === titleColumn) description.title = text
     else if (isTable) description.details.push({ label, text, tone: getChoiceTone(column, value) })
-    else if (FACT_KEYS.includes(key)) description.facts.push({ text, icon: FACT_ICONS[key] })
-    else if (subtype === 'count') description.facts.push({ text: `${label} ${text}` })
-    else if (key === 'priority' && value === 'high') description.facts.push({ text, icon: 'flag' })
+    else if (FACT_KEYS.includes(key)) addFact(text, FACT_ICONS[key])
+    else if (subtype === 'count') addFact(`${label} ${text}`)
+    else if (key === 'priority' && value === 'high') addFact(text, 'flag')
     else if (type === 'text' && !subtype) description.details.push({ label, text })
   }
   return description

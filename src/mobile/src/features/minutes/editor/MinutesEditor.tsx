@@ -88,7 +88,8 @@ export function MinutesEditor({ recording, view, target, onChangeTarget }: Minut
         ref={documentRef}
         view={view}
         actions={isDraft ? actions : undefined}
-        header={<EditorHeader view={view} />}
+        isCovered={target !== null}
+        Header={EditorHeader}
       />
       {isReviewing ? (
         <ReviewSheet
