@@ -18,6 +18,10 @@ export function queryPhone({ page }: Device, statement: string): Promise<unknown
   )
 }
 
+function parseJsonValue(value: unknown): unknown {
+  return typeof value === 'string' && /^[[{]/.test(value) ? JSON.parse(value) : value
+}
+
 /** The rows of every backed-up table, without the columns that belong to one device. */
 export async function readPhoneRecords(device: Device): Promise<Record<string, unknown[][]>> {
   const records: Record<string, unknown[][]> = {}
@@ -28,10 +32,8 @@ export async function readPhoneRecords(device: Device): Promise<Record<string, u
     const columns = columnNames
       .filter((name) => !DEVICE_COLUMN_NAMES.includes(name))
       .map((name) => `"${name}"`)
-    records[tableName] = await queryPhone(
-      device,
-      `select ${columns.join()} from ${tableName} order by id`
-    )
+    const rows = await queryPhone(device, `select ${columns.join()} from ${tableName} order by id`)
+    records[tableName] = rows.map((row) => row.map(parseJsonValue))
   }
   return records
 }

@@ -1,17 +1,19 @@
 import { expect, test } from 'vitest'
 import { listLostText } from './lostText.ts'
 
+const createEmptyContent = () => ({
+  identity: {},
+  attendees: [],
+  agenda: [],
+  discussions: [],
+  decisions: [],
+  actions: [],
+  sections: {},
+})
+
 test('minutes lose the typed text of every kind of section, and no generated text', () => {
   const typed = { id: 'item', valueOrigin: 'user' }
-  const winner = {
-    identity: {},
-    attendees: [],
-    agenda: [{ ...typed, text: 'Kept' }],
-    discussions: [],
-    decisions: [],
-    actions: [],
-    sections: {},
-  }
+  const winner = { ...createEmptyContent(), agenda: [{ ...typed, text: 'Kept' }] }
   const loser = {
     ...winner,
     identity: { venue: { ...typed, value: 'القاعة الكبرى' } },
@@ -37,4 +39,13 @@ test('a deleted transcript loses text only when it was edited', () => {
     'سالم',
     'نعم',
   ])
+})
+
+test("the order of an item's keys, which parsing changes, loses nothing", () => {
+  const createMinutes = (attendee) => ({
+    ...createEmptyContent(),
+    attendees: [{ valueOrigin: 'user', ...attendee }],
+  })
+  const loser = createMinutes({ role: 'Chair', name: 'Hind' })
+  expect(listLostText('minutes', loser, createMinutes({ name: 'Hind', role: 'Chair' }))).toEqual([])
 })

@@ -4,10 +4,19 @@ import { parseSpeakerLabel } from '../records/transcript.ts'
 
 type OptionalText = string | null | undefined
 
-const TEXT_KEYS = new Set([
-  ...['text', 'value', 'name', 'role', 'jobTitle', 'entity', 'owner'],
-  ...['absenceReason', 'proxyName', 'legalBasis', 'referredTo'],
-])
+const TEXT_KEYS = [
+  'text',
+  'value',
+  'name',
+  'role',
+  'jobTitle',
+  'entity',
+  'owner',
+  'absenceReason',
+  'proxyName',
+  'legalBasis',
+  'referredTo',
+]
 
 function joinParts(parts: unknown[]): string {
   return parts.filter(Boolean).join(' · ')
@@ -25,12 +34,8 @@ function listMinutesText(minutes: Minutes): string[] {
   ]
   return items
     .filter((item) => item.valueOrigin === 'user')
-    .map((item) =>
-      joinParts(
-        'cells' in item
-          ? Object.values(item.cells)
-          : Object.entries(item).map(([key, value]) => TEXT_KEYS.has(key) && value)
-      )
+    .map((item: Record<string, unknown>) =>
+      joinParts([...TEXT_KEYS.map((key) => item[key]), ...Object.values(item.cells ?? {})])
     )
 }
 

@@ -37,7 +37,7 @@ export async function verifyReceipt(
 async function checkSubscription(
   context: ServerContext,
   accountId: string,
-  { idHash, receipt, cycleEnd }: Subscription
+  { idHash, receipt }: Subscription
 ): Promise<void> {
   try {
     if (receipt) await verifyReceipt(context, accountId, receipt)
