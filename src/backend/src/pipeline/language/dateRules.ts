@@ -105,9 +105,9 @@ function resolveHours(match: DateMatch) {
 
 function resolvePeriodEnd(match: DateMatch) {
   const offset = hasSymbol(match, 'NEXT') ? 1 : 0
-  return hasSymbol(match, 'MONTHS')
-    ? endOfMonth(match.today.add({ months: offset }))
-    : endOfYear(match.today.add({ years: offset }))
+  return hasSymbol(match, 'YEARS')
+    ? endOfYear(match.today.add({ years: offset }))
+    : endOfMonth(match.today.add({ months: offset }))
 }
 
 function resolveOffset(match: DateMatch) {
@@ -138,8 +138,9 @@ export const DATE_RULES: readonly DateRule[] = [
   {
     pattern: `(WEEKDAY |WEEKS )(after |before |اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |OF |that )?(?!lunch |noon |NUMBER |we |close )`,
   },
+  { pattern: `${WEEKDAY}NUMBER THIS_MONTH `, resolve: resolveBareDay },
   { pattern: `WITHIN NUMBER HOURS `, resolve: resolveHours },
-  { pattern: `MONTHS END `, resolve: resolvePeriodEnd },
+  { pattern: `(MONTHS END |MONTH_END )`, resolve: resolvePeriodEnd },
   { pattern: `(WITHIN )?(NUMBER )?WORKDAYS (FROM_NOW )?` },
   { pattern: `(WITHIN )?${DURATION}(NUMBER )?FROM_NOW `, resolve: resolveDuration },
   { pattern: `(NUMBER |a )WEEKS TODAY `, resolve: resolveDuration },

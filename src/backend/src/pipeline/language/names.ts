@@ -4,10 +4,10 @@ import { memoizeByWord } from './memoizeByWord.ts'
 import { isArabic, parsePhrase } from './phrase.ts'
 
 const TITLES = createWordSet(`
-  dr doctor mr mrs ms miss prof professor eng councillor councilor cllr sheikh
+  dr doctor mr mrs ms miss prof professor eng councillor councillors councilor cllr sheikh
   د دكتور دكتورة أستاذ أستاذة مهندس مهندسة باشمهندس باشمهندسة بشمهندس بشمهندسة مستشار مستشارة
   سيد سيدة آنسة شيخ أخ أخت أخوي أختي أخونا زميل زميلة زميلنا زميلتنا بروفيسور بروف
-  ميس مس مستر مدام أبلة ست سي لالة حاج باحث باحثة محامي محامية كابتن عقيد لواء نقيب
+  ميس مس مستر مدام أبلة ست سي لالة حاج حجي باحث باحثة محامي محامية كابتن عقيد لواء نقيب
 `)
 
 /** Consonants that Arabic and Latin spellings of one name share, by sound. */

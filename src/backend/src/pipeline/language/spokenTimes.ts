@@ -47,6 +47,10 @@ function spellOutHour(folded: string): string {
       /(?<![^ ])(?:[بع]|علي |مع )ال(?=(?:وحده|تنتين|جوج|تلاته|اربعه|ربعه|خمسه|سته|سبعه|تمانيه|تسعه|تسعود|عشره|حداش|حدعش)(?: (?!من |وعشرين|ال[^صعضم])|$))/g,
       'الساعه '
     )
+    .replace(
+      /في (?=ال(تامنه|تاسعه|عاشره|(حاديه|تانيه) عشره|واحده|تانيه|تالته|رابعه|خامسه)( والنصف| والربع)?$)/g,
+      'الساعه '
+    )
     .replace(/ساعه (ال)?وحده/g, 'ساعه 1')
     .replace(/(?<=(?:at|ساعه) \d\d?)\.(?=\d\d(?: [ap] ?m|$))/g, ':')
 }
@@ -68,7 +72,16 @@ export function findSpokenTimes(text: string): string[] {
     )
       return []
     const hasColon = phrase.folded.includes(`${hour}:${digits}`)
-    if (!marker && !suffix && !hasColon && direction !== 'past' && !half && !endsWithMinutes)
+    if (
+      !marker &&
+      !suffix &&
+      !hasColon &&
+      direction !== 'past' &&
+      lead !== 'quarter' &&
+      !(fraction && !groups.next) &&
+      !half &&
+      !endsWithMinutes
+    )
       return []
     const isPadded = hasColon && hour?.startsWith('0')
     const hour24 = isPadded

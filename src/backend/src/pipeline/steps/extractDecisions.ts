@@ -19,19 +19,21 @@ type Ruling = VerifiedCandidates['decisions'][number] & {
 const FORMULA_STEMS = collectStems(
   'قرر قرار المجلس اللجنة الجمعية وافق الموافقة اتفقنا نعتمد اعتماد المعتمد يوصي التوصية بالإجماع بالأغلبية يوم board committee council decision decided agreed approves resolves resolution recommends motion final'
 )
-const MAX_CORRECTION_DISTANCE = 12
+/** In segments. The less a correction says of its subject, the nearer that subject must be. */
+const MAX_RELATED_DISTANCE = 12
+const MAX_UNRELATED_DISTANCE = 4
 
 function findReversed(correction: Ruling, rulings: Ruling[]): Ruling | undefined {
+  const isWithin = (earlier: Ruling, distance: number) =>
+    earlier.agendaItemId === correction.agendaItemId &&
+    getSegmentDistance(earlier, correction) <= distance
   const match = findMostSimilar(correction.stems, rulings)
-  if (match && match.sharedCount >= 2) return match.item
+  if (match && correction.isCorrection && match.sharedCount >= 2) return match.item
+  if (match && isWithin(match.item, MAX_RELATED_DISTANCE)) return match.item
   const previous = rulings.at(-1)
-  const isSameDiscussion =
-    previous &&
-    previous.agendaItemId === correction.agendaItemId &&
-    getSegmentDistance(previous, correction) <= MAX_CORRECTION_DISTANCE
-  if (!correction.isCorrection)
-    return isSameDiscussion && match?.item === previous ? previous : undefined
-  return match?.item ?? (isSameDiscussion ? previous : undefined)
+  return correction.isCorrection && previous && isWithin(previous, MAX_UNRELATED_DISTANCE)
+    ? previous
+    : undefined
 }
 
 export function extractDecisions({ getOutput }: StepContext): Decision[] {

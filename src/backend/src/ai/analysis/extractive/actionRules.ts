@@ -79,7 +79,8 @@ function readAssignment(exchange: Exchange): TaskStatement | undefined {
 function readRequest(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source, preceding, following, meetingDate } = exchange
   const requests = matchCues(source, cues.REQUEST_CUES)
-  const [call] = source.isQuestion ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
+  const isAsking = source.isQuestion || matchesAny(following[0], cues.VOLUNTEER_CUES)
+  const [call] = isAsking ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
   const isRequested = call !== undefined || requests.length > 0
   if (!isRequested && !source.folded.includes('@')) return undefined
   if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES))
@@ -111,7 +112,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
   // A name and a reply alone are an ordinary conversation, unless the reply takes something on.
   const acceptance = findAcceptance(
     exchange,
-    isRequested || holder !== undefined || mentionsWork(source)
+    isRequested || verb !== undefined || mentionsWork(source)
   )
   const deadline = findDeadline(source, meetingDate)
   const isDated = hasDeadline(source, meetingDate)
@@ -137,6 +138,7 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     isHandedOn ||
     mentionsWork(source) ||
     (acceptance?.weight === 2 &&
+      (isRequested || countContentWords(source) >= 2) &&
       (names.length > 0 ||
         matchesAny(acceptance.reply, cues.VOLUNTEER_CUES) ||
         hasDeadline(acceptance.reply, meetingDate)))
@@ -156,7 +158,9 @@ function readRequest(exchange: Exchange): TaskStatement | undefined {
     source,
     startIndex:
       cue?.endIndex ??
-      (call && call.endIndex - (isArabic(source.folded) ? 1 : 0)) ??
+      (call?.startIndex === source.bodyIndex
+        ? call.endIndex - (isArabic(source.folded) ? 1 : 0)
+        : undefined) ??
       (verb ? verb.endIndex - 1 : source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
     owners: selectOwners(
       names,
@@ -237,7 +241,9 @@ function readUnownedTask({
       return undefined
   }
   const isWordedHere =
-    unowned ?? obligation ?? countWordsOutside(utterance, cues.RECORD_TASK_CUES) >= 2
+    unowned ??
+    countWordsOutside(utterance, cues.RECORD_TASK_CUES, cues.OBLIGATION_CUES) >=
+      (obligation ? 1 : 2)
   const source = isWordedHere ? utterance : preceding[0]
   if (!source) return undefined
   const startIndex = unowned?.endIndex

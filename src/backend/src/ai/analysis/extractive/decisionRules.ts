@@ -43,6 +43,7 @@ const FORMULA_CUES = [
   cues.ASSENT_CUES,
   cues.REVERSAL_CUES,
   cues.VOTE_CALL_CUES,
+  cues.OBJECTION_CALL_CUES,
   ...VOTE_RESULT_CUES.map(([, resultCues]) => resultCues),
 ]
 /** How many utterances back each kind of antecedent may be. */
@@ -105,11 +106,17 @@ function findProposal(
   { isFormal, isAdopted, isClosing }: Record<'isFormal' | 'isAdopted' | 'isClosing', boolean>
 ): Utterance | undefined {
   const statements: Utterance[] = []
+  let isContested = false
   for (const [distance, earlier] of preceding.entries()) {
-    if (matchesAny(earlier, cues.OBJECTION_CUES)) {
+    const isDoubt =
+      !isAdopted &&
+      matchesAny(earlier, NEGATION_CUES) &&
+      !matchesAny(earlier, cues.PROPOSAL_CUES, cues.COURSE_OF_ACTION_CUES)
+    if (isDoubt || matchesAny(earlier, cues.OBJECTION_CUES)) {
       // A vote can carry a motion over an objection. A nod cannot.
-      if (isFormal || earlier.segmentIndexes[0] === adoption.segmentIndexes[0]) continue
-      break
+      isContested ||= earlier.segmentIndexes[0] !== adoption.segmentIndexes[0]
+      if (isContested && !isFormal) break
+      continue
     }
     const isTopic = matchesAny(earlier, TOPIC_CUES)
     const wordCount =
@@ -119,7 +126,7 @@ function findProposal(
       return earlier
     if (isTopic)
       return statements[0] ?? (isFormal && isNear && wordCount >= 2 ? earlier : undefined)
-    if (wordCount < 2 || !isNear || isProcedural(earlier)) continue
+    if (isContested || wordCount < 2 || !isNear || isProcedural(earlier)) continue
     // An answer to "what do you think?" is the proposal, and the question is not.
     const isAnswered =
       earlier.isQuestion &&
@@ -134,7 +141,19 @@ function findProposal(
     )
       continue
     if (findAsserted(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
-    if (isAdopted && wordCount >= 3) statements.push(earlier)
+    // A plain statement is the proposal only when the adoption echoes it or directly answers it.
+    const isDirect =
+      distance === 0 || preceding.slice(0, distance).every((reply) => countSubjectWords(reply) <= 1)
+    const isEchoed = countSharedStems(earlier.stems, adoption.stems) > 0
+    if (
+      isAdopted &&
+      wordCount >= 3 &&
+      (isEchoed ||
+        (isDirect &&
+          countSubjectWords(adoption) <= 1 &&
+          !matchesAny(earlier, NEGATION_CUES, cues.DESCRIPTION_CUES)))
+    )
+      statements.push(earlier)
   }
   return (
     statements.find(({ stems }) => countSharedStems(stems, adoption.stems) > 0) ?? statements[0]
@@ -149,13 +168,30 @@ function readAdoption({
   isLastWord,
 }: Deliberation): DecisionStatement | undefined {
   const isFormal = findAsserted(utterance, cues.RULING_CUES, cues.CLOSURE_CUES) !== undefined
-  const isAdopted = isFormal || findAsserted(utterance, cues.ADOPTION_CUES) !== undefined
+  const isUnopposed =
+    matchesAny(preceding[0], cues.OBJECTION_CALL_CUES) && matchesAny(utterance, cues.NONE_CUES)
+  const isAdopted =
+    isFormal || isUnopposed || findAsserted(utterance, cues.ADOPTION_CUES) !== undefined
   if (!isAdopted && !(isLastWord && isAssent(utterance))) return undefined
   if (!isConcise(utterance) || (!isAdopted && matchesAny(utterance, cues.OBJECTION_CUES)))
     return undefined
 
-  const isClosing = isFormal || isLastWord || matchesAny(next, cues.ADOPTION_CUES)
+  const isClosing =
+    isFormal ||
+    isUnopposed ||
+    matchesAny(utterance, cues.OBJECTION_CALL_CUES) ||
+    isLastWord ||
+    matchesAny(next, cues.ADOPTION_CUES)
   const proposal = findProposal(utterance, preceding, { isFormal, isAdopted, isClosing })
+  // «نعمل حملة مشتركة، الكل موافق» holds the proposal as well as its adoption.
+  const isSelfContained =
+    isAdopted &&
+    !isHesitant(utterance) &&
+    !matchesAny(utterance, cues.OBJECTION_CUES) &&
+    countSubjectWords(utterance) >= 3 &&
+    findAsserted(utterance, cues.COURSE_OF_ACTION_CUES)
+  if (isSelfContained && !matchesAny(proposal, cues.MOTION_CUES, cues.PROPOSAL_CUES))
+    return { text: quoteSentence(utterance), sources: [utterance] }
   if (!proposal) return undefined
 
   const [cue] = [cues.MOTION_CUES, TOPIC_CUES, cues.PROPOSAL_CUES].flatMap((leadCues) =>
@@ -207,16 +243,24 @@ function readConclusion({
     countSubjectWords(utterance) < (weight > MIN_DECISION_WEIGHT + 1 ? 2 : 3)
   )
     return undefined
-  const isVoid = matchesAny(
+  const hasVerbOfDeciding = findAsserted(
     utterance,
-    CONDITION_CUES,
-    HEDGE_CUES,
-    RECALL_CUES,
-    REPORT_CUES,
-    COMPLETION_CUES,
-    cues.OBJECTION_CUES,
-    cues.MOTION_CUES
+    cues.DECISION_WORD_CUES,
+    cues.COURSE_OF_ACTION_CUES,
+    cues.VOTE_CALL_CUES
   )
+  const isVoid =
+    !hasVerbOfDeciding ||
+    matchesAny(
+      utterance,
+      CONDITION_CUES,
+      HEDGE_CUES,
+      RECALL_CUES,
+      REPORT_CUES,
+      COMPLETION_CUES,
+      cues.OBJECTION_CUES,
+      cues.MOTION_CUES
+    )
   if (isVoid || isProcedural(utterance) || matchesAny(next, cues.OBJECTION_CUES)) return undefined
   const [call] = matchCues(utterance, cues.VOTE_CALL_CUES)
   const startIndex = call && countContentWords(utterance, call.endIndex) >= 3 ? call.endIndex : 0

@@ -8,7 +8,7 @@ import {
   REFUSAL_CUES,
 } from './cues/actions.ts'
 import { CONCLUSION_CUES } from './cues/decisions.ts'
-import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
+import { HOUSEKEEPING_CUES, RECAP_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
@@ -18,6 +18,8 @@ import { quoteWords, removePreposition } from './quote.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 const EXCHANGE_LENGTH = 5
+/** How many earlier tasks a recap may repeat. */
+const RECAP_LENGTH = 20
 /** Verbs whose object takes «ب», as in «يكلف فهد بإعداد الجدول». */
 const PREPOSITIONAL_VERB = /كلف|كليف|تكفل|[يت]قوم|لتزم|عهد|فوض/
 
@@ -69,7 +71,12 @@ function findDue(
     const deadline = dueSource && findDeadline(dueSource, meetingDate)
     return deadline ? [{ ...deadline, source: dueSource }] : []
   })
-  return dues.find((due) => due.isResolved) ?? dues[0]
+  // A limit that the task sets outranks a "today" in the reply, which may be about a first step.
+  return (
+    dues.find((due) => due.isResolved && !due.isToday) ??
+    dues.find((due) => due.isResolved) ??
+    dues[0]
+  )
 }
 
 /** Whether the task moves the previous one. "You take it instead" keeps the previous wording. */
@@ -118,6 +125,10 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     const task = readTask(exchange)
     if (!task || claimed.has(task.source)) return
     const due = findDue(exchange, task)
+    const isRecap = [utterance, ...preceding].some((recent) => matchesAny(recent, RECAP_CUES))
+    const isRepeated = ({ text }: ActionCandidate) =>
+      countSharedStems(collectStems(text), utterance.stems) > 0
+    if (isRecap && actions.slice(-RECAP_LENGTH).some(isRepeated)) return void claimed.add(utterance)
     const isDated = due?.isResolved && !due.isToday
     if (!isDated && (matchesAny(task.source, HOUSEKEEPING_CUES) || utterance.isRollCall)) return
 

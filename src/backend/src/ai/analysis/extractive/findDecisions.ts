@@ -1,5 +1,7 @@
+import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { DecisionCandidate } from '../candidates.ts'
 import { OUTCOME_CUES, REVERSAL_CUES, SECOND_THOUGHT_CUES } from './cues/decisions.ts'
+import { RECAP_CUES } from './cues/discourse.ts'
 import { TOPIC_CUES } from './cues/meeting.ts'
 import { countSubjectWords, readDecision } from './decisionRules.ts'
 import { findVote } from './findVote.ts'
@@ -11,6 +13,8 @@ import { listSegmentIndexes, type Utterance } from './utterances.ts'
 const MOTION_DISTANCE = 12
 const VOTE_DISTANCE = 5
 const REVERSAL_DISTANCE = 3
+/** How many earlier decisions a recap may repeat. */
+const RECAP_LENGTH = 20
 
 /** `claimed` holds the utterances that state an action or the next meeting. */
 export function findDecisions(
@@ -39,6 +43,12 @@ export function findDecisions(
       : false
     const statement = readDecision({ utterance, preceding, next, isLastWord })
     if (!statement) return
+    const isRecap =
+      matchesAny(utterance, RECAP_CUES) &&
+      decisions
+        .slice(-RECAP_LENGTH)
+        .some(({ text }) => countSharedStems(collectStems(text), utterance.stems) >= 2)
+    if (isRecap) return
 
     const voteReports = [...preceding.slice(0, VOTE_DISTANCE), ...(next ? [next] : [])].filter(
       (neighbour) => countSubjectWords(neighbour) <= 1

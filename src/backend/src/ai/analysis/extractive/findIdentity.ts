@@ -16,7 +16,7 @@ import { quoteWords } from './quote.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 const OPENING_UTTERANCE_COUNT = 15
-const CLOSING_UTTERANCE_COUNT = 5
+const CLOSING_UTTERANCE_COUNT = 7
 const MAX_IMPLIED_WORD_COUNT = 10
 /** "Before the next meeting" is a deadline, and «نؤجله للجلسة القادمة» a deferral. */
 const REFERRING_WORD = /^(before|by|until|till|at|to|for|قبل|حتي|الي|في|لحد)$/

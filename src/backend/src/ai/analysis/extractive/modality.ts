@@ -4,6 +4,7 @@ import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { MOTION_CUES, PROPOSAL_CUES } from './cues/decisions.ts'
 import {
   CONDITION_CUES,
+  DATED_CUES,
   HEDGE_CUES,
   NO_OBJECTION_CUES,
   RECALL_CUES,
@@ -45,7 +46,9 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
       /^و?(ما|لم|لن|مش|مو|not|\S+n't|never) (?!خلاص|خلص)/.test(getPreceding(2).folded) ||
       /n't (think|believe|say)/.test(getPreceding(4).folded))
   const following = slicePhrase(utterance, endIndex, endIndex + 5)
-  const isRecalled = findCues(following, RECALL_CUES).some((match) => match.startIndex <= 2)
+  const isRecalled =
+    hasCue(following, DATED_CUES) ||
+    findCues(following, RECALL_CUES).some((match) => match.startIndex <= 2)
   const isAboutMinutes = /محضر|minutes/.test(following.folded)
   return (
     !isNegated &&

@@ -107,7 +107,7 @@ export function startsName(candidate: NameCandidate, { givenKeys }: KnownNames):
     (!word.startsWith('ال') || AMBIGUOUS_NAMES.has(word) || isIntroduced)
   if (isFunctionWord(word)) {
     const isSpelledAsName =
-      /^(علي|منى|هناء|بهاء|Will)$/.test(spelling) && followingWords[0] !== 'you'
+      /^(علي|علياء?|منى|[اآ]لاء|هناء|بهاء|Will)$/.test(spelling) && followingWords[0] !== 'you'
     const isExpected =
       sentence.isRollCall || (isKnown && (isIntroduced || followingWords.length > 0))
     return (
@@ -116,7 +116,11 @@ export function startsName(candidate: NameCandidate, { givenKeys }: KnownNames):
     )
   }
   if (!hasNameCase(candidate)) return false
-  if (isKnown) return true
+  if (
+    isKnown ||
+    (AMBIGUOUS_NAMES.has(word) && /^[يت](تولي|مسك|تكفل)$/.test(followingWords[0] ?? ''))
+  )
+    return true
   if (AMBIGUOUS_NAMES.has(word) && (isIntroduced || (sentence.isRollCall && canBeName(word))))
     return true
   const isSlotPossible = sentence.isRollCall || isIntroduced || precedingWords.length <= 2

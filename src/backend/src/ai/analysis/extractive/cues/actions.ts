@@ -29,14 +29,14 @@ export const ASSIGNMENT_CUES = compileCues(`
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
-  *(خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
+  *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|مع|يم) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @"
+  "(عند|على|مع|يم) @, ^(ي|ت)___* @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @"
 )
 
 /** The task starts with the last word of the cue. */
@@ -44,7 +44,7 @@ export const FUTURE_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*)
 `)
 export const PRESENT_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
+  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ can {you|we|i|tell|say|see|confirm|correct|explain} *, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
 `)
 /** In formal Arabic the verb precedes its subject. */
 export const VERB_FIRST_TASK_CUES = compileCues(
@@ -52,9 +52,9 @@ export const VERB_FIRST_TASK_CUES = compileCues(
 )
 
 export const REQUEST_CUES = compileCues(`
-  [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, [لو|إذا] ممكن, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, أباك, أريدج, نبيك, نبغاك, أريدك, (أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
-  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i ask you to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
+  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|leave), if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
 `)
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
@@ -73,15 +73,15 @@ export const THANKS_CUES = compileCues(
 
 /** Words with which a person takes on a task. */
 export const UNDERTAKING_CUES = compileCues(`
-  أبشر[ي|وا], ^حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
+  أبشر[ي|وا], ^[سامع*] حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
   will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
-  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد|إشطا|قشطة|مريقل|وخا|إي نعم|طيب|ولا يهمك)
+  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما كاش مشكل|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد|إشطا|قشطة|مريقل|وخا|إي نعم|طيب|ولا يهمك)
   ^(yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
-  (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
+  better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
   i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
 `)
 
@@ -94,7 +94,7 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
   (i'll|i [myself] will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع*|سابق*|ساد*|سائ*} سأ___*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) *
+  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) *
 `)
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
@@ -109,7 +109,7 @@ export const UNOWNED_TASK_CUES = compileCues(`
 /** An instruction to record the task that was just stated. */
 export const RECORD_TASK_CUES = compileCues(`
   *(سجل|كتب|حط|قيد|ضيف|دون|درج)* ... (مهمة|كمهمة|تكليف[ا]|كتكليف|[بال|فال|ال]مهام|التكليفات|المطلوب|أكشن|action|task)
-  (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task), that's an action, (open|unassigned) action, ^action [item|point]
+  (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task|a job), that's an action, (open|unassigned) action, ^action [item|point]
   *(ثبت|سجل|كتب|قيد)*ها (بالمحضر|في المحضر|في التكاليف), [ا](ثبت|سجل|كتب|قيد|دون)(وها|يها)$, [على أن] (تسمى|تحدد|يحدد|يسمى) ... لاحقا, [we'll|we will] (find|assign|sort out) (an|the) owner, (بدون|بلا|من غير) (مسؤول|أونر|owner|assignee), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
 `)
 export const OBLIGATION_CUES = compileCues(`
@@ -176,7 +176,7 @@ export const PERSONAL_CUES = compileCues(
 export const TASK_WORDS = `
   تحديث تجهيز إعداد يعد كتابة رفع إرسال يبعث يطرش يدز يصيفط مراجعة مخاطبة مراسلة تواصل حجز يجمع حصر جرد إحصاء تصليح إصلاح ترجمة صياغة
   متابعة تنسيق تسليم طباعة توزيع تعميم تعديل فحص تصوير تعليق نشر شراء تركيب تغيير استبدال ترتيب تحضير إبلاغ اتصال يتصل تأكد تحقق تدقيق
-  تنظيم تصميم توثيق يسوي تجديد أرشفة استكمال يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
+  تنظيم تصميم توثيق يسوي تجديد أرشفة مقارنة استكمال يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
   send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
   order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
   finalise finalize investigate sign mail follow escalate upload document report

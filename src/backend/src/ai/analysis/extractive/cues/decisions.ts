@@ -5,7 +5,7 @@ import { BODY, CONCLUSION, NO_OBJECTION } from './discourse.ts'
 /** The first person plural of the imperfect, with the future markers of each dialect. */
 const WE = '[راح|رح|غادي|باش|سوف] [س|ب|ه|ح|م|غ|غا|ك]ن'
 const RULING_VERB = defineChoice(`
-  [ي|ت]قرر[ت], [ي|ت]وافق[ت], (أوصى|أوصت|يوصي|توصي), (ا|ي|ت)عتمد[ت], (أ|ي|ت)قر[ت], [ي|ت]صادق[ت], (ا|ي|ت)تفق[ت], [ي|ت]رفض[ت], [ي|ت]فوض[ت], ارتأ(ى|ت)
+  [ي|ت]قرر[ت], [ي|ت]وافق[ت], (أوصى|أوصت|يوصي|توصي), (ا|ي|ت)عتمد[ت], (أ|ي|ت)قر[ت], [ي|ت]صادق[ت], صدقت, (ا|ي|ت)تفق[ت], [ي|ت]رفض[ت], [ي|ت]فوض[ت], ارتأ(ى|ت)
   (بي|بت|كي|كت)(قرر|وافق|وصي|عتمد|صادق|رفض), (انتهى|انتهت|خلص|خلصت), صوت[ت], (أجاز|أجمع|اختار|استبعد|أيد|فوض|أجل|أرجأ|استقر|حسم|أمن)[ت], (ي|ت)(جيز|ؤيد|ستبعد|ؤجل|رجئ|قبل|رشح), قبلت
 `)
 const RULED =
@@ -13,6 +13,15 @@ const RULED =
 const RULES =
   '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|recommend|authorise|authorize|appoint|award|confirm)[s]'
 const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
+
+const OBJECTION_CALL = defineChoice(`
+  (حد|حدا|أحد|في|فيه|أكو|زول|شي حد|فما) [عنده|عندو] (معترض|اعتراض|مانع)
+  any (objection*|pushback|dissent), (anyone|anybody) [got a|have a] (problem [with that]|object*|against|disagree*|opposed)
+`)
+export const OBJECTION_CALL_CUES = compileCues(OBJECTION_CALL)
+export const NONE_CUES = compileCues(
+  '^(no|none|nope|nobody|no one|done|لا|لأ|ماكو|مفيش|محد|ما (حدا|في|كاين))$, ^أبدا'
+)
 
 /** Cues that open the statement of a decision. */
 export const RULING_CUES = compileCues(`
@@ -24,7 +33,7 @@ export const RULING_CUES = compileCues(`
   (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), ^(resolved|agreed|decided) (that|to)
   (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
   تافقنا, (حصلت|صدرت) الموافقة, (متفقين|متفاهمين) ${WE}__*, ${BODY} ([ب](ي|ت)نسب|(ي|ت)رى), (ي|ت)(نسب|رى) ${BODY}, ${CONCLUSION} ${WE}(ثبت|لغي|وقف|ؤجل|أجل|مدد|قبل|ختار|ستبعد)*
-  وقع (اختيار*|الاختيار), فوضنا, أجمعنا, أجزنا, ارتأينا, (خلصنا|انتهينا|توصلنا) [إذن] إلى, (رسى|رسا|استقر) (الأمر|الاختيار|العطاء), انعقد (الرأي|الإجماع), ^(أقر|اعتمد|أجيز|يقر|يجاز|يصادق)[ت] {على}
+  وقع (اختيار*|الاختيار), فوضنا, أجمعنا, أجزنا, ارتأينا, (خلصنا|انتهينا|توصلنا) [إذن] إلى, (رسى|رسا|استقر) (الأمر|الاختيار|العطاء), انعقد (الرأي|الإجماع), ^(يقر|يجاز|يصادق) {على}, ^(أقر|اعتمد|أجيز) (المقترح|الاقتراح|القرار)
   (we have|we've got|there's|there is|we've reached) [a] (consensus|agreement|deal), (we've|we have) (landed on|zeroed in on|finalised|finalized|shortlisted|chosen|opted|picked|selected), (we|we're|we are|${BODY} [is|are]) (content|minded) to, ${BODY} (is|are) happy (to|with|for)
   (we've|we have) (come to|reached) (an|a) (agreement|decision)
 `)
@@ -35,24 +44,28 @@ export const CLOSURE_CUES = compileCues(`
   (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|deferred|endorsed|defeated), that's (final|a decision|the decision|our decision)
   (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, consider (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried)$, ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
   (هذا|هاد|ده|هيدا) (فاينل|final), (هذا|هاد|ده|هيدا) رأي ${BODY}, (^|من * )approved$, (got|have|has|gets|give it) (the|a) (green light|go ahead)
-  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|ب*|مع) {كذا|كده|كدا|هيك|جذي|هيج|هكا|هالأساس}, يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
+  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|<ب*>|مع) {كذا|كده|كدا|هيك|جذي|هيج|هكا|هالأساس}, يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
   (we're|we are) (going (with|ahead|for)|approving|rejecting|adopting|finalising|finalizing|selecting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|proceed with|move (forward|ahead) with|stick with|settle on|approve|adopt) {that|it}, (we'll|we will) go for {that|it}
   (^|و)(هذا|هاد|ده|هيدا) القرار$, (نال|حاز|حظي)[ت] [على] [ب]موافقة, (عدى|عدت|مر|مرت|مشى|مشت) بال(إجماع|أغلبية), (is|are) (refused|granted|selected|shortlisted|appointed|elected), it's a (yes|go), good to go
+  (ما|مفيش|مافي|ماكو|بدون|بلا) [في|فيها|بيها] (نقاش|رجعة|كلام تاني)$, وانتهينا$, صار قرار$, end of (discussion|story)$
+  it is fixed
 `)
 
 /** Formulas with which a meeting adopts what was just said. */
 export const ADOPTION_CUES = compileCues(`
   ${NO_OBJECTION}, توكلنا على الله, على (بركة|خيرة) الله, هو كذلك, فليكن, ليكن, ${WE}مشي[و|وا|ها|ه] [على] (كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا|عليه[ا]|فيه[ا]|بيه[ا]|هالأساس)
   (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, ^[*] [*] [*] [*] [*] صار$
-  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in,  done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^(sold|deal) {with|is|in|to|for}
-  (الكل|كلنا|الجميع|كلهم|كلكم) (راضي*|يؤيد*|على), [ف]ليثبت, (حد|حدا|أحد|في|فيه|أكو) (معترض|اعتراض|عنده اعتراض) (لا|لأ|ماكو), (خلص|خلاص|صافي) (مشيت|مشت|مشي|تم)$
+  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in,  done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^[مفيش مشكلة] (sold|deal) {with|is|in|to|for}
+  (الكل|كلنا|الجميع|كلهم|كلكم) (راضي*|يؤيد*|على), [ف]ليثبت,  (خلص|خلاص|صافي) (مشيت|مشت|مشي|تم)$
   (محل|موضع) (اتفاق|إجماع), أجيز$, (ما في|مافي|ماكو|مفيش) (زول|حد|حدا|أحد) (معترض|ضد), (كلنا|الكل) (أوكي|ok|okay|تمام|معاك|معك|وياك), (الناس|الجماعة) (الكل|كلها|كلهم) (موافق|متفق|متفاهم)*, متفاهمين
   (lock|locking) (it|that) in, (that's|it's) (a go|unanimous|sorted|locked), (that|which) settles (it|that), (all|everyone|everybody) (agree[s|d]|(is|are) (fine|okay|ok|good|aligned|happy)), we're aligned, (let's|we'll) (run|proceed) with (that|it)
+  توكل(ي|وا) على الله, مشي الحال, ${OBJECTION_CALL} (لا|لأ|ماكو|أبدا|ما (حدا|في|كاين)|مفيش|محد|no|none|nobody)
+  [ونحن] نقبل(ه|ها|بذلك)$
 `)
 
 /** Agreement that adopts only an explicit proposal. */
 export const ASSENT_CUES = compileCues(`
-  موافق[ة|ين|ون], متفق[ة|ين|ون], (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام|كلامك) (حلو|ممتاز|زين|وجيه|سديد|معقول|سليم|كويس|منيح|مزيان|طيب|جيد|صح|مظبوط|منطقي)[ة], خوش (فكرة|حجي|رأي), ^[تمام|طيب|ماشي|إي|إيه|زين] (خلاص|خلص|صافي|واخا|صار), ماشي الحال, نعم الرأي, ^(منيح|ممتاز|معقول|مناسب|حلو)[ة]
+  موافق[ة|ين|ون], متفق[ة|ين|ون], (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام|كلامك) (حلو|ممتاز|زين|وجيه|سديد|معقول|سليم|كويس|منيح|مزيان|طيب|جيد|صح|مظبوط|منطقي)[ة], خوش (فكرة|حجي|رأي), ^[تمام|طيب|ماشي|إي|إيه|زين] (خلاص|خلص|صافي|واخا|صار), ماشي الحال, داكور[دو], نعم الرأي, ^(منيح|ممتاز|معقول|مناسب|حلو)[ة]
   ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us), (fine|good|happy|okay|ok) with (that|it), same here, (i|we) agree$
 `)
 
@@ -61,13 +74,14 @@ export const PRAISE_CUES = compileCues(`
   تمام, ماشي, زين, خوش, منيح[ة], باهي, مزيان, ممتاز[ة], عظيم, حلو[ة], أحسن, الفل, عال, مظبوط, مضبوط, معقول, مناسب, في محله, (الكل|كلنا|الجميع), تم, أوكي, موافقين
   perfect, brilliant, excellent, lovely, great, love (it|that), like (it|that), hear hear, fine, sensible, absolutely, definitely, (everyone|everybody), done
 `)
+export const DESCRIPTION_CUES = compileCues("^(it's|it is|that's|that is|they're|it was|كان[ت])")
 export const RESERVATION_CUES = compileCues(
   'بس, لكن, ولكن, إلا أن*, غير أن*, أما, بعدين, لاحقا, but, though, however, except, later, would'
 )
 
 export const MOTION_CUES = compileCues(`
   [أ|ن|ب|بن|كن]قترح, اقتراحي, مقترحي, عندي (اقتراح|مقترح|فكرة), (المقترح|الاقتراح) [هو], نصوت[و] على, التصويت على, [أ|ن]طرح ... للتصويت, (i'm|i am|we're) (asking for|proposing|requesting)
-  i [would|will] (propose|move|suggest|recommend) [that] [we], i'd [like to] (propose|move|suggest|recommend) [that] [we], (my|the) (proposal|suggestion|motion) is [that|to] [we], (can|may) i (suggest|propose) [that] [we]
+  (i|i'll) [would|will] (propose|move {on|to}|suggest|recommend) [that] [we], i'd [like to] (propose|move|suggest|recommend) [that] [we], (my|the) (proposal|suggestion|motion) is [that|to] [we], (can|may) i (suggest|propose) [that] [we]
 `)
 
 export const PROPOSAL_CUES = compileCues(`
@@ -87,6 +101,7 @@ export const COURSE_OF_ACTION_CUES = compileCues(`
   (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say|keep in mind|think|try|not forget}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {*ed|*n't|lost|went|spent|made|took|saw|have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
   ${CONCLUSION} {عندنا|علينا|معانا|كلنا|إحنا} ___*نا, {منطق*|مناسب*|مناقش*|منافس*} (من|هن|حن|سن)___*(ه|ها|هم|هن), (باش|راح|رح|غادي) ن__*
   ^we (grant|keep|drop|cancel|close|buy|hire|extend|refuse|postpone|raise|cut|move|switch|stop), (goes|go) ahead
+  (خلاص|خلص|صافي|عيل|لعد|أجل|إمالا|لكان) ... {يعني|يمكن|يعطيك*|تمام|ترى|تفضل*|نتيج*|نفس*} [ب|ه|ح](ي|ت|ن)___*
 `)
 
 export const SUMMING_UP_CUES = compileCues(
@@ -95,7 +110,7 @@ export const SUMMING_UP_CUES = compileCues(
 
 /** The stronger members of `CONCLUSION_CUES` and `COURSE_OF_ACTION_CUES`. */
 export const FINALITY_CUES = compileCues(
-  'خلاص, خلص, صافي, عيل, لعد, ^[*] (أجل|يبقى), that settles it'
+  'خلاص, خلص, صافي, عيل, لعد, ^[*] [*] (أجل|يبقى|إمالا|مالا|لكان), that settles it'
 )
 export const COMMITMENT_CUES = compileCues(`
   ^{هنا*|سنة|سنين|سنوات|حنا} (هن|حن|سن|غن)___*, ^(باش|راح|رح|غادي) ن__*, (س|ه|ح)يتم, ^(ي|ت)(منع|ؤجل|لغى|ستبعد|منح|خصص|حال), [ف]ل(ي|ت)كن
@@ -106,6 +121,8 @@ export const DECISION_WORD_CUES = compileCues(`
   approved, final, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
   ^${BODY} {الجاي*|القادم*} (___*ت|[ب](ي|ت)___*), (اختيار|رأي)نا, [بال]إجماع, بالأغلبية, consensus, unanimous[ly], sign[ed|ing] off, (lock|locking) in, greenlit
   ^{(حصل|اطلع|اشتغل|لف|مر|عدي|تعود|رد|دور|تكلم|حكي|صرف|عثر|كن|إحن|عند|عد|بد|خلي|خلو|كل|قدر|حاول|جرب|بدأ|بدي|قعد)*} ___*نا (على|ن___*), (انحسم|محسوم|حسم)[ت|ة], انتهينا$, انتهى (الموضوع|الأمر|النقاش), صار معلوم, green light, aligned on, consider ... (approved|agreed|settled)
+  ^(أقر|اعتمد|أجيز)[ت] {على}, مقصى, ^(اكتب|سجل)(ي|وا)
+  ^[ف]لي(دون|ثبت|سجل)
 `)
 
 /** The decision itself is in the next sentence. */
@@ -114,7 +131,7 @@ export const ANNOUNCEMENT_CUES = compileCues(`
 `)
 
 export const SECOND_THOUGHT_CUES = compileCues(`
-  ^(لحظة|استنى|استنوا|ثانية|دقيقة|أوه|عفوا|مهلا), نسيت, نسينا, فاتني, فاتنا, راحت عن بالي, (معك|معاك|عندك)[ي] [ال]حق, ^(صادق|صادقة|صدقت|صج), بدل, بدلا, بدال, تصحيح, أستدرك
+  ^(لحظة|استنى|استنوا|ثانية|دقيقة|أوه|عفوا|مهلا), لا (خلاص|خلص|أجل|عيل|لعد|صافي), هونا, نسيت, نسينا, فاتني, فاتنا, راحت عن بالي, (معك|معاك|عندك)[ي] [ال]حق, ^(صادق|صادقة|صدقت|صج), بدل, بدلا, بدال, تصحيح, أستدرك
   ^(wait|hang on|hold on|oh|actually), i forgot, good (catch|point), you're right, correction, instead, in that case
 `)
 
@@ -123,8 +140,8 @@ export const REJECTION_CUES = compileCues(`
 `)
 
 export const OBJECTION_CUES = compileCues(`
-  ^لا {بأس|مانع|اعتراض|أرى|يوجد|خلاف}, ما (ينفع*|يصير|بيصير|بيزبط|نقدر|فينا|أتفق|أوافق|أظن|أعتقد|يمكنش), مينفعش, (مش|مو|مب|غير|ماني|لست) (موافق|مقتنع|وقت|مناسب|ممكن)*, لا (أوافق|أتفق|يمكن*|يسعنا|نستطيع|أؤيد|نؤيد), سابق[ة] لأوان*, محد ثنى, صعب[ة], مستحيل, [أ|ب|كن]سحب[ت] (الاقتراح|اقتراحي|كلامي), سيبك, انس(ى|وا)*
-  ^no {objection*|argument*|problem|dissent|worries|corrections|one}, (don't|do not) (think|agree), disagree, won't work, can't, forget it, withdraw*, not (now|today|this|yet), never mind, rather not, no seconder, so no$, too (expensive|late|risky|soon)
+  ^لا {خلاص|خلص|أجل|عيل|لعد|صافي|بأس|مانع|اعتراض|أرى|يوجد|خلاف}, ما (ينفع*|يصير|بيصير|بيزبط|نقدر|فينا|أتفق|أوافق|أظن|أعتقد|يمكنش), مينفعش, (مش|مو|مب|غير|ماني|لست) (موافق|مقتنع|وقت|مناسب|ممكن)*, لا (أوافق|أتفق|يمكن*|يسعنا|نستطيع|أؤيد|نؤيد), سابق[ة] لأوان*, محد ثنى, صعب[ة], مستحيل, [أ|ب|كن]سحب[ت] (الاقتراح|اقتراحي|كلامي), سيبك, بلاها, بلاش, ولا كأني, انس(ى|وا)*
+  ^no {objection*|argument*|problem|dissent|worries|corrections|one}, (don't|do not) (think|agree), disagree, won't work, can't, forget it, withdraw*, not (now|today|this|yet), never mind, rather not, no seconder, lapses, ما [ب]تزبط, لسه بدري, better not, so no$, too (expensive|late|risky|soon)
 `)
 
 /** Steps of the meeting itself, which are not decisions. */
@@ -137,7 +154,7 @@ export const REVERSAL_CUES = compileCues(`
   (نرجع|نتراجع|نعدل|رجعنا|تراجعنا|أتراجع|أرجع|منرجع|منتراجع|نتراجعو|نرجعو|العدول|يعدل|تعدل|عدلنا|الرجوع) [${BODY}] (عن|في|على) (كلام*|قرار*|القرار|اللي|ما|ذلك|توصيت*|التوصية|اتفاق*) [الأول*|السابق*|قلناه]
   *(لغي|لغاء|لغى|سحب|شطب|نسى|نسوا|نسو|نقض|نغير|عدل|صحح|بدل)* [${BODY}] (القرار|قرار*|كلام*|الكلام|التوصية|توصيت*|التوجيه|اتفاق*|الاتفاق|(اللي|ما) (قل|اتفق|قرر|حكي)*) [الأول*|السابق*|عليه], (القرار|الكلام|كلامنا|قرارنا|التوصية) [الأول*|السابق*] (ملغ*|لاغ*), (بدل|بدلا من|عوض|خلافا ل*) (القرار|قرار*|اللي|ما (قل|اتفق|قرر)*), نعيد النظر
   (scratch|scrap|forget|strike|ignore|disregard|cancel) (that|what (i|we) [just] (said|agreed|decided)) [earlier], (rescind|revok|overturn|supersed)*, (revers*|undo) (that|the|our|my), chang* (of plan[s]|(my|our) mind[s]), take (that|it) back, on second thought[s], (earlier|previous|first) (decision|resolution), after all$, go[ing] back on
-  (كنسل|الغ|انس|اشطب|امسح)(وا|و) [هال*|الكلام|اللي] [هذا|ده|دا]
+  (كنسل|الغ|انس|اشطب|امسح|شيل|شل)(وا|و) [هال*|الكلام|اللي] [هذا|ده|دا]
   (رجعت|رجعنا|تراجعت) (في|عن|ب) كلام*, (رجعت|رجعنا) بكلام*, (غيرت|غيرنا|بدلت|بدلنا) (رأي*|الرأي), (بلاش|انسوا|انسى|خلوا عنكم|سيبكم من) (اللي|الكلام), ^(scratch|scrap|forget) {it}, i stand corrected, let me (reverse|walk) (that|myself), (withdraw|retract) (that|the|our) (decision|resolution|approval)
 `)
 
@@ -155,7 +172,7 @@ export const OUTCOME_CUES: [Outcome, RegExp][] = [
 ]
 
 export const VOTE_CALL_CUES = compileCues(`
-  نصوت*, [ال|لل]تصويت, يرفع (يده|إيده|يدو|إيدو), (those|all) in (favour|favor), show of hands, (a|the) vote, ^[i] second[ed] [that|it]$, any (against|opposed|abstentions)
+  نصوت*, [ال|لل]تصويت, (من|مين|منو|شكون) (يؤيد|موافق|مع[اها|ها]), يرفع (يده|إيده|يدو|إيدو), (those|all) in (favour|favor), show of hands, (a|the) vote, ^[i] second[ed] [that|it]$, any (against|opposed|abstentions)
 `)
 export const VOTE_COUNT_CUES = {
   forCount: compileCues(

@@ -54,8 +54,14 @@ export const HEDGE_CUES = compileCues(`
 export const RECALL_CUES = compileCues(`
   (اجتماع*|الاجتماع|بالاجتماع|جلست*|الجلسة|بالجلسة|المرة|السنة|العام|الشهر|الأسبوع|الفصل|الترم|الدورة|دورت*|الجولة|اللقاء|الربع) (ال(ماضي|سابق|فائت|فايت|منصرم)[ة]|(اللي|الي|لي) (فات|راح|طاف|داز|قبل)*|الفات[ت])
   سابقا, سبق (أن|وأن|و*), من (زمان|سنة|سنتين|شهر|شهرين), قبل (سنة|سنتين|شهر|شهرين|عام|عامين|فترة|كده), وقتها, حينها, آنذاك, يومها, [ت|ب|بت|كت]تذكر(ون|وا|و|ين), فاكر[ين|ة], [أ]ذكركم, للتذكير, عقلتو, كما تعلمون, كنا قد, كان[ت] [${BODY}] قد
-  last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter), (previous|earlier) (meeting|session), back in, ago, previously, originally, at the time, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
+  last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter), (previous|earlier) (meeting|session), back in, ago, previously, originally, at the time, (was|were) supposed to, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
   ^العام {القادم|المقبل|الجاي|الدراسي|المالي}, ${BODY} السابق[ة]
+  عملول, عامنول, [ال]عام [ال]أول, عام اللي فات
+  في (اجتماع|جلسة|دورة) {اليوم|النهاردة}, في ال(دورة|جلسة|جولة) ال{حالية}*, at (the|our) * meeting
+`)
+/** "Voted in 2023": a date right after the verb says when something was decided. */
+export const DATED_CUES = compileCues(`
+  ^[that|it|this] (in|في|سنة|عام) (19__|20__|january|february|march|april|may|june|july|august|september|october|november|december)
 `)
 export const REPORT_CUES = compileCues(`
   [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, قال[ت|وا], سمعت, سمعنا, إشاعة
@@ -63,7 +69,7 @@ export const REPORT_CUES = compileCues(`
 `)
 export const QUESTION_CUES = compileCues(`
   ^(هل|واش|متى|إمتى|إيمتى|وقتاش|شوكت|ليش|ليه|لماذا|علاش|كيف|إزاي|شلون|كيفاش|وين|فين|أين|مين|منو|شكون|وش|شو|إيش|شنو|ماذا|كم|قديش|شحال|شكد|شكثر|بكام)
-  ^(هو|مش|مو) (إحنا|أنت|أنتو), أليس*, (ولا|أم|لو|أو) (لا|لأ|لسه|لسا|بعد|بعدنا|إيه|شو|مازال)$, ولا أنا, مش كده$
+  ^[*] (هو|مش|مو|مب) (إحنا|أنت|أنتو|أنتم|كنا), ^يعني (قرر|اتفق|وافق|اعتمد)(وا|تو|توا|تم), أليس*, (ولا|أم|لو|أو) (لا|لأ|لسه|لسا|لسع|بعد*|إيه|شو|شنو|وش|كيف|مازال|عاد*)$, ولا (أنا|ده|هذا), لو (آني|أنا) غلطان*, or not$, ^is it true, مش كده$
   ^[wait|sorry] {(can|may) i take it} (did|didn't|do|does|have|haven't|has|are|aren't|is|isn't|was|wasn't|were|should|shall|can|could|would|will) (we|you|they|it|that|this|there|i|he|she|anyone|anybody|everyone|everybody|@)
   ^(did|does|has|is|was|are) the, ^[wait|sorry] (what {we|i}|what's|who|who's|whose|why|how|where|which {is|means}|when (did|do|is|will|can)), or (did|was|am|have) (i|we|that), (didn't|haven't|hadn't|weren't|did|have) we$
 `)
@@ -93,5 +99,9 @@ export const TURN_START_CUES = compileCues(`
 `)
 /** A cue after one of these is its object, and opens no clause. */
 export const GOVERNING_CUES = compileCues(
-  '(على|مع|عند|بدل|ل|ب|هو|هي|to|at|for|with|on|in|that|is|as)$'
+  '(على|مع|عند|بدل|ل|ب|هو|هي|*ك|شكرا|تسلم*|to|at|for|with|on|in|that|is|as)$'
+)
+
+export const RECAP_CUES = compileCues(
+  '(أ|ن|ب|من)لخص*, نلم, للتلخيص, للتأكيد, نراجع اللي, recap*, to (sum up|summarise|summarize), just to confirm'
 )

@@ -15,24 +15,27 @@ const ENGLISH_LINK =
 /** The topic follows the cue. */
 export const TOPIC_CUES = compileCues(`
   (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|اللي (بعد|عقب|ورا)*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
-  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا|أعمالنا|اجتماعنا|جلستنا] <ب*|ل*>
+  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح|فوت)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا|أعمالنا|اجتماعنا|جلستنا] <ب*|ل*>
   ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^(باقي|بقي|فاضل|ضل|ظل) [عندنا|لنا|عنا] ${ITEM}
   [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, ^(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
   (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to [number ${NUMBER}], (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
   ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نمشي (لي|ل|إلى) موضوع,  (switching|shifting) [gears] to, ^now for
-  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|تعدى|تعداو|تحول)[و|وا] [الآن|توا] <ل*>
+  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|فوت|تعدى|تعداو|تحول)[و|وا] [الآن|توا] <ل*>
   top of the agenda [is], moving (along|right along), ^to the (question|matter) of, (one|the) (remaining|other|last) (matter|item) is, that leaves, ^(next|now) we have, let's (take up|get into|go to|jump to|dive into)
+  (فين|وين|أين) وصلنا (في|ب), ^خلونا في, where are we (on|with)
 `)
 /** «نقدر نبدأ بشعبة واحدة» starts a piece of work, not a topic. */
 export const MODAL_CUES = compileCues(
   '([ب|م]نقدر*|ممكن|فينا|لازم|يمكن|أن|قبل ما|بعد ما|لما|لو|إذا|حتى|عشان|can|could|might|if|when|until)$'
 )
-export const OTHER_BUSINESS_CUES = compileCues('ما يستجد [من] [أعمال], any other business, aob')
+export const OTHER_BUSINESS_CUES = compileCues(
+  'ما يستجد [من] [أعمال], any (other|general) business, aob'
+)
 
 const NEXT = '(ال(قادم|مقبل|جاي|ياي|تالي|ماجي)[ة]|اللي (جاي[ة]|بعد*))'
 export const NEXT_MEETING_CUES = compileCues(`
   [ال|لل](اجتماع|جلسة|جلست|لقاء|لقاؤ|لقائ|لقا|دورة|دورت|جولة|جولت|موعد|ميتنج|ميتنغ|meeting|sync|قعدة|إحاطة)[نا] ${NEXT}, [س|ب|ه|ح|م|غ]ن(لتقي|جتمع|تقابل|تلاقى|تلاقا|شوفكم)[و|وا], موعدنا, (اجتماع|جلسة) [ال]متابعة, (يجتمع|تجتمع|ينعقد|تنعقد) (المجلس|اللجنة)
-  date of the next, back here, same time (next|on|in), (تعقد|يعقد) (الجلسة|الاجتماع), (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
+  date of the next, we're (back|next together), أشوفكم, [ب|م]نرجع (نقعد|نجلس), back here, same time (next|on|in), (تعقد|يعقد) (الجلسة|الاجتماع), (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
 `)
 
 const PLACE = defineChoice(`
