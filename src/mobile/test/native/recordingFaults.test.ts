@@ -162,10 +162,12 @@ describe('recording on Android', () => {
 })
 
 describe('joinSegments', () => {
+  const getSegmentPath = (index) => `${DIRECTORY}/segments/part-00000_${10_000 + index}.m4a`
+
   function writeSegments(segmentCount) {
     createPhoneDirectory(`${DIRECTORY}/segments/joining/0`)
     return Array.from({ length: segmentCount }, (_, index) => {
-      writePhoneFile(`${DIRECTORY}/segments/part-00000_${10_000 + index}.m4a`, `[${index}]`)
+      writePhoneFile(getSegmentPath(index), `[${index}]`)
       return index
     })
   }
@@ -174,6 +176,21 @@ describe('joinSegments', () => {
     const { recorder } = createNativeHarness('ios').services
     const expectedBuffers = writeSegments(segmentCount)
     expect((await finishRecording(recorder)).buffers).toEqual(expectedBuffers)
+  })
+
+  test('rejects, instead of reporting no audio, when no closed segment is readable', async () => {
+    const { recorder } = createNativeHarness('ios').services
+    writeSegments(2).forEach((index) => writePhoneFile(getSegmentPath(index), 'corrupt'))
+    await expect(recorder.joinSegments(RECORDING_ID)).rejects.toThrow('None of the 2 segments')
+  })
+
+  test('keeps a segment that it cannot read', async () => {
+    const { recorder } = createNativeHarness('ios').services
+    writeSegments(3)
+    writePhoneFile(getSegmentPath(1), 'corrupt')
+    expect((await finishRecording(recorder)).buffers).toEqual([0, 2])
+    await recorder.removeSegments(RECORDING_ID)
+    expect([...phone.files.keys()]).toContain(`${DIRECTORY}/unreadable/part-00000_10001.m4a`)
   })
 
   test('ignores the output of a join that was killed', async () => {

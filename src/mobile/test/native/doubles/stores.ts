@@ -1,6 +1,7 @@
 import type AsyncStorage from '@react-native-async-storage/async-storage'
 import type * as Sqlite from 'expo-sqlite'
 import type * as Keychain from 'react-native-keychain'
+import type { SqlValue } from '#src/platform/services/storage.ts'
 import { createMemorySqliteDriver } from '../../sqliteDriver.ts'
 import { defineState, phone, type Double } from './phone.ts'
 
@@ -45,7 +46,7 @@ export const sqlite = {
         finalizeAsync: async () => {},
         async executeForRawResultAsync(params: unknown) {
           if (phone.isStorageFull) throw new Error('Error code 13: database or disk is full')
-          const rows = await driver.executeQuery(sql, params)
+          const rows = await driver.executeQuery(sql, params as SqlValue[])
           return { getAllAsync: async () => rows }
         },
       }),

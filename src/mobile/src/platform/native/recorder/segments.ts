@@ -13,16 +13,24 @@ export function getSegmentDirectory(recordingId: string): string {
   return `recordings/${recordingId}/segments`
 }
 
-/** Leaves out the segment that was open when the app was killed, which has no index. */
-async function listReadableSegments(directory: string): Promise<AudioFile[]> {
-  if (!(await exists(toAbsolutePath(directory)))) return []
+/** The segment that was open when the app was killed has no index, so it is unreadable. */
+async function probeSegments(directory: string) {
+  const absolutePath = toAbsolutePath(directory)
+  const fileNames = (await exists(absolutePath)) ? await readdir(absolutePath) : []
   const segments: AudioFile[] = []
-  for (const fileName of (await readdir(toAbsolutePath(directory))).sort()) {
+  const unreadableNames: string[] = []
+  for (const fileName of fileNames.sort()) {
     const path = `${directory}/${fileName}`
     const durationMs = await measureDurationMs(path)
     if (durationMs) segments.push({ path, durationMs })
+    else unreadableNames.push(fileName)
   }
-  return segments
+  // A part has one open segment at most, so more failures mean a decoder fault, not empty audio.
+  const partCount = new Set(fileNames.map((fileName) => fileName.split('_')[0])).size
+  if (segments.length === 0 && fileNames.length > partCount) {
+    throw new Error(`None of the ${fileNames.length} segments in ${directory} is readable.`)
+  }
+  return { segments, unreadableNames }
 }
 
 /** Joins in batches, then joins the batch outputs. Resolves the path of the final output. */
@@ -52,7 +60,7 @@ export async function joinSegments(recordingId: string): Promise<AudioFile | nul
   const segmentDirectory = getSegmentDirectory(recordingId)
   const temporaryDirectory = `${segmentDirectory}/joining`
   await files.remove(temporaryDirectory)
-  const segments = await listReadableSegments(segmentDirectory)
+  const { segments, unreadableNames } = await probeSegments(segmentDirectory)
   if (segments.length === 0) return null
 
   try {
@@ -62,6 +70,13 @@ export async function joinSegments(recordingId: string): Promise<AudioFile | nul
     const expectedMs = segments.reduce((totalMs, segment) => totalMs + segment.durationMs, 0)
     if (durationMs < expectedMs * MIN_JOINED_DURATION_RATIO) {
       throw new Error(`Joined ${durationMs} of ${expectedMs} ms for recording ${recordingId}.`)
+    }
+    // Moved out of the reach of `removeSegments`, since the joined file lacks their audio.
+    for (const name of unreadableNames) {
+      await files.move(
+        `${segmentDirectory}/${name}`,
+        `recordings/${recordingId}/unreadable/${name}`
+      )
     }
     await files.move(joinedPath, path)
     return { path, durationMs }
