@@ -7,7 +7,7 @@ let sqlitePromise: ReturnType<typeof initializeSqlite> | undefined
 export async function createMemorySqliteDriver(fileBytes?: Uint8Array): Promise<SqliteDriver> {
   const sqlite = await (sqlitePromise ??= initializeSqlite())
   const fileName = fileBytes ? `/${crypto.randomUUID()}.sqlite` : ':memory:'
-  if (fileBytes) sqlite.capi.sqlite3_js_posix_create_file(fileName, fileBytes)
+  if (fileBytes) sqlite.capi.sqlite3_js_posix_create_file(fileName, new Uint8Array(fileBytes))
   const connection = new sqlite.oo1.DB(fileName)
   return {
     async executeQuery(sql, params) {

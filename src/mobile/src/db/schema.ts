@@ -213,6 +213,8 @@ export const jobOutbox = sqliteTable('job_outbox', {
   jobId: text(),
   jobKind: text({ enum: ['audio', 'rerun', 'translation'] }),
   request: json<JobRequest>(),
+  /** Server-adjusted. Null for `deleteMedia`. */
+  queuedAtMs: integer(),
 })
 
 /** A recording in progress. A row found at launch is a recording that the app was killed during. */

@@ -35,5 +35,8 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `backup_deferred_records` (\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`id` text NOT NULL,\n\t`entry` text NOT NULL,\n\tPRIMARY KEY(`owner_id`, `kind`, `id`)\n);",
     "CREATE TABLE `backup_refusals` (\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`id` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`error_code` text NOT NULL,\n\tPRIMARY KEY(`owner_id`, `kind`, `id`)\n);",
     "CREATE TABLE `backup_versions` (\n\t`owner_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`id` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\tPRIMARY KEY(`owner_id`, `kind`, `id`)\n);"
+  ],
+  [
+    "ALTER TABLE `job_outbox` ADD `queued_at_ms` integer;"
   ]
 ]

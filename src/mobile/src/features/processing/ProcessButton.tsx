@@ -27,7 +27,9 @@ export function ProcessButton({ recording }: { recording: LocalRecording }) {
   const openPlans = () => navigation.navigate('Plans', { recordingId })
 
   async function processRecording() {
-    if (chargeMin <= remainingMin) return processing.enqueueAudioJob(recordingId)
+    // After an earlier job only the server knows whether this recording is already paid for.
+    const mayBeCharged = status === 'processing' || failReason === 'cancelled'
+    if (chargeMin <= remainingMin || mayBeCharged) return processing.enqueueAudioJob(recordingId)
     void entitlement.refreshValue()
     const isConfirmed = await feedback.requestConfirmation({
       title: t('processing.upgradeTitle'),

@@ -64,16 +64,15 @@ export async function deleteOutboxRow(scope: Scope, row: OutboxRow): Promise<voi
 }
 
 export async function queueJob(scope: Scope, jobKind: JobKind, request: JobRequest): Promise<void> {
-  await scope.orm
-    .insert(jobOutbox)
-    .values({
-      ownerId: scope.ownerId,
-      recordingId: request.recordingId,
-      operation: 'submit',
-      jobId: createId(),
-      jobKind,
-      request,
-    })
+  await scope.orm.insert(jobOutbox).values({
+    ownerId: scope.ownerId,
+    recordingId: request.recordingId,
+    operation: 'submit',
+    jobId: createId(),
+    queuedAtMs: scope.serverAdjustedNowMs,
+    jobKind,
+    request,
+  })
 }
 
 /** A job that was never confirmed is cancelled too, because only its reply may have been lost. */

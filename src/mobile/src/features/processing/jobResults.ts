@@ -6,6 +6,11 @@ import { storeGeneratedEvents } from '#src/features/calendar/repository.ts'
 import { storeGeneratedMinutes, storeTranslatedMinutes } from '#src/features/minutes/repository.ts'
 import type { OutboxRow } from './jobOutbox.ts'
 
+/** A result is stamped with the time of its request, so that it loses to a later edit on another phone. */
+function getResultScope(scope: Scope, row: OutboxRow): Scope {
+  return { ...scope, serverAdjustedNowMs: row.queuedAtMs ?? scope.serverAdjustedNowMs }
+}
+
 async function storeTranscript(
   scope: Scope,
   { recordingId, request }: OutboxRow,
@@ -51,8 +56,10 @@ async function storeAnalysis(scope: Scope, row: OutboxRow, result: JobResult): P
     status: 'ready',
     failReason: null,
   })
-  await storeTranscript(scope, row, result)
-  await saveRecord(scope, 'summary', result.summary)
+
+  const resultScope = getResultScope(scope, row)
+  await storeTranscript(resultScope, row, result)
+  await saveRecord(resultScope, 'summary', result.summary)
 
   const { identity } = createEmptyMinutes({
     ...result.minutes,
@@ -60,12 +67,12 @@ async function storeAnalysis(scope: Scope, row: OutboxRow, result: JobResult): P
     endedAt: end,
     timeZone,
   })
-  await storeGeneratedMinutes(scope, recordingId, {
+  await storeGeneratedMinutes(resultScope, recordingId, {
     ...result.minutes,
     identity: { ...result.minutes.identity, ...identity },
   })
   await storeGeneratedEvents(
-    scope,
+    resultScope,
     recordingId,
     result.events.map((event) =>
       event.kind === 'meeting'
@@ -81,7 +88,7 @@ export async function storeJobResult(
   result: Partial<JobResult>
 ): Promise<void> {
   if (row.request?.minutes && result.minutes)
-    await storeTranslatedMinutes(scope, row.request.minutes, result.minutes)
+    await storeTranslatedMinutes(getResultScope(scope, row), row.request.minutes, result.minutes)
   else await storeAnalysis(scope, row, jobResultSchema.parse(result))
 }
 
@@ -91,6 +98,8 @@ export async function storeAudioJobFailure(
   recordingId: string,
   errorCode: string
 ): Promise<void> {
+  // Another phone has processed the recording meanwhile.
+  if ((await findRecord(scope, 'recording', recordingId))?.status === 'ready') return
   const status =
     errorCode === 'allowance_exceeded' || errorCode === 'cancelled' ? 'recorded' : 'failed'
   await updateRecord(scope, 'recording', recordingId, { status, failReason: errorCode })

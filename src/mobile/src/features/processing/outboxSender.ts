@@ -72,19 +72,22 @@ async function submitJob(context: SenderContext): Promise<void> {
   const { api, database, platform } = core
   const recording = await database.read((scope) => findRecord(scope, 'recording', row.recordingId))
   if (!recording) return void (await advanceRow(context, (scope) => deleteOutboxRow(scope, row)))
+
+  async function reportProgress(progress: JobProgress) {
+    if (!(await database.read((scope) => isOutboxRowCurrent(scope, row))))
+      throw new RowSupersededError()
+    onProgress(progress)
+  }
+
   if (row.jobKind === 'audio') {
     await uploadAudio({
       api,
       files: platform.files,
       recording,
-      async onProgress(fraction) {
-        if (!(await database.read((scope) => isOutboxRowCurrent(scope, row))))
-          throw new RowSupersededError()
-        onProgress({ phase: 'uploading', fraction })
-      },
+      onProgress: (fraction) => reportProgress({ phase: 'uploading', fraction }),
     })
   }
-  onProgress({ phase: 'queued', fraction: 0 })
+  await reportProgress({ phase: 'queued', fraction: 0 })
   await api.requestJson(
     {
       method: 'POST',

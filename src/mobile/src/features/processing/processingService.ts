@@ -75,7 +75,12 @@ export function startProcessing(core: AppCore) {
       const minutesCharged = hasStarted
         ? computeChargeMin(recording.durationSec)
         : recording.minutesCharged
-      await saveRecord(scope, 'recording', { ...recording, status: 'recorded', minutesCharged })
+      await saveRecord(scope, 'recording', {
+        ...recording,
+        status: 'recorded',
+        failReason: 'cancelled',
+        minutesCharged,
+      })
     })
   }
 

@@ -5,6 +5,8 @@ import type { Scope } from '#src/db/database.ts'
 import { captures, recordings } from '#src/db/schema.ts'
 import { addRecording, getRecordingDirectory } from '#src/features/recordings/audioStorage.ts'
 
+const MIN_RECORDING_MS = MIN_RECORDING_SEC * 1000
+
 export type Capture = typeof captures.$inferSelect
 
 export function listCaptures(scope: Scope): Promise<Capture[]> {
@@ -26,7 +28,7 @@ export async function saveCapture(scope: Scope, capture: Capture): Promise<void>
 export async function finalizeCapture(
   core: Pick<AppCore, 'database' | 'platform'>,
   capture: Capture,
-  endedAt?: string
+  stop?: { endedAt: string; elapsedMs: number }
 ): Promise<boolean> {
   const { database, platform } = core
   const { recordingId, createdAt, timeZone, languageHint } = capture
@@ -36,14 +38,17 @@ export async function finalizeCapture(
 
   if (!isStored) {
     const audio = await platform.recorder.joinSegments(recordingId)
-    if (audio && audio.durationMs >= MIN_RECORDING_SEC * 1000) {
+    if (!audio && stop && stop.elapsedMs > 2 * MIN_RECORDING_MS) {
+      throw new Error(`recordingId ${recordingId} has no readable audio after ${stop.elapsedMs} ms`)
+    }
+    if (audio && audio.durationMs >= MIN_RECORDING_MS) {
       const title = capture.title.trim()
       await addRecording(core, {
         id: recordingId,
         title,
         isTitleEdited: title !== '',
         createdAt,
-        endedAt,
+        endedAt: stop?.endedAt,
         timeZone,
         languageHint,
         audio,

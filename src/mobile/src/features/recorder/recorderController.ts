@@ -111,8 +111,8 @@ export function startRecorderController(core: AppCore) {
     try {
       // The segments that were closed earlier are worth saving even if closing the last one fails.
       await platform.recorder.stop().catch(console.warn)
-      if (await finalizeCapture(core, capture, new Date().toISOString()))
-        savedRecordingId = capture.recordingId
+      const stop = { endedAt: new Date().toISOString(), elapsedMs: meterStore.getState().elapsedMs }
+      if (await finalizeCapture(core, capture, stop)) savedRecordingId = capture.recordingId
       if (notice) notices.showNotice(notice)
       if (!savedRecordingId) notices.showDiscardNotice()
     } catch (error) {

@@ -1,0 +1,1 @@
+ALTER TABLE `job_outbox` ADD `queued_at_ms` integer;
