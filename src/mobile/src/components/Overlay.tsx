@@ -1,15 +1,9 @@
 import { getLanguageDirection } from '@tadween/domain/text/direction.ts'
 import type { ReactNode } from 'react'
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native'
+import { KeyboardAvoidingView, Modal, type StyleProp, type ViewStyle } from 'react-native'
+import { useApp } from '#src/app/AppContext.ts'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
-import { useColors } from '#src/theme/theme.ts'
+import { Backdrop } from './Backdrop.tsx'
 import { DirectionView } from './DirectionView.tsx'
 import { layoutStyles } from './Stack.tsx'
 
@@ -22,27 +16,26 @@ interface OverlayProps {
 
 /** A modal with a dimmed backdrop, in the interface's direction. */
 export function Overlay({ label, onClose, style, children }: OverlayProps) {
-  const colors = useColors()
+  const { feedback } = useApp()
   const direction = getLanguageDirection(useLanguage())
+
+  function handleBackPress() {
+    const [confirmation] = feedback.store.getState().confirmations
+    if (confirmation) confirmation.resolve(false)
+    else onClose()
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={handleBackPress}
     >
-      <DirectionView
-        direction={direction}
-        style={[layoutStyles.flexible, { backgroundColor: colors.backdrop }]}
-      >
+      <DirectionView direction={direction} style={layoutStyles.flexible}>
         <KeyboardAvoidingView behavior="padding" style={[layoutStyles.flexible, style]}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
+          <Backdrop onPress={onClose} />
           {children}
         </KeyboardAvoidingView>
       </DirectionView>

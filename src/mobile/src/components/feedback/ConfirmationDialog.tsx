@@ -1,13 +1,15 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native'
 import { createStylesHook } from '#src/theme/theme.ts'
 import { RADII, SPACING } from '#src/theme/tokens.ts'
 import { AppText } from '../AppText.tsx'
 import { Button } from '../Button.tsx'
-import { Overlay } from '../Overlay.tsx'
+import { Backdrop } from '../Backdrop.tsx'
 import { Row } from '../Stack.tsx'
 import type { PendingConfirmation } from './feedback.ts'
 
+/** Not a native modal: iOS drops one that is presented over, or dismissed together with, another. */
 export function ConfirmationDialog({
   title,
   message,
@@ -18,8 +20,20 @@ export function ConfirmationDialog({
 }: PendingConfirmation) {
   const { t } = useTranslation()
   const styles = useStyles()
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    if (Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      resolve(false)
+      return true
+    })
+    return () => subscription.remove()
+  }, [resolve])
+
   return (
-    <Overlay label={title} onClose={() => resolve(false)} style={styles.overlay}>
+    <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
+      <Backdrop onPress={() => resolve(false)} />
       <View style={styles.dialog}>
         <AppText role="heading" variant="heading">
           {title}
@@ -44,12 +58,18 @@ export function ConfirmationDialog({
           />
         </Row>
       </View>
-    </Overlay>
+    </View>
   )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 420,
