@@ -40,11 +40,11 @@ export async function writeAudio(directory: string, ffmpegArguments: string[]): 
 }
 
 export function createSilenceInput(durationSec: number): string[] {
-  return ['-f', 'lavfi', '-i', `anullsrc=r=16000:cl=mono:d=${durationSec}`]
+  return ['-f', 'lavfi', '-i', `anullsrc=r=16000:cl=mono:n=16000:d=${durationSec}`]
 }
 
 /** Each of `inputs` is the FFmpeg arguments of one input. */
 export function joinAudio(directory: string, inputs: string[][]): Promise<string> {
   const filter = `concat=n=${inputs.length}:v=0:a=1`
-  return writeAudio(directory, [...inputs.flat(), '-filter_complex', filter, '-f', 'wav'])
+  return writeAudio(directory, [...inputs.flat(), '-filter_complex', filter, '-f', 'flac'])
 }

@@ -53,8 +53,8 @@ test.each([
     'ar',
     35,
     [
-      { owner: 'محمد', due: '2027-01-09' },
-      { owner: 'مريم', due: '2027-01-08' },
+      { owner: 'محمد', due: '2027-01-07' },
+      { owner: 'يوسف', due: '2027-01-09' },
     ],
   ],
 ])(
@@ -83,12 +83,19 @@ test.each([
 })
 
 test('speech between long silences is timed where it was said, and spelled by the vocabulary', async () => {
-  const speech = ['-t', '8.8', '-i', readSyntheticMeeting('en').path]
+  const speech = ['-t', '7.5', '-i', readSyntheticMeeting('en').path]
   const path = await joinAudio(directory, [createSilenceInput(75), speech, createSilenceInput(30)])
   const { segments } = await processFile(path, { vocabulary: ['Sara', 'David'] })
   expect(Math.abs(segments[0].startMs - 75_000)).toBeLessThan(1000)
-  expect(segments.at(-1).endMs).toBeLessThan(84_500)
+  expect(segments.at(-1).endMs).toBeLessThan(83_000)
   expect(joinSegmentTexts(segments)).toMatch(/^Good morning.*\bSara\b/)
+})
+
+test('a 4-hour recording is transcribed to its last minute', async () => {
+  const speech = ['-t', '4', '-i', readSyntheticMeeting('en').path]
+  const path = await joinAudio(directory, [speech, createSilenceInput(4 * 3600 - 8), speech])
+  const { segments } = await processFile(path)
+  expect(segments.map(({ startMs }) => Math.round(startMs / 1000))).toEqual([0, 4 * 3600 - 4])
 })
 
 describe.skipIf(!DATA_DIRECTORY)('recorded speech', () => {

@@ -62,7 +62,7 @@ async function startStalledDownload() {
 
 test.each([
   ['resumes', false, 60_000],
-  ['starts again if the file has changed', true, 100_000],
+  ['starts again if the file has changed', true, 60_000 + 100_000],
 ])(
   'an interrupted download leaves no model file and %s',
   async (_name, hasChanged, expectedByteCount) => {

@@ -34,6 +34,8 @@ test('keeps recording time across a gap in the timestamps', async () => {
   ])
   const samples = await decodeAudio(path, { startMs: 0, endMs: 14_000 })
   expect(Math.abs(findOnsetMs(samples) - 12_000)).toBeLessThan(50)
+  const samplesFromGap = await decodeAudio(path, { startMs: 5000, endMs: 14_000 })
+  expect(Math.abs(findOnsetMs(samplesFromGap) - 7000)).toBeLessThan(50)
 })
 
 test.each(['adts', 'webm', 'flac'])(

@@ -7,8 +7,8 @@ const TIMEOUT_MS = 120_000
 const PRE_ROLL_MS = 500
 
 /**
- * Decodes a range to 16 kHz mono, or as much of the range as the file holds. Samples follow the
- * packets' timestamps, as players and `measureDurationSec` do, even where those leave a gap.
+ * Decodes as much of `range` as the file holds to 16 kHz mono. Samples follow the packets'
+ * timestamps, as players and `measureDurationSec` do, even where those leave a gap.
  */
 export async function decodeAudio(audioPath: string, range: SourceRange): Promise<Float32Array> {
   const samples = new Float32Array((range.endMs - range.startMs) * SAMPLES_PER_MS)

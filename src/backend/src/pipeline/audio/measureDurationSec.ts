@@ -8,7 +8,8 @@ const TIMEOUT_MS = 60_000
 
 /**
  * Measures the audio from its packets, without decoding them, because the duration in a header may
- * be absent or wrong. Reading stops just past `MAX_AUDIO_SEC`. The result is not rounded.
+ * be absent or wrong. Reading stops just past `MAX_AUDIO_SEC`. The result is not rounded, and is
+ * accurate to one packet.
  */
 export async function measureDurationSec(audioPath: string, signal?: AbortSignal): Promise<number> {
   if ((await stat(audioPath)).size === 0) {

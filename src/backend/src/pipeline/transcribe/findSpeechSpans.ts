@@ -1,11 +1,8 @@
 import type { SourceRange } from '@tadween/domain/primitives.ts'
 import { getDurationMs, shiftRange, splitAtPause } from '#src/ai/speech/ranges.ts'
 import type { SpeechDetector } from '#src/ai/speech/SpeechRecognizer.ts'
-import { decodeAudio } from '../audio/decodeAudio.ts'
-import { listAudioBlocks } from '../audio/listAudioBlocks.ts'
+import { streamAudio } from '../audio/streamAudio.ts'
 
-const BLOCK_MS = 300_000
-const PARALLEL_BLOCK_COUNT = 4
 /** In a noisy room the detector finds no pause, and window packing still needs cut points. */
 const MAX_SPAN_MS = 10_000
 
@@ -19,20 +16,10 @@ export async function findSpeechSpans(
   audioPath: string,
   detectSpeech: SpeechDetector
 ): Promise<SourceRange[]> {
-  const pendingBlocks = await listAudioBlocks(audioPath, BLOCK_MS)
   const spans: SourceRange[] = []
-  while (pendingBlocks.length > 0) {
-    const blocks = await Promise.all(
-      pendingBlocks
-        .splice(0, PARALLEL_BLOCK_COUNT)
-        .map(async (range) => ({ ...range, samples: await decodeAudio(audioPath, range) }))
-    )
-    for (const { startMs, samples } of blocks.filter((block) => block.samples.length > 0)) {
-      const blockSpans = (await detectSpeech(samples)).flatMap((span) =>
-        splitLongSpan(samples, span)
-      )
-      spans.push(...blockSpans.map((span) => shiftRange(span, startMs)))
-    }
+  for await (const { startMs, samples } of streamAudio(audioPath)) {
+    const blockSpans = (await detectSpeech(samples)).flatMap((span) => splitLongSpan(samples, span))
+    spans.push(...blockSpans.map((span) => shiftRange(span, startMs)))
   }
   return spans
 }

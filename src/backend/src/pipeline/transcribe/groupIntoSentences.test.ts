@@ -9,7 +9,7 @@ function listSentences(fragments) {
 
 test.each([
   [['Dr. Hall approved 2.5 million.', 'Is that right?', 'Yes.']],
-  [['حضر د. سالم و أ.د. هند.', 'هل نبدأ؟', 'نعم']],
+  [['حضر د. سالم مع أ.د. هند.', 'هل نبدأ؟', 'نعم']],
   [['We meet at 9 a.m. on Monday.']],
 ])('cuts words and whole windows into %j', (sentences) => {
   const text = sentences.join(' ')
@@ -20,6 +20,19 @@ test.each([
 test('cuts unpunctuated speech at its longest pause', () => {
   const parts = [Array(12).fill('كلمة').join(' '), Array(30).fill('أخرى').join(' ')]
   expect(listSentences(createTimedWords(parts.join(' _ ')))).toEqual(parts)
+})
+
+test('a comma ends a sentence only before a long pause', () => {
+  expect(listSentences(createTimedWords('حضر سالم، _ وهند، _ _ _ _ نبدأ الآن'))).toEqual([
+    'حضر سالم، وهند،',
+    'نبدأ الآن',
+  ])
+})
+
+test('joins a detached conjunction or article to an Arabic word only', () => {
+  expect(listSentences(createTimedWords('حضر هو و يوسف و ال مدير مع ال team'))).toEqual([
+    'حضر هو ويوسف والمدير مع ال team',
+  ])
 })
 
 test('never joins across a long silence or an unclear segment', () => {
@@ -33,7 +46,7 @@ test('never joins across a long silence or an unclear segment', () => {
 })
 
 test('keeps every word in order, in segments of at most 14 seconds', () => {
-  const word = fc.constantFrom('قرار', 'budget', 'نعم،', '_', 'و', 'the', 'في', 'ال', 'done.')
+  const word = fc.constantFrom('قرار', 'budget', 'نعم،', '_', 'the', 'في', 'done.')
   const property = fc.property(fc.array(word, { maxLength: 200, size: 'max' }), (words) => {
     const segments = groupIntoSentences(createTimedWords(words.join(' ')))
     expect(segments.flatMap(({ text }) => text.split(' '))).toEqual(

@@ -3,14 +3,19 @@ import { getDurationMs } from '#src/ai/speech/ranges.ts'
 
 const MAX_SENTENCE_MS = 14_000
 const MAX_PAUSE_MS = 2500
+/** Arabic often joins whole sentences with commas. */
+const MAX_COMMA_PAUSE_MS = 1200
 /** When a long sentence is cut, a comma or a central position is worth a pause of this length. */
 const COMMA_BONUS_MS = 400
 const CENTER_BONUS_MS = 300
 
 /** A full stop after a title or an initial, such as "Dr." or «د.», ends no sentence. */
-const TERMINATOR = String.raw`(?:(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|Eng|St|vs)|(?:^|[\s.])\p{L})\.|[?!؟])`
+const TERMINATOR = String.raw`(?:(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|Eng|St|vs)|(?:^|[\s.])و?\p{L})\.|[?!؟])`
 const SENTENCE_END = new RegExp(`${TERMINATOR}$`, 'u')
+const CLAUSE_END = /[,،؛;]$/
 const SENTENCE_BOUNDARY = new RegExp(String.raw`(?<=${TERMINATOR})(?=\s)`, 'u')
+/** Models often write these as words, but Arabic spelling joins them to the next Arabic word. */
+const DETACHED_PREFIX = /(?<=^| )(و|[وب]?ال|لل) (?=[ء-ي])/g
 
 export function endsSentence({ text }: Segment): boolean {
   return SENTENCE_END.test(text)
@@ -30,7 +35,10 @@ export function splitFragments(
 
 /** `fragments` must not be empty. */
 export function joinFragments(fragments: Segment[]): Segment {
-  const text = fragments.map((fragment) => fragment.text).join(' ')
+  const text = fragments
+    .map((fragment) => fragment.text)
+    .join(' ')
+    .replace(DETACHED_PREFIX, '$1')
   return { ...fragments[0]!, endMs: fragments.at(-1)!.endMs, text }
 }
 
@@ -52,7 +60,7 @@ function limitDuration(fragments: Segment[]): Segment[] {
   const cutScores = fragments.slice(1).map((next, index) => {
     const previous = fragments[index]!
     const position = (index + 1) / fragments.length
-    const commaBonusMs = /[,،؛;]$/.test(previous.text) ? COMMA_BONUS_MS : 0
+    const commaBonusMs = CLAUSE_END.test(previous.text) ? COMMA_BONUS_MS : 0
     return (
       next.startMs - previous.endMs + commaBonusMs + CENTER_BONUS_MS * 4 * position * (1 - position)
     )
@@ -73,6 +81,7 @@ export function groupIntoSentences(fragments: Segment[]): Segment[] {
     (previous, next) =>
       Boolean(previous.isUnclear || next.isUnclear) ||
       endsSentence(previous) ||
-      next.startMs - previous.endMs > MAX_PAUSE_MS
+      next.startMs - previous.endMs >
+        (CLAUSE_END.test(previous.text) ? MAX_COMMA_PAUSE_MS : MAX_PAUSE_MS)
   ).flatMap(limitDuration)
 }

@@ -13,8 +13,8 @@ import { reviewRecognition } from './reviewRecognition.ts'
 
 const MIN_SPLIT_MS = 8000
 /** A window has no long silence, so a gap in its text is skipped speech, noise or music. */
-const MIN_GAP_MS = 4000
-/** Fewer words than this in a gap are what a model makes of noise. */
+const MIN_GAP_MS = 4500
+/** Fewer words than this in a short gap are what a model makes of noise. */
 const MIN_GAP_WORD_COUNT = 4
 
 function findGaps(fragments: Segment[], windowEndMs: number): SourceRange[] {
@@ -29,10 +29,10 @@ function findGaps(fragments: Segment[], windowEndMs: number): SourceRange[] {
 function planRetries(samples: Float32Array, fragments: Segment[]) {
   const range = getFullRange(samples)
   if (fragments[0]?.isUnclear && range.endMs >= MIN_SPLIT_MS) {
-    return { keptFragments: [], ranges: splitAtPause(samples, range), minWordCount: 0 }
+    return { keptFragments: [], ranges: splitAtPause(samples, range) }
   }
   const ranges = fragments.length > 0 ? findGaps(fragments, range.endMs) : []
-  return { keptFragments: fragments, ranges, minWordCount: MIN_GAP_WORD_COUNT }
+  return { keptFragments: fragments, ranges }
 }
 
 /**
@@ -57,11 +57,12 @@ export async function recognizeWithRecovery(
       ranges.map((range) => sliceSamples(windows[index]!, range))
     )
   )
-  return plans.map(({ keptFragments, ranges, minWordCount }) => {
-    const newFragments = ranges.flatMap(({ startMs }) => {
-      const fragments = retryResults.shift()!.map((fragment) => shiftRange(fragment, startMs))
+  return plans.map(({ keptFragments, ranges }) => {
+    const newFragments = ranges.flatMap((range) => {
+      const fragments = retryResults.shift()!.map((fragment) => shiftRange(fragment, range.startMs))
       const wordCount = fragments.flatMap(({ text }) => tokenizeText(text)).length
-      return fragments.filter(({ isUnclear }) => isUnclear || wordCount >= minWordCount)
+      const isShortGap = keptFragments.length > 0 && getDurationMs(range) < MIN_SPLIT_MS
+      return isShortGap && wordCount < MIN_GAP_WORD_COUNT ? [] : fragments
     })
     return [...keptFragments, ...newFragments].sort(
       (first, second) => first.startMs - second.startMs

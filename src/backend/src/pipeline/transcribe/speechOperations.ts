@@ -13,16 +13,13 @@ import {
 } from '#src/ai/speech/transcribeCpp.ts'
 import { createWebRtcDetector } from '#src/ai/speech/webRtcDetector.ts'
 import { loadWhisperRecognizer } from '#src/ai/speech/whisper/WhisperRecognizer.ts'
-import { decodeAudio } from '../audio/decodeAudio.ts'
-import { listAudioBlocks } from '../audio/listAudioBlocks.ts'
+import { streamAudio } from '../audio/streamAudio.ts'
 import type { ChunkRequest } from '../Transcriber.ts'
 import { findSpeechSpans } from './findSpeechSpans.ts'
 import { groupIntoChunks, packWindows } from './packWindows.ts'
 import { recognizeWithRecovery } from './recognizeWithRecovery.ts'
 import { groupIntoSentences } from './groupIntoSentences.ts'
 import { readWindows, toRecordingTime } from './windowAudio.ts'
-
-const SPEAKER_BLOCK_MS = 120_000
 
 interface LoadRequest {
   settingName: ModelSettingName
@@ -41,11 +38,10 @@ export function createSpeechOperations(reportProgress: () => void) {
   let speechDetector: SpeechDetector | undefined
   let speakerDetector: SpeakerDetector
 
-  async function* streamAudio(audioPath: string) {
-    for (const range of await listAudioBlocks(audioPath, SPEAKER_BLOCK_MS)) {
+  async function* streamSamples(audioPath: string) {
+    for await (const { samples } of streamAudio(audioPath)) {
       reportProgress()
-      const samples = await decodeAudio(audioPath, range)
-      if (samples.length > 0) yield samples
+      yield samples
     }
   }
 
@@ -87,6 +83,6 @@ export function createSpeechOperations(reportProgress: () => void) {
       return groupIntoSentences(fragments)
     },
 
-    findSpeakerTurns: (audioPath: string) => speakerDetector(streamAudio(audioPath)),
+    findSpeakerTurns: (audioPath: string) => speakerDetector(streamSamples(audioPath)),
   }
 }
