@@ -4,6 +4,7 @@ import type { Priority } from '@tadween/domain/primitives.ts'
 export interface Candidate {
   /** Indexes into `AnalysisRequest.segments`. A candidate without a valid index is dropped. */
   segmentIndexes: number[]
+  needsReview?: boolean
 }
 
 export interface TextCandidate extends Candidate {
@@ -21,6 +22,8 @@ export interface PointCandidate extends TextCandidate {
 
 export interface PersonCandidate extends Candidate {
   name: string
+  /** The name as spoken with its title, such as «الدكتور ماجد». */
+  titledName?: string
   /** `mentioned` can own an action but is not an attendee. */
   status: AttendanceStatus | 'mentioned'
   office?: 'chair' | 'secretary'

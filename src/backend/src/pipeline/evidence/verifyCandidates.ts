@@ -29,7 +29,6 @@ import { verifyPerson } from './verifyPerson.ts'
 
 export interface Verified extends Candidate {
   sourceRange: SourceRange
-  needsReview?: boolean
 }
 
 export type VerifiedCandidates = ReturnType<typeof verifyCandidates>
@@ -101,10 +100,12 @@ export function verifyCandidates(candidates: Candidates, options: VerificationOp
   const keepField = (value: string | undefined, source: Source) =>
     keepSupportedField(value, source, meetingDate)
 
-  function verifyText({ text }: TextCandidate, source: Source) {
+  function verifyText({ text, needsReview }: TextCandidate, source: Source) {
     if (!isRelatedText(text, source)) return undefined
-    const needsReview = !hasSupportedFacts(text, source, meetingDate) || undefined
-    return { text: text.trim(), needsReview }
+    return {
+      text: text.trim(),
+      needsReview: !hasSupportedFacts(text, source, meetingDate) || needsReview,
+    }
   }
 
   function resolveFutureDate(spokenDate: string | undefined, source: Source) {
@@ -112,7 +113,10 @@ export function verifyCandidates(candidates: Candidates, options: VerificationOp
     return date && date >= meetingDate ? date : undefined
   }
 
-  function verifyValues({ sectionId, values }: SectionValuesCandidate, source: Source) {
+  function verifyValues(
+    { sectionId, values, needsReview }: SectionValuesCandidate,
+    source: Source
+  ) {
     const section = sections.get(sectionId)
     const cells = (section ? listFillableColumns(section) : []).flatMap((column) => {
       const value = verifyCell(column, values[column.key] ?? '', source, meetingDate)
@@ -125,7 +129,7 @@ export function verifyCandidates(candidates: Candidates, options: VerificationOp
     )
     return {
       values: Object.fromEntries(cells.map(({ column, value }) => [column.key, value])),
-      needsReview: hasUnheardChoice || undefined,
+      needsReview: hasUnheardChoice || needsReview,
     }
   }
 

@@ -26,9 +26,10 @@ interface DateRule {
 /** A date spoken without a year is in the past when it is at most this many days ago. */
 const MAX_PAST_DAY_COUNT = 90
 
-const OF = '(OF |WITHIN )*'
+const LINK = '(OF |THE )'
+const LINKS = '(OF |THE |WITHIN )*'
 const DAY = '(NUMBER |ORDINAL |MIDDLE )'
-const WEEKDAY = `(WEEKDAY (NEXT )?(OF |DAYS )*)?`
+const WEEKDAY = `(WEEKDAY (NEXT )?(${LINK}|DAYS )*)?`
 
 function listNumbers({ symbols }: DateMatch, ...names: string[]): number[] {
   return symbols.flatMap((symbol) => (names.includes(symbol.value) ? (symbol.number ?? []) : []))
@@ -114,29 +115,31 @@ function resolveOffset(match: DateMatch) {
   return match.today.add({ days: listNumbers(match, 'OFFSET')[0] ?? 0 })
 }
 
-const DURATION = '(NUMBER |a )?(OF )?(DAYS |WEEKS |MONTHS )'
+const DURATION = `(NUMBER |a )?${LINK}?(DAYS |WEEKS |MONTHS )`
 
 /** In order of precedence: an earlier rule claims its words. */
 export const DATE_RULES: readonly DateRule[] = [
   { pattern: `${WEEKDAY}(\\d+/\\d+(/\\d+)?|\\d+-\\d+-\\d+) `, resolve: resolveDigits },
   {
-    pattern: `${WEEKDAY}${DAY}(OF )*(MONTHS )?(MONTH |HIJRI )((YEARS )?YEAR )?`,
+    pattern: `${WEEKDAY}${DAY}${LINK}*(MONTHS )?(MONTH |HIJRI )((YEARS )?YEAR )?`,
     resolve: resolveNamedMonth,
   },
-  { pattern: `${WEEKDAY}MONTH (OF )?${DAY}(YEAR )?`, resolve: resolveNamedMonth },
-  { pattern: `END ${OF}(MONTHS (OF )?)?(MONTH |HIJRI )(YEAR )?`, resolve: resolveNamedMonth },
-  { pattern: `${WEEKDAY}(${DAY}|END )(OF )*MONTHS NUMBER `, resolve: resolveNumberedMonth },
+  { pattern: `${WEEKDAY}MONTH ${LINK}?${DAY}(YEAR )?`, resolve: resolveNamedMonth },
+  { pattern: `END ${LINKS}(MONTHS ${LINK}?)?(MONTH |HIJRI )(YEAR )?`, resolve: resolveNamedMonth },
+  { pattern: `${WEEKDAY}(${DAY}|END )${LINK}*MONTHS NUMBER `, resolve: resolveNumberedMonth },
   {
     pattern: `(WEEKDAY (NEXT )?|DAYS |ب?تاريخ |قبل |لغايه |لحد |اقصاه |حتي )NUMBER NUMBER `,
     resolve: resolveNumberedMonth,
   },
-  { pattern: `(PAST (WEEKDAY |WEEKS |MONTHS )|(END ${OF})?(WEEKDAY |DAYS |WEEKS |MONTHS )PAST )` },
   {
-    pattern: `END ${OF}(NEXT )?(MONTHS |YEARS )(NEXT )?(?!الدراسي|المالي)`,
+    pattern: `(PAST (WEEKDAY |WEEKS |MONTHS )|(END ${LINKS})?(WEEKDAY |DAYS |WEEKS |MONTHS )PAST )`,
+  },
+  {
+    pattern: `END ${LINKS}(NEXT )?(MONTHS |YEARS )(NEXT )?(?!الدراسي|المالي)`,
     resolve: resolvePeriodEnd,
   },
   {
-    pattern: `(WEEKDAY |WEEKS )(after |before |اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |OF |that )?(?!lunch |noon |NUMBER |we |close )`,
+    pattern: `(WEEKDAY |WEEKS )(after |before |اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |${LINK}|that )?(?!lunch |noon |NUMBER |we |close )`,
   },
   { pattern: `${WEEKDAY}NUMBER THIS_MONTH `, resolve: resolveBareDay },
   { pattern: `WITHIN NUMBER HOURS `, resolve: resolveHours },
@@ -152,25 +155,25 @@ export const DATE_RULES: readonly DateRule[] = [
     pattern: `(WITHIN ${DURATION}|(NUMBER |a )(DAYS |WEEKS ))(OF |from |after |before |on |قبل )(?!most |latest )\\S+ `,
   },
   {
-    pattern: `WITHIN (OF NEXT (?=NUMBER ))?${DURATION}(?!NEXT |MONTH |HIJRI |WEEKDAY )`,
+    pattern: `WITHIN (${LINK}NEXT (?=NUMBER ))?${DURATION}(?!NEXT |MONTH |HIJRI |WEEKDAY )`,
     resolve: resolveDuration,
   },
   {
-    pattern: `${WEEKDAY}((ORDINAL |MIDDLE )(DAYS )?(OF )*|NUMBER (OF )+)(NEXT )?MONTHS (NEXT )?`,
+    pattern: `${WEEKDAY}((ORDINAL |MIDDLE )(DAYS )?${LINK}*|NUMBER ${LINK}+)(NEXT )?MONTHS (NEXT )?`,
     resolve: resolveBareDay,
   },
-  { pattern: `WEEKDAY (OF ${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
+  { pattern: `WEEKDAY (${LINK}${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
   {
-    pattern: `(?<=^|(by|on|before|until|till|for|due|say|that|that's) )OF ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
+    pattern: `(?<=^|(by|on|before|until|till|for|due|say|that|that's) )${LINK}ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
     resolve: resolveBareDay,
   },
   { pattern: `(?<!NUMBER )(DAYS |ب?تاريخ )NUMBER (MONTHS (NEXT )?)?`, resolve: resolveBareDay },
-  { pattern: `WEEKDAY ${OF}(NEXT WEEKS |WEEKS NEXT )`, resolve: resolveWeekday },
+  { pattern: `WEEKDAY ${LINKS}(NEXT WEEKS |WEEKS NEXT )`, resolve: resolveWeekday },
   { pattern: `(NEXT WEEKS |WEEKS NEXT )(on |by |DAYS )?WEEKDAY `, resolve: resolveWeekday },
   { pattern: `OFFSET (WEEKDAY )?`, resolve: resolveOffset },
   { pattern: `(?<!TODAY )(NEXT )?WEEKDAY (NEXT )?`, resolve: resolveWeekday },
   { pattern: `TODAY (on )?WEEKDAY `, resolve: resolveWeekday },
   { pattern: `TODAY (?!OFFSET |ORDINAL )`, resolve: resolveOffset },
-  { pattern: `(END ${OF})?(NEXT (WEEKS |MONTHS )|(WEEKS |MONTHS )NEXT )` },
-  { pattern: `(END ${OF}|OF )WEEKS ` },
+  { pattern: `(END ${LINKS})?(NEXT (WEEKS |MONTHS )|(WEEKS |MONTHS )NEXT )` },
+  { pattern: `(END ${LINKS}|${LINK})WEEKS ` },
 ]

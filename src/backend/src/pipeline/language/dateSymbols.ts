@@ -73,7 +73,8 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
     'WITHIN',
     'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, (معك|معاك|عندك|قدامك|أمامك)[ي|م], (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
   ],
-  ['OF', 'of, the, this, من, في, ديال, د, هذا, هذه, هاد, ده, دي, الجاري, الحالي, الموافق, ال'],
+  ['OF', 'of, من'],
+  ['THE', 'the, this, في, ديال, د, هذا, هذه, هاد, ده, دي, الجاري, الحالي, الموافق, ال'],
 ]
 
 const SYMBOL_CUES = DATE_WORDS.map(([symbol, cueList, number]) => ({

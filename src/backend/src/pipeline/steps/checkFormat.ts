@@ -34,8 +34,9 @@ export function checkFormat({ input, analyzer, getOutput, endedAt }: StepContext
   }
 
   const { points } = getOutput('summarise')
-  // The summary has no review mark, so it takes only fully supported points.
-  const supportedPoints = points.filter((point) => !point.needsReview)
+  // The summary has no review mark, so it takes nothing that needs review.
+  const isSupported = (item: { needsReview?: boolean }) => !item.needsReview
+  const supportedPoints = points.filter(isSupported)
   const keyPoints = supportedPoints.filter((point) => point.isKey)
   const insights = selectEvenly(
     keyPoints.length > 0 ? keyPoints : supportedPoints,
@@ -51,8 +52,8 @@ export function checkFormat({ input, analyzer, getOutput, endedAt }: StepContext
       language,
       insights: listTexts(insights),
       insightSourceRanges: insights.map((insight) => insight.sourceRange),
-      decisions: listTexts(decisions),
-      actionItems: listTexts(actions),
+      decisions: listTexts(decisions.filter(isSupported)),
+      actionItems: listTexts(actions.filter(isSupported)),
       updatedAt: endedAt,
     },
     minutes,

@@ -6,7 +6,7 @@ import type { StepContext } from '../analysisTypes.ts'
 import { createTitle } from './createTitle.ts'
 
 const FOLLOW_UP_DURATION_MS = 60 * 60 * 1000
-const FOLLOW_UP_LABEL: LocalizedText = { ar: 'الاجتماع القادم', en: 'Next meeting' }
+const FOLLOW_UP_LABEL: LocalizedText = { ar: 'متابعة', en: 'Follow-up' }
 
 export function createCalendarEvents(context: StepContext): CalendarEvent[] {
   const { input, getOutput, endedAt } = context

@@ -3,7 +3,8 @@ import type { Attendee, Minutes } from '@tadween/domain/minutes/schema.ts'
 import { ROLES } from '@tadween/domain/templates/shared/roles.ts'
 import type { StepContext, StepOutputs } from '../analysisTypes.ts'
 import { createProvenance } from '../items.ts'
-import { isNamedSpeaker } from '../language/names.ts'
+import { isNamedSpeaker, isTitle } from '../language/names.ts'
+import { parsePhrase } from '../language/phrase.ts'
 import { createNameResolver } from '../roster.ts'
 
 export function extractAttendees({
@@ -15,6 +16,12 @@ export function extractAttendees({
   const resolveName = createNameResolver(input, people)
   const attendees = new Map<string, Attendee>()
   const identity: Minutes['identity'] = {}
+
+  // Names are listed without titles, unless the user wrote them with titles.
+  const usesTitles = [
+    ...new Set(input.segments.map(({ speaker }) => speaker ?? '')),
+    ...input.vocabulary,
+  ].some((name) => isTitle(parsePhrase(name).tokens[0]?.value ?? ''))
 
   function addAttendee(name: string, sourceRange: Attendee['sourceRange']): Attendee {
     const attendee: Attendee = attendees.get(name) ?? {
@@ -31,6 +38,8 @@ export function extractAttendees({
   for (const person of people) {
     if (person.status === 'mentioned') continue
     const attendee = addAttendee(resolveName(person.name), person.sourceRange)
+    if (usesTitles && attendee.name === person.name)
+      attendee.name = person.titledName ?? person.name
     if (person.status !== 'present') attendee.status = person.status
     attendee.jobTitle ??= person.jobTitle
     attendee.entity ??= person.entity

@@ -1,24 +1,13 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
-import { isArabic, slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
-import {
-  ADOPTION_CUES,
-  CLOSURE_CUES,
-  CONCLUSION_CUES,
-  MOTION_CUES,
-  OBJECTION_CUES,
-  PROCEDURE_CUES,
-  RULING_CUES,
-} from './cues/decisions.ts'
-import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
-import { SELF_INTRODUCTION_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import { MOTION_CUES, OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
+import { REPORT_CUES } from './cues/discourse.ts'
+import { SELF_INTRODUCTION_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import {
   findAcceptance,
-  followsExcuse,
-  followsRefusal,
   hasDeadline,
-  listAddressees,
   listSpeaker,
   mentionsWork,
   type Exchange,
@@ -32,27 +21,13 @@ import {
   sumWeights,
 } from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
-import type { Utterance } from './utterances.ts'
-
-export interface TaskStatement {
-  /** The utterance that words the task, between these token indexes. */
-  source: Utterance
-  startIndex?: number
-  endIndex?: number
-  owners: string[]
-  reply?: Utterance
-}
-
-/** No single sign, such as a name or a date, makes a task. */
-const MIN_TASK_WEIGHT = 3
-
-function followsDecision([previous]: Utterance[]): boolean {
-  return matchesAny(previous, RULING_CUES, CLOSURE_CUES, ADOPTION_CUES)
-}
-
-function selectOwners(...alternatives: string[][]): string[] {
-  return alternatives.find((names) => names.length > 0) ?? []
-}
+import { readRequest } from './readRequest.ts'
+import {
+  followsDecision,
+  MIN_TASK_WEIGHT,
+  selectOwners,
+  type TaskStatement,
+} from './taskStatement.ts'
 
 /** «يكلف فهد بإعداد الجدول», "Priya will instruct the solicitors". */
 function readAssignment(exchange: Exchange): TaskStatement | undefined {
@@ -72,103 +47,6 @@ function readAssignment(exchange: Exchange): TaskStatement | undefined {
     startIndex: assignment?.endIndex ?? (future && future.endIndex - 1),
     owners: listNames(source, cue),
     reply: findAcceptance(exchange, true)?.reply,
-  }
-}
-
-/** A request or instruction in any wording, recognised by the signs around it. */
-function readRequest(exchange: Exchange): TaskStatement | undefined {
-  const { utterance: source, preceding, following, meetingDate } = exchange
-  const requests = matchCues(source, cues.REQUEST_CUES)
-  const isAsking = source.isQuestion || matchesAny(following[0], cues.VOLUNTEER_CUES)
-  const [call] = isAsking ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
-  const isRequested = call !== undefined || requests.length > 0
-  if (!isRequested && !source.folded.includes('@')) return undefined
-  if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES))
-    return undefined
-  const isOtherAct = () =>
-    source.isQuestion ||
-    matchesAny(
-      source,
-      CONDITION_CUES,
-      RECALL_CUES,
-      REPORT_CUES,
-      RULING_CUES,
-      cues.COMPLETION_CUES,
-      cues.REFUSAL_CUES,
-      cues.PERSONAL_CUES
-    )
-  const leadsToRequest =
-    following[0]?.segmentIndexes[0] === source.segmentIndexes[0] &&
-    matchesAny(following[0], cues.REQUEST_CUES)
-  if (!isRequested && (leadsToRequest || isOtherAct())) return undefined
-
-  const verb = findAsserted(source, cues.PRESENT_TASK_CUES)
-  const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
-  const names = selectOwners(
-    holder ? listNames(source, holder) : [],
-    listAddressees(source, requests[0])
-  )
-  if (!isRequested && names.length === 0) return undefined
-  // A name and a reply alone are an ordinary conversation, unless the reply takes something on.
-  const acceptance = findAcceptance(
-    exchange,
-    isRequested || verb !== undefined || mentionsWork(source)
-  )
-  const deadline = findDeadline(source, meetingDate)
-  const isDated = hasDeadline(source, meetingDate)
-  const isHandedOn =
-    names.length > 0 &&
-    exchange.sinceLastTask &&
-    (followsRefusal(exchange) ||
-      (followsExcuse(exchange) && matchesAny(source, CONCLUSION_CUES)) ||
-      matchesAny(source, cues.REASSIGNMENT_CUES))
-  const weight =
-    (acceptance?.weight ?? 0) +
-    sumWeights(
-      [names.length > 0 || listSpeaker(acceptance?.reply).length > 0, 1],
-      [isRequested || holder, 1],
-      [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
-      [mentionsWork(source), 1],
-      [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
-      [isHandedOn, 2]
-    )
-  // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
-  const isAboutWork =
-    isDated ||
-    isHandedOn ||
-    mentionsWork(source) ||
-    (acceptance?.weight === 2 &&
-      (isRequested || countContentWords(source) >= 2) &&
-      (names.length > 0 ||
-        matchesAny(acceptance.reply, cues.VOLUNTEER_CUES) ||
-        hasDeadline(acceptance.reply, meetingDate)))
-  if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
-
-  const reply = acceptance?.reply
-  const cue = requests.findLast(
-    (match) =>
-      countContentWords(source, match.endIndex) >= 1 &&
-      countContentWords(source, 0, match.startIndex) <= countContentWords(source, match.endIndex)
-  )
-  const neighbours = [
-    ...(call ? [] : preceding.slice(0, 2)),
-    reply && following[following.indexOf(reply) + 1],
-  ]
-  return {
-    source,
-    startIndex:
-      cue?.endIndex ??
-      (call?.startIndex === source.bodyIndex
-        ? call.endIndex - (isArabic(source.folded) ? 1 : 0)
-        : undefined) ??
-      (verb ? verb.endIndex - 1 : source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
-    owners: selectOwners(
-      names,
-      listSpeaker(reply),
-      call ? listNames(reply) : [],
-      ...neighbours.map((neighbour) => listAddressees(neighbour))
-    ),
-    reply,
   }
 }
 

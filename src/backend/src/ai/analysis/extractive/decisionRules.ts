@@ -1,74 +1,19 @@
-import { NEGATION_CUES, VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
-import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import { COMPLETION_CUES } from './cues/actions.ts'
 import * as cues from './cues/decisions.ts'
+import { CONDITION_CUES, HEDGE_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
 import {
-  CONDITION_CUES,
-  HEDGE_CUES,
-  HOUSEKEEPING_CUES,
-  RECALL_CUES,
-  REPORT_CUES,
-} from './cues/discourse.ts'
-import { TOPIC_CUES } from './cues/meeting.ts'
+  countSubjectWords,
+  isProcedural,
+  type DecisionStatement,
+  type Deliberation,
+} from './deliberation.ts'
 import { readTally } from './findVote.ts'
-import {
-  countContentWords,
-  countWordsOutside,
-  matchCues,
-  matchesAny,
-  sumWeights,
-} from './matching.ts'
+import { countContentWords, matchCues, matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import { quoteSentence } from './quote.ts'
-import type { Utterance } from './utterances.ts'
+import { readAdoption } from './readAdoption.ts'
 
-export interface Deliberation {
-  utterance: Utterance
-  /** What was said since the last decision or task, the nearest first. */
-  preceding: Utterance[]
-  next?: Utterance
-  /** A task or the next topic follows, so the utterance is the last word on its subject. */
-  isLastWord: boolean
-}
-
-export interface DecisionStatement {
-  text: string
-  sources: Utterance[]
-}
-
-const FORMULA_CUES = [
-  cues.RULING_CUES,
-  cues.CLOSURE_CUES,
-  cues.ADOPTION_CUES,
-  cues.ASSENT_CUES,
-  cues.REVERSAL_CUES,
-  cues.VOTE_CALL_CUES,
-  cues.OBJECTION_CALL_CUES,
-  ...VOTE_RESULT_CUES.map(([, resultCues]) => resultCues),
-]
-/** How many utterances back each kind of antecedent may be. */
-const PROPOSAL_DISTANCE = 5
-const ADJACENT_DISTANCE = 3
-const MAX_PROPOSAL_WORD_COUNT = 30
 const MIN_DECISION_WEIGHT = 3
-
-/** The content words that say what was decided, as opposed to that it was decided. */
-export function countSubjectWords(utterance: Utterance): number {
-  const isTally =
-    readTally(utterance) && !matchesAny(utterance, cues.RULING_CUES, cues.CLOSURE_CUES)
-  return isTally ? 0 : countWordsOutside(utterance, ...FORMULA_CUES)
-}
-
-function isAssent(utterance: Utterance): boolean {
-  if (findAsserted(utterance, cues.ASSENT_CUES)) return true
-  const isUnreserved =
-    utterance.stems.size <= 3 && !matchesAny(utterance, NEGATION_CUES, cues.RESERVATION_CUES)
-  return isUnreserved && findAsserted(utterance, cues.PRAISE_CUES) !== undefined
-}
-
-function isProcedural(utterance: Utterance): boolean {
-  return matchesAny(utterance, cues.PROCEDURE_CUES, HOUSEKEEPING_CUES)
-}
 
 /** «قررت اللجنة استبعاد العرض», "the lease is approved". */
 function readRuling({
@@ -97,118 +42,6 @@ function readRuling({
     (index) => index !== undefined && countContentWords(utterance, index) >= 4
   )
   return { text: quoteSentence(utterance, startIndex), sources: [utterance] }
-}
-
-/** The nearest proposal that nobody turned down. The firmer the adoption, the wider the search. */
-function findProposal(
-  adoption: Utterance,
-  preceding: readonly Utterance[],
-  { isFormal, isAdopted, isClosing }: Record<'isFormal' | 'isAdopted' | 'isClosing', boolean>
-): Utterance | undefined {
-  const statements: Utterance[] = []
-  let isContested = false
-  for (const [distance, earlier] of preceding.entries()) {
-    const isDoubt =
-      !isAdopted &&
-      matchesAny(earlier, NEGATION_CUES) &&
-      !matchesAny(earlier, cues.PROPOSAL_CUES, cues.COURSE_OF_ACTION_CUES)
-    if (isDoubt || matchesAny(earlier, cues.OBJECTION_CUES)) {
-      // A vote can carry a motion over an objection. A nod cannot.
-      isContested ||= earlier.segmentIndexes[0] !== adoption.segmentIndexes[0]
-      if (isContested && !isFormal) break
-      continue
-    }
-    const isTopic = matchesAny(earlier, TOPIC_CUES)
-    const wordCount =
-      earlier.tokens.length > MAX_PROPOSAL_WORD_COUNT ? 0 : countSubjectWords(earlier)
-    const isNear = distance < (isAdopted ? PROPOSAL_DISTANCE : 2)
-    if (wordCount >= 2 && (isFormal || isNear) && matchesAny(earlier, cues.MOTION_CUES))
-      return earlier
-    if (isTopic)
-      return statements[0] ?? (isFormal && isNear && wordCount >= 2 ? earlier : undefined)
-    if (isContested || wordCount < 2 || !isNear || isProcedural(earlier)) continue
-    // An answer to "what do you think?" is the proposal, and the question is not.
-    const isAnswered =
-      earlier.isQuestion &&
-      statements.some(({ stems }) => countSharedStems(stems, adoption.stems) > 0)
-    if (!isAnswered && matchesAny(earlier, cues.PROPOSAL_CUES)) return earlier
-    if (
-      !isClosing ||
-      distance >= ADJACENT_DISTANCE ||
-      earlier.isQuestion ||
-      !isConcise(earlier) ||
-      isHesitant(earlier)
-    )
-      continue
-    if (findAsserted(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
-    // A plain statement is the proposal only when the adoption echoes it or directly answers it.
-    const isDirect =
-      distance === 0 || preceding.slice(0, distance).every((reply) => countSubjectWords(reply) <= 1)
-    const isEchoed = countSharedStems(earlier.stems, adoption.stems) > 0
-    if (
-      isAdopted &&
-      wordCount >= 3 &&
-      (isEchoed ||
-        (isDirect &&
-          countSubjectWords(adoption) <= 1 &&
-          !matchesAny(earlier, NEGATION_CUES, cues.DESCRIPTION_CUES)))
-    )
-      statements.push(earlier)
-  }
-  return (
-    statements.find(({ stems }) => countSharedStems(stems, adoption.stems) > 0) ?? statements[0]
-  )
-}
-
-/** "Agreed" after a proposal. The proposal supplies the wording. */
-function readAdoption({
-  utterance,
-  preceding,
-  next,
-  isLastWord,
-}: Deliberation): DecisionStatement | undefined {
-  const isFormal = findAsserted(utterance, cues.RULING_CUES, cues.CLOSURE_CUES) !== undefined
-  const isUnopposed =
-    matchesAny(preceding[0], cues.OBJECTION_CALL_CUES) && matchesAny(utterance, cues.NONE_CUES)
-  const isAdopted =
-    isFormal || isUnopposed || findAsserted(utterance, cues.ADOPTION_CUES) !== undefined
-  if (!isAdopted && !(isLastWord && isAssent(utterance))) return undefined
-  if (!isConcise(utterance) || (!isAdopted && matchesAny(utterance, cues.OBJECTION_CUES)))
-    return undefined
-
-  const isClosing =
-    isFormal ||
-    isUnopposed ||
-    matchesAny(utterance, cues.OBJECTION_CALL_CUES) ||
-    isLastWord ||
-    matchesAny(next, cues.ADOPTION_CUES)
-  const proposal = findProposal(utterance, preceding, { isFormal, isAdopted, isClosing })
-  // «نعمل حملة مشتركة، الكل موافق» holds the proposal as well as its adoption.
-  const isSelfContained =
-    isAdopted &&
-    !isHesitant(utterance) &&
-    !matchesAny(utterance, cues.OBJECTION_CUES) &&
-    countSubjectWords(utterance) >= 3 &&
-    findAsserted(utterance, cues.COURSE_OF_ACTION_CUES)
-  if (isSelfContained && !matchesAny(proposal, cues.MOTION_CUES, cues.PROPOSAL_CUES))
-    return { text: quoteSentence(utterance), sources: [utterance] }
-  if (!proposal) return undefined
-
-  const [cue] = [cues.MOTION_CUES, TOPIC_CUES, cues.PROPOSAL_CUES].flatMap((leadCues) =>
-    matchCues(proposal, leadCues)
-  )
-  const isLeadIn =
-    cue &&
-    countContentWords(proposal, 0, cue.startIndex) <= 1 &&
-    countContentWords(proposal, cue.endIndex) >= 2
-  const wording = quoteSentence(proposal, isLeadIn ? cue.endIndex : 0)
-  // A topic's title, or a proposal that was refused, does not say the outcome by itself.
-  const needsOutcome =
-    findAsserted(utterance, cues.REJECTION_CUES) ?? matchesAny(proposal, TOPIC_CUES)
-  return {
-    text: needsOutcome ? `${wording} ${quoteSentence(utterance)}` : wording,
-    sources: [proposal, utterance],
-  }
 }
 
 /** A decision with no formula, recognised by its form and its position in the discussion. */

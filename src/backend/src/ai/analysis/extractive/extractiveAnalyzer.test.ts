@@ -103,6 +103,11 @@ describe('actions', () => {
       ['Order new headsets', undefined, undefined],
     ],
     [
+      ['Priya will issue the order within three days. This is urgent.'],
+      ['Issue the order', 'Priya', '2026-11-05'],
+    ],
+    [['وَفَهْد يَتَكَفَّلُ بِكِتَابَةِ التَّقْرِيرِ'], ['كِتَابَةِ التَّقْرِيرِ', 'فَهْد', undefined]],
+    [
       ['Tom will update the risk register next week.'],
       ['Update the risk register next week', 'Tom', undefined],
     ],
@@ -218,6 +223,16 @@ describe("a template's own sections", () => {
     )
     expect(result.tasks).toMatchObject([{ title: "Write […]'s support plan", owner: 'Helen' }])
     expect(JSON.stringify(result)).not.toContain('Oliver')
+  })
+
+  it('keeps unchecked quotes of a case conference out of the title, summary and sections', async () => {
+    const { title, summary, minutes } = await runExtractive(
+      ['Zephyrine is good at drawing maps.', 'We decided to move Zephyrine to the front row.'],
+      { templateId: 'student-case-conference' }
+    )
+    expect(JSON.stringify([title, summary, minutes.discussions])).not.toContain('Zephyrine')
+    expect(minutes.sections['student-strengths']).toMatchObject({ items: [], suggestions: [{}] })
+    expect(minutes.decisions).toMatchObject([{ needsReview: true }])
   })
 
   it("omits a candidate's protected traits", async () => {

@@ -1,4 +1,4 @@
-import { mergeCandidates, type Candidate } from '../candidates.ts'
+import { mergeCandidates, type Candidate, type Candidates } from '../candidates.ts'
 import type { MeetingAnalyzer } from '../MeetingAnalyzer.ts'
 import { groupDiscussions } from './discussions.ts'
 import { findActions } from './findActions.ts'
@@ -12,6 +12,24 @@ import { createUtterances } from './utterances.ts'
 
 function collectIndexes(...lists: Candidate[][]): Set<number> {
   return new Set(lists.flat().flatMap((candidate) => candidate.segmentIndexes))
+}
+
+/**
+ * No list of cues finds every name or personal detail. Where a template forbids them, optional
+ * quotes are only offered, and the rest are marked for review.
+ */
+function restrictQuotes(candidates: Candidates): Candidates {
+  const markAll = <Item>(items: Item[]) => items.map((item) => ({ ...item, needsReview: true }))
+  return {
+    ...candidates,
+    titles: [],
+    points: [],
+    topics: markAll(candidates.topics),
+    decisions: markAll(candidates.decisions),
+    actions: markAll(candidates.actions),
+    sectionTexts: candidates.sectionTexts.map((quote) => ({ ...quote, isSuggestion: true })),
+    sectionValues: markAll(candidates.sectionValues),
+  }
 }
 
 /** Quotes the transcript by cue patterns. It needs no model, and cannot translate. */
@@ -32,7 +50,7 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
       topicIndexes: collectIndexes(topics),
       actionIndexes: collectIndexes(actions),
     })
-    return mergeCandidates(sectionContent, {
+    const candidates = mergeCandidates(sectionContent, {
       titles: findTitles(utterances),
       venues: findVenues(utterances, meetingDate),
       people: findPeople(utterances),
@@ -42,5 +60,8 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
       actions,
       followUps,
     })
+    return template.withholdsNames || template.excludedCues
+      ? restrictQuotes(candidates)
+      : candidates
   },
 }

@@ -1,6 +1,6 @@
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { ActionCandidate } from '../candidates.ts'
-import { readTask, type TaskStatement } from './actionRules.ts'
+import { readTask } from './actionRules.ts'
 import {
   CANCELLATION_CUES,
   PRIORITY_CUES,
@@ -15,6 +15,7 @@ import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './ex
 import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
+import type { TaskStatement } from './taskStatement.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 const EXCHANGE_LENGTH = 5

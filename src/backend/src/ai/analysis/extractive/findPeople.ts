@@ -80,7 +80,7 @@ export function findPeople(utterances: readonly Utterance[]): PersonCandidate[] 
   return utterances.flatMap((utterance) => {
     if (!utterance.folded.includes('@')) return []
     const statuses = utterance.isRollCall ? assignStatuses(utterance) : undefined
-    return utterance.tokens.flatMap(({ name }, index): PersonCandidate[] => {
+    return utterance.tokens.flatMap(({ name, start, end }, index): PersonCandidate[] => {
       if (!name) return []
       const isIn = (cues: RegExp) =>
         findCues(utterance, cues).some(
@@ -93,7 +93,10 @@ export function findPeople(utterances: readonly Utterance[]): PersonCandidate[] 
       const status = isIn(PROXY_CUES) ? 'present' : (statuses?.get(index) ?? 'present')
       const proxy = findCues(utterance, PROXY_CUES).find((match) => match.startIndex > index)
       const proxyName = proxy && status === 'excused' ? listNames(utterance, proxy)[0] : undefined
-      return [{ name, status, office, proxyName, segmentIndexes: utterance.segmentIndexes }]
+      const titledName = utterance.text.slice(start, end)
+      return [
+        { name, titledName, status, office, proxyName, segmentIndexes: utterance.segmentIndexes },
+      ]
     })
   })
 }

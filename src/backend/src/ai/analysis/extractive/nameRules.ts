@@ -107,7 +107,8 @@ export function startsName(candidate: NameCandidate, { givenKeys }: KnownNames):
     (!word.startsWith('ال') || AMBIGUOUS_NAMES.has(word) || isIntroduced)
   if (isFunctionWord(word)) {
     const isSpelledAsName =
-      /^(علي|علياء?|منى|[اآ]لاء|هناء|بهاء|Will)$/.test(spelling) && followingWords[0] !== 'you'
+      /^(علي|علياء?|منى|لينا|حسناء|[اآ]لاء|هناء|بهاء|Will)$/.test(spelling) &&
+      followingWords[0] !== 'you'
     const isExpected =
       sentence.isRollCall || (isKnown && (isIntroduced || followingWords.length > 0))
     return (

@@ -43,5 +43,5 @@ export function quoteSentence(utterance: Utterance, startIndex = 0, endIndex?: n
 
 /** Removes the preposition that ties a quote to its cue, as in «يكلف فهد بإعداد…». */
 export function removePreposition(quote: string): string {
-  return quote.replace(/^لل/, 'ال').replace(/^[بل](?:ـ? |(?=\S{3}|ال))/, '')
+  return quote.replace(/^لل/, 'ال').replace(/^[بل]\p{M}*(?:ـ? |(?=\S{3}|ال))/u, '')
 }

@@ -24,11 +24,16 @@ function tagSentence(sentence: Sentence, knownNames: KnownNames): NameToken[] {
   const words = tokens.map((token) => token.value)
   const tagged: NameToken[] = []
 
+  /** The offset after a one-letter clitic and its diacritics. */
+  function skipClitic({ start, end }: Token, clitic: string): number {
+    return clitic ? start + (/^.\p{M}*/u.exec(text.slice(start, end))?.[0].length ?? 0) : start
+  }
+
   function createCandidate(token: Token, index: number, clitic = ''): NameCandidate {
     const precedingWords = tagged.slice(-CONTEXT_WORD_COUNT).map(({ value }) => value)
     return {
       word: token.value.slice(clitic.length).replace(/'(s|ll)$/, ''),
-      spelling: text.slice(token.start + clitic.length, token.end),
+      spelling: text.slice(skipClitic(token, clitic), token.end),
       precedingWords: clitic ? [...precedingWords, clitic] : precedingWords,
       followingWords: words.slice(index + 1, index + 1 + CONTEXT_WORD_COUNT),
       sentence,
@@ -62,7 +67,7 @@ function tagSentence(sentence: Sentence, knownNames: KnownNames): NameToken[] {
     )
     if (clitic === undefined) return void tagged.push(token)
 
-    const nameStart = token.start + clitic.length
+    const nameStart = skipClitic(token, clitic)
     const [name = '', suffix] = text
       .slice(nameStart, findLastToken(token, index, clitic).end)
       .split(/['’](?=s$|ll$)/)
@@ -71,7 +76,7 @@ function tagSentence(sentence: Sentence, knownNames: KnownNames): NameToken[] {
     let first = token
     while (!clitic && isTitle(tagged.at(-1)?.value ?? '')) first = tagged.pop() ?? first
     const prefix = first === token ? clitic : (/^(و|ب(?=ال)|ل(?=ل))/.exec(first.value)?.[0] ?? '')
-    const [start, end] = [first.start + prefix.length, nameStart + name.length]
+    const [start, end] = [skipClitic(first, prefix), nameStart + name.length]
     if (prefix) tagged.push({ value: prefix, start: first.start, end: start })
     tagged.push({ value: '@', name, start, end })
     if (suffix) tagged.push({ value: `'${suffix}`, start: end, end: end + suffix.length + 1 })

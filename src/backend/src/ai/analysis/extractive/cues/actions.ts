@@ -133,7 +133,7 @@ export const DEADLINE_LEAD_CUES = compileCues(`
 `)
 
 export const DEADLINE_TAIL_CUES = compileCues(
-  'بالكثير, كحد أقصى, على أبعد تقدير, at the latest, latest, itself, eod'
+  '[الأمر|الموضوع|هذا|هو] (عاجل|مستعجل|ضروري), بالكثير, كحد أقصى, على أبعد تقدير, at the latest, latest, itself, eod'
 )
 
 export const TIME_LIMIT_CUES = compileCues(`

@@ -1,0 +1,121 @@
+import { isArabic } from '#src/pipeline/language/phrase.ts'
+import * as cues from './cues/actions.ts'
+import { CONCLUSION_CUES, MOTION_CUES, PROCEDURE_CUES, RULING_CUES } from './cues/decisions.ts'
+import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
+import { TOPIC_CUES } from './cues/meeting.ts'
+import { findDeadline } from './deadlines.ts'
+import {
+  findAcceptance,
+  followsExcuse,
+  followsRefusal,
+  hasDeadline,
+  listAddressees,
+  listSpeaker,
+  mentionsWork,
+  type Exchange,
+} from './exchange.ts'
+import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
+import { findAsserted, isConcise } from './modality.ts'
+import {
+  followsDecision,
+  MIN_TASK_WEIGHT,
+  selectOwners,
+  type TaskStatement,
+} from './taskStatement.ts'
+
+/** A request or instruction in any wording, recognised by the signs around it. */
+export function readRequest(exchange: Exchange): TaskStatement | undefined {
+  const { utterance: source, preceding, following, meetingDate } = exchange
+  const requests = matchCues(source, cues.REQUEST_CUES)
+  const isAsking = source.isQuestion || matchesAny(following[0], cues.VOLUNTEER_CUES)
+  const [call] = isAsking ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
+  const isRequested = call !== undefined || requests.length > 0
+  if (!isRequested && !source.folded.includes('@')) return undefined
+  if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES))
+    return undefined
+  const isOtherAct = () =>
+    source.isQuestion ||
+    matchesAny(
+      source,
+      CONDITION_CUES,
+      RECALL_CUES,
+      REPORT_CUES,
+      RULING_CUES,
+      cues.COMPLETION_CUES,
+      cues.REFUSAL_CUES,
+      cues.PERSONAL_CUES
+    )
+  const leadsToRequest =
+    following[0]?.segmentIndexes[0] === source.segmentIndexes[0] &&
+    matchesAny(following[0], cues.REQUEST_CUES)
+  if (!isRequested && (leadsToRequest || isOtherAct())) return undefined
+
+  const verb = findAsserted(source, cues.PRESENT_TASK_CUES)
+  const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
+  const names = selectOwners(
+    holder ? listNames(source, holder) : [],
+    listAddressees(source, requests[0])
+  )
+  if (!isRequested && names.length === 0) return undefined
+  // A name and a reply alone are an ordinary conversation, unless the reply takes something on.
+  const acceptance = findAcceptance(
+    exchange,
+    isRequested || verb !== undefined || mentionsWork(source)
+  )
+  const deadline = findDeadline(source, meetingDate)
+  const isDated = hasDeadline(source, meetingDate)
+  const isHandedOn =
+    names.length > 0 &&
+    exchange.sinceLastTask &&
+    (followsRefusal(exchange) ||
+      (followsExcuse(exchange) && matchesAny(source, CONCLUSION_CUES)) ||
+      matchesAny(source, cues.REASSIGNMENT_CUES))
+  const weight =
+    (acceptance?.weight ?? 0) +
+    sumWeights(
+      [names.length > 0 || listSpeaker(acceptance?.reply).length > 0, 1],
+      [isRequested || holder, 1],
+      [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
+      [mentionsWork(source), 1],
+      [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
+      [isHandedOn, 2]
+    )
+  // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
+  const isAboutWork =
+    isDated ||
+    isHandedOn ||
+    mentionsWork(source) ||
+    (acceptance?.weight === 2 &&
+      (isRequested || countContentWords(source) >= 2) &&
+      (names.length > 0 ||
+        matchesAny(acceptance.reply, cues.VOLUNTEER_CUES) ||
+        hasDeadline(acceptance.reply, meetingDate)))
+  if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
+
+  const reply = acceptance?.reply
+  const cue = requests.findLast(
+    (match) =>
+      countContentWords(source, match.endIndex) >= 1 &&
+      countContentWords(source, 0, match.startIndex) <= countContentWords(source, match.endIndex)
+  )
+  const neighbours = [
+    ...(call ? [] : preceding.slice(0, 2)),
+    reply && following[following.indexOf(reply) + 1],
+  ]
+  return {
+    source,
+    startIndex:
+      cue?.endIndex ??
+      (call?.startIndex === source.bodyIndex
+        ? call.endIndex - (isArabic(source.folded) ? 1 : 0)
+        : undefined) ??
+      (verb ? verb.endIndex - 1 : source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
+    owners: selectOwners(
+      names,
+      listSpeaker(reply),
+      call ? listNames(reply) : [],
+      ...neighbours.map((neighbour) => listAddressees(neighbour))
+    ),
+    reply,
+  }
+}
