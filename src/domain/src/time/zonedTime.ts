@@ -1,9 +1,13 @@
-import { fromDate, parseDate, parseDateTime } from '@internationalized/date'
+import { parseDate, parseDateTime } from '@internationalized/date'
+import { getUtcOffsetMs } from './utcOffset.ts'
+
+const DAY_MS = 86_400_000
 
 type Instant = Date | string | number
 
 function formatWallClock(instant: Instant, timeZone: string): string {
-  return fromDate(new Date(instant), timeZone).toString()
+  const instantMs = new Date(instant).getTime()
+  return new Date(instantMs + getUtcOffsetMs(instantMs, timeZone)).toISOString()
 }
 
 /** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
@@ -18,7 +22,13 @@ export function toClockTime(instant: Instant, timeZone: string): string {
 
 /** A time that a daylight-saving change skips moves forward; a repeated one takes the earlier. */
 export function toInstant(calendarDate: string, clockTime: string, timeZone: string): Date {
-  return parseDateTime(`${calendarDate}T${clockTime}`).toDate(timeZone)
+  const wallClockMs = parseDateTime(`${calendarDate}T${clockTime}`).toDate('UTC').getTime()
+  const previousOffsetMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone)
+  const isValidOffset = (offsetMs: number) =>
+    getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs
+  if (isValidOffset(previousOffsetMs)) return new Date(wallClockMs - previousOffsetMs)
+  const nextOffsetMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone)
+  return new Date(wallClockMs - (isValidOffset(nextOffsetMs) ? nextOffsetMs : previousOffsetMs))
 }
 
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
