@@ -5,9 +5,7 @@ import { IconButton } from './Button.tsx'
 import type { IconName } from './Icon.tsx'
 import { ListRow } from './ListRow.tsx'
 import { Sheet } from './Sheet.tsx'
-
-/** iOS presents nothing while a modal is being dismissed, so the item runs after this delay. */
-const DISMISS_DELAY_MS = 80
+import { MODAL_DISMISS_DELAY_MS } from './useCanPresentModal.ts'
 
 export interface MenuItem {
   title: string
@@ -30,7 +28,7 @@ export function MenuButton({ title, items }: { title: string; items: (MenuItem |
     setIsOpen(false)
     timerRef.current = setTimeout(
       () => Promise.resolve().then(item.onPress).catch(feedback.showError),
-      DISMISS_DELAY_MS
+      MODAL_DISMISS_DELAY_MS
     )
   }
 

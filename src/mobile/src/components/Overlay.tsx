@@ -6,6 +6,7 @@ import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { Backdrop } from './Backdrop.tsx'
 import { DirectionView } from './DirectionView.tsx'
 import { layoutStyles } from './Stack.tsx'
+import { useCanPresentModal } from './useCanPresentModal.ts'
 
 interface OverlayProps {
   label: string
@@ -18,6 +19,7 @@ interface OverlayProps {
 export function Overlay({ label, onClose, style, children }: OverlayProps) {
   const { feedback } = useApp()
   const direction = getLanguageDirection(useLanguage())
+  const canPresent = useCanPresentModal()
 
   function handleBackPress() {
     const [confirmation] = feedback.store.getState().confirmations
@@ -27,6 +29,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
 
   return (
     <Modal
+      visible={canPresent}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
