@@ -6,12 +6,8 @@ import {
   ReadingDirection,
   type PDFEmbeddedPage,
 } from 'pdf-lib'
-import {
-  INK_PADDING_PT,
-  renderBodyHtml,
-  renderFrameHtml,
-  type PrintEngine,
-} from './html/renderHtml.ts'
+import type { PrintEngine } from './html/pagination.ts'
+import { INK_PADDING_PT, renderBodyHtml, renderFrameHtml } from './html/renderHtml.ts'
 import { EDGE_MARGIN_PT, SIDE_MARGIN_PT, type MinutesDocument } from './model.ts'
 import type { DocumentFonts } from './theme.ts'
 

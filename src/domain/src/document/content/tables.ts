@@ -11,7 +11,7 @@ import { createParagraph } from './paragraphs.ts'
 import { estimateHeightPt, estimateWidthsPt, getMaximum, sumValues } from './textMetrics.ts'
 
 /** A table this short moves whole to the next page, leaving only a small gap behind. */
-const SHORT_TABLE_HEIGHT_PT = 130
+const SHORT_TABLE_HEIGHT_PT = 165
 /** Fits on a page beside the tallest letterhead, a heading and the closing formula. */
 const MAX_UNSPLIT_HEIGHT_PT = 540
 

@@ -5,7 +5,7 @@ import { formatArabicOrdinal } from '../listMarkers.ts'
 import type { Block } from '../model.ts'
 import type { DocumentContext } from './context.ts'
 import { createDecisionParagraph } from './decisions.ts'
-import { createBodyParagraphs, createParagraph, keepLastWithNext } from './paragraphs.ts'
+import { createBodyParagraphs, createParagraph } from './paragraphs.ts'
 
 /** Any other business is always last. */
 export function listAgendaItems(minutes: Minutes): AgendaItem[] {
@@ -49,8 +49,7 @@ export function buildTopics(context: DocumentContext, inlineSection?: DecisionsS
       .filter(isLinked)
       .flatMap(({ text }) => createBodyParagraphs(text))
     const decisions = minutes.decisions.filter(isLinked)
-    if (inlineSection && decisions.length > 0) {
-      keepLastWithNext(blocks)
+    if (inlineSection) {
       blocks.push(
         ...decisions.map((decision) => createDecisionParagraph(context, inlineSection, decision))
       )

@@ -106,8 +106,11 @@ export function renderBlocks(
 ): (docx.Paragraph | docx.Table)[] {
   return blocks.flatMap((block, index) => {
     if (block.kind === 'paragraph') return renderParagraph(block, document)
-    // LibreOffice strands a heading and subheading that directly follow a table.
-    const spacers = blocks[index + 2]?.style === 'heading2' ? [createParagraph('spacer')] : []
+    // LibreOffice can strand a heading when tables and headings alternate with nothing between.
+    const spacers =
+      blocks[index + 1]?.style === 'heading1' && !block.keepsWithNext
+        ? [createParagraph('spacer')]
+        : []
     return [renderTable(block, document), ...renderBlocks(spacers, document)]
   })
 }

@@ -115,11 +115,7 @@ function renderTable(table: Table, context: HtmlContext): string {
   )
   const head = table.headerRow ? `<thead>${renderRow(table.headerRow, context)}</thead>` : ''
   const rows = table.rows.map((row) => renderRow(row, context, table.minRowHeightPt))
-  const classAttribute = formatClassAttribute(
-    table.style,
-    table.isUnsplit && 'unsplit',
-    table.keepsWithNext && 'keepsWithNext'
-  )
+  const classAttribute = formatClassAttribute(table.style, table.isUnsplit && 'unsplit')
   return `<table${classAttribute}><colgroup>${columns.join('')}</colgroup>${head}<tbody>${rows.join('')}</tbody></table>`
 }
 

@@ -47,3 +47,18 @@ it('gives each group of a long table its own header for WebKit only', () => {
   expect(webkitHtml.match(/Repeated step/g)).toHaveLength(60)
   expect(webkitHtml).toMatch(/<div class="unsplit"><h2[^>]*>Action items<\/h2>\n<table/)
 })
+
+it.each(['chromium', 'webkit'])(
+  'wraps the closing, signatures and approval together for %s',
+  (printEngine) => {
+    const html = renderBodyHtml(
+      buildDocument(createSource('college-council', 'en')),
+      FONTS,
+      printEngine
+    )
+    const wrapper = html
+      .match(/<div class="unsplit">.*?<\/div>/gs)
+      .find((div) => div.includes('>Signatures<'))
+    expect(wrapper).toMatch(/Reservations.*The meeting closed.*Signatures.*Approval/s)
+  }
+)

@@ -7,11 +7,9 @@ import {
   type MinutesDocument,
 } from '../model.ts'
 import type { DocumentFonts } from '../theme.ts'
+import { renderPagedBlocks, type PrintEngine } from './pagination.ts'
 import { escapeHtml, renderBlocks } from './renderBlocks.ts'
 import { createStylesheet } from './stylesheet.ts'
-import { renderBlocksForWebKit } from './webkitPagination.ts'
-
-export type PrintEngine = 'chromium' | 'webkit'
 
 export const PREVIEW_WIDTH_PX = Math.round((PAGE_WIDTH_PT * 96) / 72)
 /** Diacritics and swashes reach outside their line, and a printer clips at the page margin. */
@@ -65,8 +63,12 @@ export function renderBodyHtml(
   fonts: DocumentFonts,
   printEngine: PrintEngine
 ): string {
-  const render = printEngine === 'webkit' ? renderBlocksForWebKit : renderBlocks
-  return renderPage(document, fonts, render(document.body, document), PRINT_STYLE)
+  return renderPage(
+    document,
+    fonts,
+    renderPagedBlocks(document.body, document, printEngine),
+    PRINT_STYLE
+  )
 }
 
 /** A page with the header, a page with the watermark, then a page with each page's footer. */
