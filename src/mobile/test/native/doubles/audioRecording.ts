@@ -124,8 +124,8 @@ export const audioRecording = {
     async setAudioSessionActivity(isActive) {
       if (isActive && phone.isInCall && phone.os === 'ios') throw new Error('Activation failed')
     },
-    observeAudioInterruptions(isEnabled) {
-      audioInput.isObservingInterruptions = isEnabled === true
+    observeAudioInterruptions(focusType) {
+      audioInput.isObservingInterruptions = Boolean(focusType)
     },
     addSystemEventListener: (name, listener) => addPhoneListener(name, listener),
   },

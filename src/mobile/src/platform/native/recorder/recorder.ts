@@ -72,8 +72,9 @@ export function createRecorderService(): RecorderService {
   }
 
   async function resumeSession(current: Session): Promise<void> {
-    // On Android this requests audio focus, which a permanent loss does not give back.
-    AudioManager.observeAudioInterruptions(true)
+    // On Android this requests audio focus, which a permanent loss does not give back. Exclusive
+    // focus mutes notification sounds, which the microphone would record.
+    AudioManager.observeAudioInterruptions('gainTransientExclusive')
     await showRecordingNotification(current.notificationText, { isPaused: false })
     await startCapture(current).catch(async (error: unknown) => {
       await showRecordingNotification(current.notificationText, { isPaused: true })
