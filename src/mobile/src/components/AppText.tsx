@@ -4,6 +4,8 @@ import { useColors } from '#src/theme/theme.ts'
 import { TYPOGRAPHY, type ColorRole, type TextVariant } from '#src/theme/tokens.ts'
 import { useDirection } from './DirectionView.tsx'
 
+const DIRECTIONAL_MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' }
+
 type Alignment = 'start' | 'center' | 'end' | 'content'
 
 export interface AppTextProps extends TextProps {
@@ -26,18 +28,22 @@ export function AppText({
   color = 'text',
   align = 'start',
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const colors = useColors()
   const layoutDirection = useDirection()
-  const { children } = textProps
   const writingDirection =
     (typeof children === 'string' ? detectTextDirection(children) : null) ?? layoutDirection
   const textAlign = getTextAlign(align, layoutDirection, writingDirection)
+  // Android ignores `writingDirection` and takes the direction of the first strong character.
+  const needsMark = Platform.OS === 'android' && typeof children === 'string' && children !== ''
   return (
     <Text
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], writingDirection, textAlign }, style]}
-    />
+    >
+      {needsMark ? children.replace(/^/gm, DIRECTIONAL_MARKS[writingDirection]) : children}
+    </Text>
   )
 }
