@@ -109,9 +109,13 @@ test.each([
 
 test('without credentials every route but the health check answers 401', async () => {
   for (const headers of [{}, { 'X-Device-Id': owner.deviceId, Authorization: 'Bearer wrong' }]) {
-    for (const route of Object.keys(listRouteCases())) {
+    for (const [route, { json }] of Object.entries(listRouteCases())) {
       const [method, path] = parseRoute(route)
-      const { status } = await fetch(server.baseUrl + path, { method, headers })
+      const { status } = await fetch(server.baseUrl + path, {
+        method,
+        headers: { ...headers, 'Content-Type': 'application/json' },
+        body: JSON.stringify(json),
+      })
       expect(status, route).toBe(path === '/health' ? 200 : 401)
     }
   }
