@@ -16,7 +16,7 @@ function MinutesEditorContent({ recording }: { recording: LocalRecording }) {
   const { t } = useTranslation()
   // An open sheet keeps its language, although a translation that arrives becomes the current one.
   const [editing, setEditing] = useState<{ target: EditTarget; language?: Language } | null>(null)
-  const { query, view } = useMinutesView(recording.id, editing?.language)
+  const { query, view } = useMinutesView(recording, editing?.language)
   const language = view?.minutes.language
   const changeTarget = useCallback(
     (target: EditTarget | null) => setEditing(target && { target, language }),

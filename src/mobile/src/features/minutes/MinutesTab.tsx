@@ -7,7 +7,7 @@ import { NoMinutes } from './NoMinutes.tsx'
 import { useMinutesView } from './useMinutesView.ts'
 
 export function MinutesTab({ recording }: { recording: LocalRecording }) {
-  const { query, view } = useMinutesView(recording.id)
+  const { query, view } = useMinutesView(recording)
   const isFocused = useIsFocused()
   if (view) return <MinutesDocument view={view} isCovered={!isFocused} Header={SaveFailureBanner} />
   return <QueryView query={query}>{() => <NoMinutes recording={recording} />}</QueryView>

@@ -16,14 +16,7 @@ type UndoStep = (scope: Scope) => Promise<unknown>
 const RECORD_MAPPERS: {
   [Key in Kind]: (record: RecordOfKind<Key>, mapText: TextMapper) => RecordOfKind<Key>
 } = {
-  recording: (recording, mapText) => {
-    const title = mapText(recording.title)
-    return {
-      ...recording,
-      title,
-      isTitleEdited: recording.isTitleEdited || title !== recording.title,
-    }
-  },
+  recording: (recording, mapText) => ({ ...recording, title: mapText(recording.title) }),
   transcript: (transcript, mapText) => ({
     ...transcript,
     segments: transcript.segments.map((segment) => {

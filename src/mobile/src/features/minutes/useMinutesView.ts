@@ -3,6 +3,7 @@ import { applyComputedValues } from '@tadween/domain/minutes/computedValues.ts'
 import { getMinutesTemplate } from '@tadween/domain/minutes/minutesTemplate.ts'
 import type { Minutes } from '@tadween/domain/minutes/schema.ts'
 import type { Branding } from '@tadween/domain/records/branding.ts'
+import type { Recording } from '@tadween/domain/records/recording.ts'
 import type { Template } from '@tadween/domain/templates/types.ts'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
@@ -16,6 +17,8 @@ export interface MinutesView {
   /** With computed values, and with the edits that could not be saved yet. */
   minutes: Minutes
   otherVersion: Minutes | null
+  /** The recording's title, when the user typed it. */
+  meetingTitle?: string
   yearCalendar: Branding['decisionYearCalendar']
 }
 
@@ -23,7 +26,9 @@ export interface MinutesView {
  * The current minutes, or the version in `language` when that is given. `view` is null until
  * `query` has loaded, and when the recording has no minutes.
  */
-export function useMinutesView(recordingId: string, language?: Language) {
+export function useMinutesView(recording: Recording, language?: Language) {
+  const recordingId = recording.id
+  const meetingTitle = recording.isTitleEdited ? recording.title : undefined
   const { data: yearCalendar = 'gregorian' } = useDatabaseQuery(
     ['decisionYearCalendar'],
     async (scope) => (await getBranding(scope)).decisionYearCalendar
@@ -42,7 +47,13 @@ export function useMinutesView(recordingId: string, language?: Language) {
       .filter(({ minutesId }) => minutesId === stored.id)
       .reduce((result, { edit }) => edit(result), stored)
     const template = getMinutesTemplate(minutes)
-    return { template, minutes: applyComputedValues(template, minutes), otherVersion, yearCalendar }
-  }, [stored, otherVersion, unsavedEdits, yearCalendar])
+    return {
+      template,
+      minutes: applyComputedValues(template, minutes),
+      otherVersion,
+      meetingTitle,
+      yearCalendar,
+    }
+  }, [stored, otherVersion, meetingTitle, unsavedEdits, yearCalendar])
   return { query, view }
 }

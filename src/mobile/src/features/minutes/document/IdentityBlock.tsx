@@ -52,7 +52,7 @@ export function IdentityBlock({ view, actions }: { view: MinutesView; actions?: 
         )}
       </Row>
       <AppText variant="heading" color="primary">
-        {getDocumentTitle(template, minutes)}
+        {getDocumentTitle(template, minutes, view.meetingTitle)}
       </AppText>
       {facts.map(([icon, text]) => (text ? <Fact key={icon} icon={icon} text={text} /> : null))}
       <ReviewChips

@@ -38,8 +38,9 @@ export function LabelledValue({ label, text, tone }: LabelledValueProps) {
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', gap: SPACING.sm },
-  label: { flex: 2, paddingTop: SPACING.xxs },
-  value: { flex: 3 },
+  // A fixed width aligns the values of rows with and without a play button.
+  label: { width: 120, maxWidth: '50%', paddingTop: SPACING.xxs },
+  value: { flex: 1 },
   blank: {
     height: 26,
     borderWidth: 1,
