@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { getLanguageDirection } from '@tadween/domain/text/direction.ts'
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, type StyleProp, type ViewStyle } from 'react-native'
@@ -20,6 +21,8 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
   const { feedback } = useApp()
   const direction = getLanguageDirection(useLanguage())
   const canPresent = useCanPresentModal()
+  // A widget or a reminder can open another screen, which a native modal would cover.
+  const isScreenFocused = useIsFocused()
 
   function handleBackPress() {
     const [confirmation] = feedback.store.getState().confirmations
@@ -29,7 +32,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
 
   return (
     <Modal
-      visible={canPresent}
+      visible={canPresent && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
