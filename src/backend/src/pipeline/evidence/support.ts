@@ -12,8 +12,12 @@ import type { Source } from './source.ts'
 /** Formal Arabic written from dialect keeps few of the spoken words, so the bar is low. */
 const MIN_SHARED_STEM_RATIO = 0.15
 
+/** A number at either end could be part of a longer one in the source. */
 function isQuoted(text: string, source: Source): boolean {
-  return source.contextText.includes(text)
+  return (
+    source.contextText.toLowerCase().includes(text.toLowerCase().replace(/(?<=\D)\.$/, '')) &&
+    !/^\p{N}|\p{N}$/u.test(text)
+  )
 }
 
 /** Whether `text` is about what `source` says. A translation cannot be compared, and passes. */

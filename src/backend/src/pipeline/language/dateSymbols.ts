@@ -1,4 +1,4 @@
-import { compileCues, findCues } from './cues.ts'
+import { compileCues, findCues, hasCue } from './cues.ts'
 import { createPhrase, type Phrase } from './phrase.ts'
 import { readNumber, type NumberToken } from './spokenNumbers.ts'
 
@@ -82,6 +82,18 @@ const SYMBOL_CUES = DATE_WORDS.map(([symbol, cueList, number]) => ({
   number,
   cues: compileCues(cueList),
 }))
+
+const LINKING_SYMBOLS = ['FROM_NOW', 'NEXT', 'END', 'PAST', 'WITHIN', 'MIDDLE', 'OF', 'THE']
+const ANCHOR_CUES = compileCues(
+  DATE_WORDS.flatMap(([symbol, cueList]) => (LINKING_SYMBOLS.includes(symbol) ? [] : cueList))
+    .concat('#, [ب]تاريخ, قبل, لغاية, لحد, أقصاه, حتى, the (*th|first|second|third|twenty|thirty)')
+    .join(',')
+)
+
+/** Every date has one of a few anchor words, and most sentences have none. */
+export function mayHoldDate(phrase: Phrase): boolean {
+  return hasCue(phrase, ANCHOR_CUES)
+}
 
 /** Replaces numbers and date words by upper-case symbols, so that one grammar serves every dialect. */
 export function convertToDateSymbols(phrase: Phrase): Phrase<NumberToken> {

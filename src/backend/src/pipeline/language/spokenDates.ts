@@ -1,7 +1,7 @@
 import { getDayOfWeek, parseDate } from '@internationalized/date'
 import { findCues } from './cues.ts'
 import { DATE_RULES } from './dateRules.ts'
-import { convertToDateSymbols } from './dateSymbols.ts'
+import { convertToDateSymbols, mayHoldDate } from './dateSymbols.ts'
 import { isArabic, parsePhrase, type TextSpan } from './phrase.ts'
 
 export interface SpokenDate extends TextSpan {
@@ -20,11 +20,14 @@ const COMPILED_RULES = DATE_RULES.map(({ pattern, resolve }) => ({
 
 /** Returns the date expressions of `text` in spoken order. */
 export function findSpokenDates(text: string): SpokenDate[] {
-  const { tokens, folded } = convertToDateSymbols(parsePhrase(text))
+  const phrase = parsePhrase(text)
+  if (!mayHoldDate(phrase)) return []
+  const { tokens, folded } = convertToDateSymbols(phrase)
+  const symbolPhrase = { tokens, folded: `${folded} ` }
   const claimedTokens = new Set<TextSpan>()
   const dates: SpokenDate[] = []
   for (const { pattern, resolve } of COMPILED_RULES) {
-    for (const { startIndex, endIndex } of findCues({ tokens, folded: `${folded} ` }, pattern)) {
+    for (const { startIndex, endIndex } of findCues(symbolPhrase, pattern)) {
       const symbols = tokens.slice(startIndex, endIndex)
       if (symbols.some((symbol) => claimedTokens.has(symbol))) continue
       symbols.forEach((symbol) => claimedTokens.add(symbol))

@@ -44,6 +44,26 @@ it("keeps none of a real model's invented attendees, votes, owners or dates", as
   expect(events.map((event) => event.kind)).toEqual(['meeting'])
 })
 
+it('lets the server reuse the transcript for a second question', async () => {
+  const usages = []
+  const analyzer = createAbstractiveAnalyzer({
+    ...model,
+    async completeChat({ messages }) {
+      const response = await fetch(`${server.origin}/v1/chat/completions`, {
+        method: 'POST',
+        body: JSON.stringify({ messages, max_tokens: 1 }),
+      })
+      if (usages.push((await response.json()).usage) === 2) throw new Error('measured')
+      return { content: '{"topics": [], "points": []}' }
+    },
+  })
+  const lines = Array(10).fill('The regional teams went through their figures for the quarter.')
+  await expect(runAnalysis(createInput(lines), analyzer)).rejects.toThrow('measured')
+  expect(usages[1].prompt_tokens_details.cached_tokens).toBeGreaterThan(
+    0.75 * usages[0].prompt_tokens
+  )
+})
+
 it.each([
   ['context_exceeded', 'word '.repeat(CONTEXT_SIZE)],
   ['cut_off', 'Hello'],

@@ -3,16 +3,26 @@ import { slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { listContentWords } from '#src/pipeline/language/stems.ts'
 import type { Utterance } from './utterances.ts'
 
+/** Many rules test the same cues on an utterance and its neighbours. */
+const matchesByUtterance = new WeakMap<Utterance, Map<RegExp, CueMatch[]>>()
+
 /** Like `findCues`, except that `^` also matches after the utterance's lead-ins. */
-export function matchCues(utterance: Utterance | undefined, cues: RegExp): CueMatch[] {
+export function matchCues(utterance: Utterance | undefined, cues: RegExp): readonly CueMatch[] {
   if (!utterance) return []
+  const matchesByCues = matchesByUtterance.get(utterance) ?? new Map<RegExp, CueMatch[]>()
+  let matches = matchesByCues.get(cues)
+  if (matches) return matches
+
   const { body, bodyIndex } = utterance
-  const matches = findCues(utterance, cues)
-  if (matches.length > 0 || bodyIndex === 0) return matches
-  return findCues(body, cues).map(({ startIndex, endIndex }) => ({
-    startIndex: startIndex + bodyIndex,
-    endIndex: endIndex + bodyIndex,
-  }))
+  matches = findCues(utterance, cues)
+  if (matches.length === 0 && bodyIndex > 0) {
+    matches = findCues(body, cues).map(({ startIndex, endIndex }) => ({
+      startIndex: startIndex + bodyIndex,
+      endIndex: endIndex + bodyIndex,
+    }))
+  }
+  matchesByUtterance.set(utterance, matchesByCues.set(cues, matches))
+  return matches
 }
 
 export function matchesAny(utterance: Utterance | undefined, ...cueSets: RegExp[]): boolean {

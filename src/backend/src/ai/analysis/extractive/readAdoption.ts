@@ -68,8 +68,7 @@ function findProposal(
       continue
     if (findAsserted(earlier, cues.COURSE_OF_ACTION_CUES)) return earlier
     // A plain statement is the proposal only when the adoption echoes it or directly answers it.
-    const isDirect =
-      distance === 0 || preceding.slice(0, distance).every((reply) => countSubjectWords(reply) <= 1)
+    const isDirect = preceding.slice(0, distance).every((reply) => countSubjectWords(reply) <= 1)
     const isEchoed = countSharedStems(earlier.stems, adoption.stems) > 0
     if (
       isAdopted &&

@@ -1,3 +1,4 @@
+import type { CueMatch } from '#src/pipeline/language/cues.ts'
 import { isArabic } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
 import { CONCLUSION_CUES, MOTION_CUES, PROCEDURE_CUES, RULING_CUES } from './cues/decisions.ts'
@@ -22,6 +23,42 @@ import {
   selectOwners,
   type TaskStatement,
 } from './taskStatement.ts'
+import type { Utterance } from './utterances.ts'
+
+/** Whether words that are addressed to someone ask, report or lead up to the request itself. */
+function isOtherSpeechAct({ utterance, following: [next] }: Exchange): boolean {
+  const leadsToRequest =
+    next?.segmentIndexes[0] === utterance.segmentIndexes[0] && matchesAny(next, cues.REQUEST_CUES)
+  return (
+    leadsToRequest ||
+    utterance.isQuestion ||
+    matchesAny(utterance, CONDITION_CUES, RECALL_CUES, REPORT_CUES, RULING_CUES) ||
+    matchesAny(utterance, cues.COMPLETION_CUES, cues.REFUSAL_CUES, cues.PERSONAL_CUES)
+  )
+}
+
+function handsOnLastTask(exchange: Exchange): boolean {
+  const { utterance, sinceLastTask } = exchange
+  if (!sinceLastTask) return false
+  return (
+    followsRefusal(exchange) ||
+    (followsExcuse(exchange) && matchesAny(utterance, CONCLUSION_CUES)) ||
+    matchesAny(utterance, cues.REASSIGNMENT_CUES)
+  )
+}
+
+/** The token index at which the task's own words start, after the name and the courtesies. */
+function findTaskStart(source: Utterance, call?: CueMatch, verb?: CueMatch): number | undefined {
+  const request = matchCues(source, cues.REQUEST_CUES).findLast(
+    ({ startIndex, endIndex }) =>
+      countContentWords(source, endIndex) >= Math.max(1, countContentWords(source, 0, startIndex))
+  )
+  if (request) return request.endIndex
+  if (call?.startIndex === source.bodyIndex)
+    return call.endIndex - (isArabic(source.folded) ? 1 : 0)
+  if (verb) return verb.endIndex - 1
+  return source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined
+}
 
 /** A request or instruction in any wording, recognised by the signs around it. */
 export function readRequest(exchange: Exchange): TaskStatement | undefined {
@@ -33,22 +70,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   if (!isRequested && !source.folded.includes('@')) return undefined
   if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES))
     return undefined
-  const isOtherAct = () =>
-    source.isQuestion ||
-    matchesAny(
-      source,
-      CONDITION_CUES,
-      RECALL_CUES,
-      REPORT_CUES,
-      RULING_CUES,
-      cues.COMPLETION_CUES,
-      cues.REFUSAL_CUES,
-      cues.PERSONAL_CUES
-    )
-  const leadsToRequest =
-    following[0]?.segmentIndexes[0] === source.segmentIndexes[0] &&
-    matchesAny(following[0], cues.REQUEST_CUES)
-  if (!isRequested && (leadsToRequest || isOtherAct())) return undefined
+  if (!isRequested && isOtherSpeechAct(exchange)) return undefined
 
   const verb = findAsserted(source, cues.PRESENT_TASK_CUES)
   const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
@@ -64,12 +86,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   )
   const deadline = findDeadline(source, meetingDate)
   const isDated = hasDeadline(source, meetingDate)
-  const isHandedOn =
-    names.length > 0 &&
-    exchange.sinceLastTask &&
-    (followsRefusal(exchange) ||
-      (followsExcuse(exchange) && matchesAny(source, CONCLUSION_CUES)) ||
-      matchesAny(source, cues.REASSIGNMENT_CUES))
+  const isHandedOn = names.length > 0 && handsOnLastTask(exchange)
   const weight =
     (acceptance?.weight ?? 0) +
     sumWeights(
@@ -93,23 +110,13 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
 
   const reply = acceptance?.reply
-  const cue = requests.findLast(
-    (match) =>
-      countContentWords(source, match.endIndex) >= 1 &&
-      countContentWords(source, 0, match.startIndex) <= countContentWords(source, match.endIndex)
-  )
   const neighbours = [
     ...(call ? [] : preceding.slice(0, 2)),
     reply && following[following.indexOf(reply) + 1],
   ]
   return {
     source,
-    startIndex:
-      cue?.endIndex ??
-      (call?.startIndex === source.bodyIndex
-        ? call.endIndex - (isArabic(source.folded) ? 1 : 0)
-        : undefined) ??
-      (verb ? verb.endIndex - 1 : source.body.tokens[0]?.name ? source.bodyIndex + 1 : undefined),
+    startIndex: findTaskStart(source, call, verb),
     owners: selectOwners(
       names,
       listSpeaker(reply),
