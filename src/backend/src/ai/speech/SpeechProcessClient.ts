@@ -58,15 +58,15 @@ export class SpeechProcessClient {
     signal?.throwIfAborted()
     const sendRequest = (request: ProcessRequest) => this.child.send(request)
     const sendAbort = () => sendRequest({ type: 'abort' })
-    const timer = setTimeout(
-      () => this.terminate(`made no progress for ${TIMEOUT_MS} ms`),
-      TIMEOUT_MS
-    )
+    const startTimer = () =>
+      setTimeout(() => this.terminate(`made no progress for ${TIMEOUT_MS} ms`), TIMEOUT_MS)
+    let timer = startTimer()
     signal?.addEventListener('abort', sendAbort)
     try {
       return await new Promise<OperationOutput<Name>>((resolve, reject) => {
         this.handleReply = (reply) => {
-          if (reply.type === 'progress') timer.refresh()
+          clearTimeout(timer)
+          if (reply.type === 'progress') timer = startTimer()
           if (reply.type === 'result') resolve(reply.value as OperationOutput<Name>)
           if (reply.type === 'error') reject(new PipelineError(reply.code, reply.message, reply))
         }

@@ -17,10 +17,16 @@ function createByteTokenizer() {
 }
 
 const tokenizer = createByteTokenizer()
+const VOCABULARY = ['عبد الرحمن القحطاني', 'فاطمة يوسف']
 
 /** Decodes with a model that predicts `tokens` and then the end token. */
 function decodeTokens(tokens: number[], { logProbability = -0.1, noSpeechProbability = 0 } = {}) {
-  const hypothesis = new Hypothesis(tokenizer, 1500, noSpeechProbability)
+  const hypothesis = new Hypothesis(
+    tokenizer,
+    createPrompt(tokenizer, 'en', VOCABULARY),
+    1500,
+    noSpeechProbability
+  )
   for (let index = 0; !hypothesis.isFinished; index++) {
     const logProbabilities = new Float32Array(tokenizer.outputTokenIds.length).fill(-20)
     logProbabilities[tokenizer.outputTokenIds.indexOf(tokens[index] ?? END_TOKEN)] = logProbability
@@ -44,14 +50,18 @@ test('decoding stops at a loop and leaves it out', () => {
 })
 
 test.each([
-  [-0.1, 0.9, 'complete'],
-  [-1.5, 0.1, 'uncertain'],
-  [-1.5, 0.9, 'no_speech'],
+  ['The budget is approved.', -0.1, 0.9, 'complete'],
+  ['The budget is approved.', -1.5, 0.9, 'uncertain'],
+  ['Thank you.', -0.1, 0.5, 'complete'],
+  ['Thank you.', -1.5, 0.5, 'no_speech'],
+  ['Thank you.', -0.1, 0.9, 'no_speech'],
+  [VOCABULARY.join(', '), -0.1, 0.9, 'no_speech'],
 ])(
-  'log probability %d with no-speech probability %d is %s',
-  (logProbability, noSpeechProbability, expected) => {
-    const tokens = tokenizer.encodeText(' The budget is approved.')
-    expect(decodeTokens(tokens, { logProbability, noSpeechProbability }).outcome).toBe(expected)
+  '"%s" at log probability %d and no-speech probability %d is %s',
+  (text, logProbability, noSpeechProbability, expected) => {
+    expect(
+      decodeTokens(tokenizer.encodeText(text), { logProbability, noSpeechProbability }).outcome
+    ).toBe(expected)
   }
 )
 

@@ -6,24 +6,31 @@ import type { Prediction } from './DecoderBatch.ts'
 import { END_TOKEN, type WhisperTokenizer } from './WhisperTokenizer.ts'
 
 const MIN_LOOP_TOKEN_COUNT = 32
-/** A window is not speech when the model both suspects so and is unsure of the text. */
-const MAX_NO_SPEECH_PROBABILITY = 0.4
 const MIN_MEAN_LOG_PROBABILITY = -0.9
+/** The model's no-speech probability is unreliable alone, so it only rejects very little text. */
+const MIN_DISTINCT_TOKEN_COUNT = 14
+const MAX_NO_SPEECH_PROBABILITIES = { complete: 0.6, truncated: 0.6, uncertain: 0.4 }
 
 /** The greedy transcript of one window. */
 export class Hypothesis {
-  readonly tokens: number[] = []
+  private readonly tokens: number[] = []
   private readonly weightsByToken: Float32Array[] = []
   private logProbability = 0
 
   constructor(
     private readonly tokenizer: WhisperTokenizer,
+    private readonly promptTokens: number[],
     private readonly frameCount: number,
     private readonly noSpeechProbability: number
   ) {}
 
   get isFinished(): boolean {
     return this.tokens.at(-1) === END_TOKEN || findLoopStart(this.tokens, MIN_LOOP_TOKEN_COUNT) >= 0
+  }
+
+  /** The tokens that the decoder has not seen yet. */
+  get pendingTokens(): number[] {
+    return this.tokens.length === 0 ? this.promptTokens : this.tokens.slice(-1)
   }
 
   appendBestToken({ logProbabilities, frameWeights }: Prediction): void {
@@ -42,16 +49,20 @@ export class Hypothesis {
   }
 
   getRecognition(): Recognition {
-    const isUncertain = this.logProbability / this.tokens.length < MIN_MEAN_LOG_PROBABILITY
-    if (isUncertain && this.noSpeechProbability > MAX_NO_SPEECH_PROBABILITY) {
+    const { tokens, promptTokens } = this
+    const words = this.listWords()
+    const isEcho = echoesPrompt(words.map(({ text }) => text).join(' '))
+    const isUncertain = isEcho || this.logProbability / tokens.length < MIN_MEAN_LOG_PROBABILITY
+    const ending = tokens.at(-1) === END_TOKEN ? 'complete' : 'truncated'
+    const outcome = isUncertain ? 'uncertain' : ending
+    const distinctTokens = new Set(tokens.filter((token) => !promptTokens.includes(token)))
+    if (
+      distinctTokens.size < MIN_DISTINCT_TOKEN_COUNT &&
+      this.noSpeechProbability > MAX_NO_SPEECH_PROBABILITIES[outcome]
+    ) {
       return { segments: [], outcome: 'no_speech' }
     }
-    const segments = this.listWords()
-    if (echoesPrompt(segments.map(({ text }) => text).join(' '))) {
-      return { segments: [], outcome: 'uncertain' }
-    }
-    if (this.tokens.at(-1) !== END_TOKEN) return { segments, outcome: 'truncated' }
-    return { segments, outcome: isUncertain ? 'uncertain' : 'complete' }
+    return { segments: isEcho ? [] : words, outcome }
   }
 
   /** The words before the end token or the loop. */

@@ -18,23 +18,11 @@ import {
   type Clip,
 } from './clip.ts'
 import { createPrompt } from './createPrompt.ts'
-import {
-  DecoderBatch,
-  MAX_ROW_COUNT,
-  swapRemove,
-  type FrameRange,
-  type Prediction,
-} from './DecoderBatch.ts'
+import { DecoderBatch, MAX_ROW_COUNT, swapRemove, type Prediction } from './DecoderBatch.ts'
 import { HEAD_SIZE, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
 import { Hypothesis } from './Hypothesis.ts'
 import { findLanguageRuns } from './languageRuns.ts'
 import { LANGUAGE_TOKENS, START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
-
-interface Row {
-  /** Absent for a clip that was divided by language. */
-  hypothesis?: Hypothesis
-  nextTokens: number[]
-}
 
 class WhisperRecognizer implements SpeechRecognizer {
   /** Without some silence at the end, the model cuts the last word short. */
@@ -78,7 +66,7 @@ class WhisperRecognizer implements SpeechRecognizer {
     const getScore = (prediction: Prediction, token: number) =>
       prediction.logProbabilities[tokenizer.getOutputIndex(token)]!
     const parts: Clip[] = []
-    const rows = clips.map((clip, index): Row => {
+    const hypotheses = clips.map((clip, index) => {
       const [wholeProbe, ...sliceProbes] = probesByClip[index]!
       const arabicLogOdds = sliceProbes.map(
         (probe) => getScore(probe, LANGUAGE_TOKENS.ar) - getScore(probe, LANGUAGE_TOKENS.en)
@@ -92,18 +80,16 @@ class WhisperRecognizer implements SpeechRecognizer {
           const samples = sliceSamples(clip.samples, run)
           parts.push({ ...clip, samples, offsetMs: run.startMs, languageHint: run.language })
         }
-        return { nextTokens: [] }
+        return undefined
       }
+      const prompt = createPrompt(tokenizer, runs[0]!.language, options.vocabulary)
       const noSpeechProbability = Math.exp(getScore(wholeProbe!, tokenizer.noSpeechToken))
-      return {
-        hypothesis: new Hypothesis(tokenizer, countFrames(clip), noSpeechProbability),
-        nextTokens: createPrompt(tokenizer, runs[0]!.language, options.vocabulary),
-      }
+      return new Hypothesis(tokenizer, prompt, countFrames(clip), noSpeechProbability)
     })
 
-    await this.decodeRows([...rows])
+    await this.decodeRows([...hypotheses])
     clips.forEach(({ offsetMs, recognitions }, index) => {
-      const recognition = rows[index]?.hypothesis?.getRecognition()
+      const recognition = hypotheses[index]?.getRecognition()
       if (!recognition) return
       const segments = recognition.segments.map((segment) => shiftRange(segment, offsetMs))
       recognitions.push({ ...recognition, segments })
@@ -111,20 +97,17 @@ class WhisperRecognizer implements SpeechRecognizer {
     return parts
   }
 
-  /** Decodes the rows in lockstep, removing each from `activeRows` and the batch as it finishes. */
-  private async decodeRows(activeRows: Row[]): Promise<void> {
+  /** Decodes in lockstep. An absent or finished row is removed from `rows` and from the batch. */
+  private async decodeRows(rows: (Hypothesis | undefined)[]): Promise<void> {
     while (this.batch.tokenCount < MAX_TOKEN_COUNT) {
-      for (let index = activeRows.length - 1; index >= 0; index--) {
-        if (activeRows[index]?.hypothesis?.isFinished === false) continue
+      for (let index = rows.length - 1; index >= 0; index--) {
+        if (rows[index]?.isFinished === false) continue
         this.batch.removeRow(index)
-        swapRemove(activeRows, index)
+        swapRemove(rows, index)
       }
-      if (activeRows.length === 0) return
-      const predictions = await this.batch.appendTokens(activeRows.map((row) => row.nextTokens))
-      activeRows.forEach((row, index) => {
-        row.hypothesis!.appendBestToken(predictions[index]!)
-        row.nextTokens = row.hypothesis!.tokens.slice(-1)
-      })
+      if (rows.length === 0) return
+      const predictions = await this.batch.appendTokens(rows.map((row) => row!.pendingTokens))
+      predictions.forEach((prediction, index) => rows[index]!.appendBestToken(prediction))
     }
   }
 }
@@ -142,7 +125,9 @@ export async function loadWhisperRecognizer(
       intraOpNumThreads: threadCount,
       graphOptimizationLevel: 'basic',
       enableMemPattern: false,
-      extra: { session: { intra_op: { allow_spinning: '0' }, set_denormal_as_zero: '1' } },
+      // A decoder step is hundreds of small operations, so threads spin briefly between them.
+      // Unbounded spinning is slower when other processes need the cores.
+      extra: { session: { intra_op: { spin_duration_us: '300' }, set_denormal_as_zero: '1' } },
     })
   const batch = new DecoderBatch(
     await createSession('decoder.onnx'),

@@ -9,15 +9,16 @@ const MIN_PEAK_SHARE = 0.4
  * decoding steps and which most fine-tuned models no longer produce.
  */
 export function alignTokens(weightsByToken: Float32Array[], frameCount: number): SourceRange[] {
-  // Some frames draw attention from every token, so each frame's mean is removed.
-  const means = new Float32Array(frameCount)
+  // Some frames draw attention from every token, so only a weight well above the others' counts.
+  const sums = new Float32Array(frameCount)
   for (const weights of weightsByToken) {
-    for (let frame = 0; frame < frameCount; frame++) {
-      means[frame]! += weights[frame]! / weightsByToken.length
-    }
+    for (let frame = 0; frame < frameCount; frame++) sums[frame]! += weights[frame]!
   }
+  const otherCount = Math.max(1, weightsByToken.length - 1)
   const scoresByToken = weightsByToken.map((weights) =>
-    means.map((mean, frame) => Math.max(0, weights[frame]! - 2 * mean))
+    sums.map((sum, frame) =>
+      Math.max(0, weights[frame]! - (2 * (sum - weights[frame]!)) / otherCount)
+    )
   )
 
   // Dynamic time warping: totals[token][frame] is the best score of a path that ends there.

@@ -10,16 +10,13 @@ const ARABIC_STYLE_EXAMPLE =
   ' طيب، راجعنا الخطة والنتائج مع ال team في ال meeting، وقالوا I think it is okay، يعني ما فيه problem.'
 /** Leaves enough of the model's 448 positions for 30 seconds of fast Arabic. */
 const MAX_VOCABULARY_TOKEN_COUNT = 100
-const MIN_ECHO_WORD_COUNT = 5
+/** Stretches of the example, in normalised spelling, that a speaker is unlikely to say. */
+const EXAMPLE_ECHO =
+  /طيب راجعنا الخطه والنتايج|والنتايج مع ال team|وقالوا i think it is|is okay يعني ما فيه/
 
 /** On audio that it cannot understand, the model may copy the example instead. */
 export function echoesPrompt(text: string): boolean {
-  const spokenText = tokenizeText(text).join(' ')
-  const words = tokenizeText(ARABIC_STYLE_EXAMPLE)
-  return words
-    .slice(MIN_ECHO_WORD_COUNT - 1)
-    .map((_, index) => words.slice(index, index + MIN_ECHO_WORD_COUNT).join(' '))
-    .some((phrase) => /\p{Script=Arabic}/u.test(phrase) && spokenText.includes(phrase))
+  return EXAMPLE_ECHO.test(tokenizeText(text).join(' '))
 }
 
 /** `vocabulary` is in order of priority: terms past the token limit are left out. */
