@@ -32,7 +32,7 @@ it("keeps none of a real model's invented attendees, votes, owners or dates", as
     },
   })
   const { generationMethod, minutes, events } = await runAnalysis(
-    createInput(['Tom will send the report']),
+    createInput(['Tom will pay tax']),
     analyzer
   )
 
