@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures.ts'
 import { queryPhone, readPhoneAudio } from './support/phoneData.ts'
 import { createRecording, createSeedAudio } from './support/records.ts'
 import { SAMPLE_EMAIL, signIn, submitSignIn, waitForBackup } from './support/signIn.ts'
-import { getButton, getVisibleText } from './support/steps.ts'
+import { getButton, getVisibleText, waitForElapsedSec } from './support/steps.ts'
 
 const TITLE = 'Budget committee'
 
@@ -127,4 +127,35 @@ test('deleting the account first offers the audio that is only on the server, an
     ['guest', 'local'],
   ])
   expect(await readPhoneAudio(newDevice)).toEqual(await readPhoneAudio(device))
+})
+
+test.describe('without a worker', () => {
+  test.use({ stackOptions: { workerCount: 0 } })
+
+  test('deletion waits for a job, and signing out waits for a recording', async ({
+    device,
+    page,
+    t,
+    stack,
+  }) => {
+    const batch = await createBatch()
+    await device.seedRecords(batch, `/recordings/${batch.recording[0]?.id}`)
+    await getButton(page, t('processing.process')).click()
+    await device.openLink('tadween://account')
+    await submitSignIn(device, stack)
+    await device.launchApp('/account')
+    await getButton(page, t('account.delete')).click()
+    await expect(getVisibleText(page, t('account.everythingOnPhone'))).toBeVisible()
+    await expect(getVisibleText(page, t('account.finishProcessingFirst'))).toBeVisible()
+    await expect(
+      page.getByRole('dialog').getByRole('button', { name: t('account.delete') })
+    ).toBeDisabled()
+
+    await device.killApp()
+    await device.tapWidget()
+    await waitForElapsedSec(page, 1)
+    await device.openLink('tadween://account')
+    await getButton(page, t('account.signOut')).click()
+    await expect(getVisibleText(page, t('account.finishRecordingFirst'))).toBeVisible()
+  })
 })

@@ -85,7 +85,8 @@ test('audio resumes from its offset after a kill, both up and down', async () =>
 
   const relaunchedPhone = await launchPhone(phone.storage)
   const uploads = observeRequests(relaunchedPhone)
-  await syncPhones(relaunchedPhone, otherPhone)
+  await syncPhones(relaunchedPhone)
+  await otherPhone.backup.restoreBackup()
   expect(listHeaderValues(uploads, 'Content-Range')).toEqual([
     'bytes */2621440',
     'bytes 2097152-2621439/2621440',

@@ -4,6 +4,7 @@ import { executeSql } from '@tadween/backend/test/postgres.ts'
 import { waitUntil } from '@tadween/backend/test/waitUntil.ts'
 import { DEFAULT_BRANDING } from '@tadween/domain/records/branding.ts'
 import { saveRecord } from '@tadween/mobile/db/records.ts'
+import { listOutboxRecordingIds } from '@tadween/mobile/features/processing/jobOutbox.ts'
 import { expect, test } from 'vitest'
 import { signInPhone } from './headlessPhone.ts'
 import {
@@ -30,8 +31,8 @@ const listTitles = async (phone) =>
     .flatMap(([key, { title }]) => (key.startsWith('recording/') ? title : []))
     .sort()
 
-test("a guest's running job waits for the adoption, then finishes in the account, charged once", async () => {
-  const phone = await launchPhone()
+/** Returns the id of a recording whose job stays queued until a worker starts. */
+async function submitJob(phone) {
   const { recordingId, audioPath } = await addMeeting(phone)
   const audio = await generateAudio(5)
   await phone.storage.files.writeBytes(audioPath, audio)
@@ -39,9 +40,15 @@ test("a guest's running job waits for the adoption, then finishes in the account
     audioByteCount: audio.length,
     audioSha256: await phone.storage.files.computeSha256(audioPath),
   })
-  const guestRequests = observeRequests(phone)
+  const requests = observeRequests(phone)
   await phone.processing.enqueueAudioJob(recordingId)
-  await waitUntil(() => guestRequests.some(({ route }) => route.startsWith('GET /jobs/')))
+  await waitUntil(() => requests.some(({ route }) => route.startsWith('GET /jobs/')))
+  return recordingId
+}
+
+test("a guest's running job waits for the adoption, then finishes in the account, charged once", async () => {
+  const phone = await launchPhone()
+  const recordingId = await submitJob(phone)
 
   observeRequests(phone, ({ route }) => route === 'POST /account/adopt' && 'dropReply')
   await expect(signInPhone(phone)).rejects.toThrow('POST /account/adopt')
@@ -192,4 +199,25 @@ test("deleting the account, through a lost reply, leaves every phone's data on i
   await signInPhone(phone, email)
   await syncPhones(phone)
   expect(await readRecord(phone, 'recording', recordingId)).toMatchObject({ backupState: 'synced' })
+})
+
+test("a deleted account's unfinished job is not submitted and charged again", async () => {
+  const [phone, otherPhone] = await launchAccountPhones(2)
+  await submitJob(phone)
+  await otherPhone.account.deleteAccount()
+  await waitUntil(() => getSession(phone).status === 'guest')
+  await waitUntil(async () => (await phone.database.read(listOutboxRecordingIds)).length === 0)
+  expect((await phone.entitlement.fetchValue()).usedMin).toBe(0)
+})
+
+test("one account's settings do not enter the backup of the next account on the phone", async () => {
+  const ownPhone = await launchPhone()
+  const email = await signInPhone(ownPhone)
+  const [sharedPhone] = await launchAccountPhones(1)
+  await sharedPhone.account.signOut()
+  await signInPhone(sharedPhone, email)
+  await sharedPhone.settings.updateSetting('reminderLeadMin', 60)
+  await syncPhones(sharedPhone, ownPhone)
+  expect(sharedPhone.settings.getSettings().autoBackup).toBe(false)
+  expect(ownPhone.settings.getSettings()).toMatchObject({ autoBackup: true, reminderLeadMin: 60 })
 })

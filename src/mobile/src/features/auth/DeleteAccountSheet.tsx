@@ -10,6 +10,7 @@ import { ProgressBar } from '#src/components/ProgressBar.tsx'
 import { Sheet } from '#src/components/Sheet.tsx'
 import { listServerOnlyAudio, sumMegabytes } from '#src/features/backup/pendingItems.ts'
 import { useDatabaseQuery } from '#src/db/useDatabaseQuery.ts'
+import { listActiveJobs } from '#src/features/processing/jobOutbox.ts'
 import { describeError } from '#src/i18n/describeError.ts'
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -26,6 +27,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   })
   const serverOnlyAudio = useDatabaseQuery(['serverOnlyAudio'], listServerOnlyAudio).data ?? []
   const count = serverOnlyAudio.length
+  const hasActiveJob = Boolean(useDatabaseQuery(['activeJobs'], listActiveJobs).data?.length)
 
   async function downloadAllAudio() {
     try {
@@ -90,13 +92,16 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
           <Button
             variant="dangerTinted"
             label={t('account.delete')}
-            isDisabled={!restore.isSuccess}
+            isDisabled={!restore.isSuccess || hasActiveJob}
             onPress={confirmDeletion}
           />
         </>
       }
     >
       <AppText>{t('account.deleteMessage')}</AppText>
+      {hasActiveJob && (
+        <Banner tone="warning" icon="hourglass" message={t('account.finishProcessingFirst')} />
+      )}
       {renderBackupNotice()}
       {downloadFraction !== null && (
         <ProgressBar label={t('account.downloading')} fraction={downloadFraction} />

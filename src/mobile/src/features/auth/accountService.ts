@@ -11,7 +11,7 @@ export type AccountService = Awaited<ReturnType<typeof startAccountService>>
 
 /** Keeps the owner of the phone's data in step with the keychain, also after a kill between the two. */
 export async function startAccountService(core: AppCore) {
-  const { api, database, entitlement, feedback, i18n, session } = core
+  const { api, database, entitlement, feedback, i18n, session, settings } = core
   const { deviceApi, updateCredentials } = session
   const adoptionLoop = createRetryLoop(
     () => session.completeAdoption().then(() => null),
@@ -26,7 +26,9 @@ export async function startAccountService(core: AppCore) {
       await updateCredentials((current) => (current?.status === 'deleted' ? null : current))
       feedback.showToast(i18n.t('errors.account_deleted'))
     } else if (account && account.id !== owner?.ownerId) {
-      await database.write((scope) => activateAccount(scope, account))
+      await database.write((scope) =>
+        activateAccount(scope, account, settings.store.getState().records)
+      )
     } else if (!account && owner) {
       // A system backup brings the database to a new phone without the keychain.
       const ownerAccount = { id: owner.ownerId, email: owner.email }

@@ -1,4 +1,5 @@
 import type { Account } from '@tadween/domain/api/auth.ts'
+import type { Setting } from '@tadween/domain/records/settings.ts'
 import { getConflictWinner } from '@tadween/domain/rules/conflict.ts'
 import { and, eq, ne } from 'drizzle-orm'
 import { GUEST_OWNER_ID, type Scope } from '#src/db/database.ts'
@@ -6,7 +7,8 @@ import { matchRecord, RECORD_TABLES, type TableKind } from '#src/db/records.ts'
 import * as schema from '#src/db/schema.ts'
 import { keepLostText } from '#src/features/backup/conflicts.ts'
 import { findLocalVersion, matchChange, TABLE_KINDS } from '#src/features/backup/localRecords.ts'
-import { resetBackup } from '#src/features/backup/repository.ts'
+import { resetBackup, saveExchangedVersions } from '#src/features/backup/repository.ts'
+import { listActiveJobs, queueJobCancellation } from '#src/features/processing/jobOutbox.ts'
 
 const TRANSFERRED_TABLES = [
   ...Object.values(RECORD_TABLES),
@@ -59,6 +61,11 @@ async function transferData(scope: Scope, sourceId: string, targetId: string): P
       if (sourceIds.has(id)) await removeLosingVersion(source, target, kind, id)
     }
   }
+  if (sourceId !== GUEST_OWNER_ID) {
+    // A deleted account's jobs are gone from the server, and sending them again would charge again.
+    for (const { recordingId } of await listActiveJobs(source))
+      await queueJobCancellation(source, recordingId)
+  }
   await resetBackup(source, targetId)
   for (const table of TRANSFERRED_TABLES) {
     await scope.orm.update(table).set({ ownerId: targetId }).where(eq(table.ownerId, sourceId))
@@ -73,7 +80,11 @@ export async function activateGuest(scope: Scope): Promise<void> {
 }
 
 /** Shows the account's data, which the guest's data joins. Its first sign-in starts a restore. */
-export async function activateAccount(scope: Scope, { id, email }: Account): Promise<void> {
+export async function activateAccount(
+  scope: Scope,
+  { id, email }: Account,
+  settings: Setting[]
+): Promise<void> {
   const { accounts } = schema
   // The same address under another id is an account that was deleted from another phone.
   const deletedAccounts = await scope.orm
@@ -86,6 +97,13 @@ export async function activateAccount(scope: Scope, { id, email }: Account): Pro
     .insert(accounts)
     .values({ ownerId: id, email, isRestoring: true })
     .onConflictDoNothing()
+  if ((await scope.orm.$count(accounts)) > 1) {
+    // On a shared phone the settings may be another account's, so only later changes are backed up.
+    await saveExchangedVersions(
+      { ...scope, ownerId: id },
+      settings.map((setting) => ({ ...setting, kind: 'setting' }))
+    )
+  }
   await activateGuest(scope)
   await scope.orm.insert(schema.activeOwner).values({ accountId: id })
 }

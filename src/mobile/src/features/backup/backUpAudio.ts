@@ -43,12 +43,8 @@ async function uploadItem(
   }
 }
 
-/** Throwing from `onProgress` ends the work, which a later call resumes at the server's offset. */
-export async function backUpAudio(
-  context: SyncContext,
-  onProgress: ProgressListener
-): Promise<void> {
-  // Another phone, or this phone's processing, may have uploaded the audio already.
+/** Finds the audio that another phone, or this phone's processing, has uploaded meanwhile. */
+export async function refreshSyncedStates(context: SyncContext): Promise<void> {
   const unsyncedRows = await context.database.read((scope) =>
     listRecordingSizes(scope, ne(recordings.backupState, 'synced'))
   )
@@ -56,6 +52,14 @@ export async function backUpAudio(
     context,
     unsyncedRows.map((row) => row.id)
   )
+}
+
+/** Throwing from `onProgress` ends the work, which a later call resumes at the server's offset. */
+export async function backUpAudio(
+  context: SyncContext,
+  onProgress: ProgressListener
+): Promise<void> {
+  await refreshSyncedStates(context)
   const items = (await context.database.read(listPendingAudio)).filter((item) => !item.errorCode)
   for (const [index, item] of items.entries()) {
     await uploadItem(context, item, (fraction) => onProgress((index + fraction) / items.length))

@@ -7,7 +7,7 @@ import type { Scope } from '#src/db/database.ts'
 import { RECORD_TABLES } from '#src/db/records.ts'
 import { backupOutbox, recordings } from '#src/db/schema.ts'
 import { createSignedOutError } from '#src/features/auth/session.ts'
-import { backUpAudio } from './backUpAudio.ts'
+import { backUpAudio, refreshSyncedStates } from './backUpAudio.ts'
 import { createAudioDownloader } from './downloadAudio.ts'
 import { listRecordingSizes } from './pendingItems.ts'
 import { applyDeferredEntries, pullChanges } from './pull.ts'
@@ -91,6 +91,7 @@ export function startBackup(core: AppCore) {
     const isRestoring = (await context.database.read(findBackupState))?.isRestoring
     if (isRestoring || isBackupEnabled()) await pullRecords(context)
     if (isRestoring) {
+      await refreshSyncedStates(context)
       // A restore that was requested during the pull needs a pull of its own.
       await context.database.write((scope) =>
         updateBackupState(scope, { isRestoring: restoreResolvers.length > 0 })
