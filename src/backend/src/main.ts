@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process'
+import { constants, getPriority, setPriority } from 'node:os'
 import { promisify } from 'node:util'
 import { parseSettings, sharedSettingsSchema } from '#src/configuration.ts'
 import { attributeFailure, ConfigurationError } from '#src/ConfigurationError.ts'
@@ -12,6 +13,10 @@ import { createWorker } from '#src/worker/createWorker.ts'
 
 async function runUntilSignal(): Promise<void> {
   const settings = parseSettings(sharedSettingsSchema)
+  // The speech process inherits this, and so yields to an API or database on the same machine.
+  if (settings.ROLE === 'worker') {
+    setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
+  }
   const shared = createSharedDependencies()
   const { logger } = shared
   const serverDependencies = settings.ROLE === 'worker' ? null : createServerDependencies(shared)
