@@ -1,5 +1,4 @@
 import { once, type EventEmitter } from 'node:events'
-import { clearTimeout, setTimeout } from 'node:timers'
 import type { FailureCode } from '@tadween/domain/api/errors.ts'
 import { eq } from 'drizzle-orm'
 import { runTransaction } from '#src/db/database.ts'
@@ -40,10 +39,16 @@ async function runAttempt(
   const { signal } = controller
   const interruptAttempt = () => controller.abort(new TaskInterruption())
 
-  const stallTimer = setTimeout(() => {
+  function abortStalledAttempt(): void {
     const message = `The ${task.queueName} task made no progress for ${stallTimeoutMs} ms`
     controller.abort(new PipelineError(getFailureCode(task), message, { isRetryable: true }))
-  }, stallTimeoutMs)
+  }
+  let stallTimer = setTimeout(abortStalledAttempt, stallTimeoutMs)
+  function restartStallTimeout(): void {
+    clearTimeout(stallTimer)
+    stallTimer = setTimeout(abortStalledAttempt, stallTimeoutMs)
+  }
+
   const heartbeatTimer = setInterval(() => {
     queue.renewLease(database, task, leaseDurationMs).then(
       (isHeld) => isHeld || interruptAttempt(),
@@ -52,7 +57,6 @@ async function runAttempt(
   }, leaseDurationMs / 6)
   events.on(job.id, interruptAttempt).on(SHUTDOWN_EVENT, interruptAttempt)
 
-  const restartStallTimeout = () => void stallTimer.refresh()
   const saveCheckpoint = (update: JobUpdate) =>
     runTransaction(database, async (transaction) => {
       const isUnfinished = (await lockJob(transaction, job))?.finishedAt === null
@@ -71,6 +75,8 @@ async function runAttempt(
   } catch (error) {
     throw signal.aborted ? signal.reason : error
   } finally {
+    // Stops whatever the handler left running, such as a checkpoint that it did not await.
+    interruptAttempt()
     clearTimeout(stallTimer)
     clearInterval(heartbeatTimer)
     events.off(job.id, interruptAttempt).off(SHUTDOWN_EVENT, interruptAttempt)
