@@ -1,8 +1,7 @@
-import { once } from 'node:events'
 import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
 import { onTestFinished } from 'vitest'
 import { computeSha256 } from '../ApiClient.ts'
+import { listenOnFreePort } from '../listenOnFreePort.ts'
 import { waitUntil } from '../waitUntil.ts'
 
 /** Serves `files` as the repository `owner/name`. Responses stall while `byteBudget` is spent. */
@@ -31,8 +30,8 @@ export async function startTestHub(files: Record<string, Buffer | string>) {
     }
     response.end()
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const port = await listenOnFreePort(server)
   onTestFinished(() => server.close().closeAllConnections())
-  hub.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`
+  hub.url = `http://127.0.0.1:${port}`
   return Object.assign(hub, { server })
 }

@@ -104,6 +104,8 @@ describe.skipIf(!DATA_DIRECTORY)('recorded speech', () => {
     ['speech-ar', /jsc-news-2017-08-14/, 'ar', 36],
     ['speech-ar', /alsanaa-39/, 'ar', 55],
     ['speech-en', /4385939-excerpt/, 'en', 18],
+    // An accent that the language probe takes for Arabic.
+    ['speech-en', /2033-164914-0001/, 'en', 60],
   ])(
     '%s %s is detected as %s with under %i percent word errors',
     async (directoryName, fileName, language, maxErrorPercent) => {

@@ -1,7 +1,7 @@
 import { decodeAudio } from './decodeAudio.ts'
 import { measureDurationSec } from './measureDurationSec.ts'
 
-const BLOCK_MS = 300_000
+export const BLOCK_MS = 300_000
 const PARALLEL_BLOCK_COUNT = 4
 
 /** Yields a recording as consecutive blocks of samples, so that it is never whole in memory. */

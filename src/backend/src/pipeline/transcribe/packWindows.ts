@@ -4,7 +4,7 @@ import type { TranscriptionChunk } from '../Transcriber.ts'
 
 /** Detectors clip soft onsets and endings, and a recogniser needs pauses to end its sentences. */
 const PADDING_MS = 300
-const WINDOWS_PER_CHUNK = 8
+const WINDOWS_PER_CHUNK = 10
 
 /** Convex, so that windows come out of similar length, at about 80% of the limit. */
 function getWindowCost(filledShare: number): number {

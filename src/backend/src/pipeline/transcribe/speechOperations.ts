@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs'
+import { isDeepStrictEqual } from 'node:util'
 import type { ModelSettingName, SpeechSettings } from '#src/ai/speech/settings.ts'
 import type {
   SpeakerDetector,
@@ -37,6 +38,8 @@ export function createSpeechOperations(reportProgress: () => void) {
   let recognizer: SpeechRecognizer
   let speechDetector: SpeechDetector | undefined
   let speakerDetector: SpeakerDetector
+  /** Kept from planning for the first chunk, which usually follows at once. */
+  let plannedAudio: { request: unknown; firstBlock?: Float32Array } | undefined
 
   async function* streamSamples(audioPath: string) {
     for await (const { samples } of streamAudio(audioPath)) {
@@ -64,15 +67,22 @@ export function createSpeechOperations(reportProgress: () => void) {
 
     async planChunks(audioPath: string) {
       const detectSpeech = (speechDetector ??= await createWebRtcDetector())
+      let firstBlock: Float32Array | undefined
       const spans = await findSpeechSpans(audioPath, (samples) => {
         reportProgress()
+        firstBlock ??= samples
         return detectSpeech(samples)
       })
-      return groupIntoChunks(packWindows(spans, recognizer.maxWindowMs))
+      const chunks = groupIntoChunks(packWindows(spans, recognizer.maxWindowMs))
+      plannedAudio = { request: [audioPath, chunks[0]], firstBlock }
+      return chunks
     },
 
     async transcribeChunk({ audioPath, chunk, ...options }: Omit<ChunkRequest, 'signal'>) {
-      const windows = await readWindows(audioPath, chunk.windows)
+      const isPlanned = isDeepStrictEqual(plannedAudio?.request, [audioPath, chunk])
+      const firstBlock = isPlanned ? plannedAudio?.firstBlock : undefined
+      plannedAudio = undefined
+      const windows = await readWindows(audioPath, chunk.windows, firstBlock)
       const segmentsByWindow = await recognizeWithRecovery(recognizer, windows, {
         ...options,
         reportProgress,

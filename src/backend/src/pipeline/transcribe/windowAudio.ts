@@ -2,19 +2,22 @@ import type { SourceRange } from '@tadween/domain/primitives.ts'
 import { getDurationMs, shiftRange, sliceSamples } from '#src/ai/speech/ranges.ts'
 import { SAMPLES_PER_MS } from '#src/ai/speech/SpeechRecognizer.ts'
 import { decodeAudio } from '../audio/decodeAudio.ts'
+import { BLOCK_MS } from '../audio/streamAudio.ts'
 
-/** Bounds memory when hours of silence lie between the spans of one chunk. */
-const MAX_BLOCK_MS = 360_000
 const MIN_OVERLAP_MS = 900
 
-/** Returns each window's samples: its spans, joined. The spans must be in recording order. */
+/**
+ * Returns each window's samples: its spans, joined. The spans must be in recording order, and may
+ * lie hours apart. `firstBlock` saves decoding the first block of `streamAudio` again.
+ */
 export async function readWindows(
   audioPath: string,
-  windows: SourceRange[][]
+  windows: SourceRange[][],
+  firstBlock?: Float32Array
 ): Promise<Float32Array[]> {
   const lastMs = windows.at(-1)?.at(-1)?.endMs ?? 0
-  let block: SourceRange = { startMs: 0, endMs: 0 }
-  let blockSamples: Float32Array = new Float32Array()
+  let block: SourceRange = { startMs: 0, endMs: firstBlock ? BLOCK_MS : 0 }
+  let blockSamples = firstBlock ?? new Float32Array()
   const samplesByWindow: Float32Array[] = []
   for (const spans of windows) {
     const durationMs = spans.reduce((sum, span) => sum + getDurationMs(span), 0)
@@ -22,7 +25,7 @@ export async function readWindows(
     let offset = 0
     for (const span of spans) {
       if (span.endMs > block.endMs) {
-        block = { startMs: span.startMs, endMs: Math.min(span.startMs + MAX_BLOCK_MS, lastMs) }
+        block = { startMs: span.startMs, endMs: Math.min(span.startMs + BLOCK_MS, lastMs) }
         blockSamples = await decodeAudio(audioPath, block)
       }
       samples.set(sliceSamples(blockSamples, shiftRange(span, -block.startMs)), offset)

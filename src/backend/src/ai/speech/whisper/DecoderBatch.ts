@@ -1,17 +1,13 @@
 import { Tensor, type InferenceSession } from 'onnxruntime-node'
 import { HEAD_SIZE, MASKED_SCORE, MAX_FRAME_COUNT, MAX_TOKEN_COUNT } from './dimensions.ts'
+import { listPredictions, type Prediction } from './prediction.ts'
 
-export const MAX_ROW_COUNT = 8
+export const MAX_ROW_COUNT = 10
 const CAPACITY_STEP = 16
+/** A longer prompt is fed in pieces, since the runtime's memory grows with each position. */
+const MAX_NEW_COUNT = 16
 
 export type FrameRange = [startFrame: number, endFrame: number]
-
-export interface Prediction {
-  /** Indexed like the tokenizer's `outputTokenIds`. */
-  logProbabilities: Float32Array
-  /** How strongly the prediction attended to each audio frame. */
-  frameWeights: Float32Array
-}
 
 /** A decoder input whose first axis is the row. The memory is reused from batch to batch. */
 interface RowBuffer {
@@ -81,10 +77,14 @@ export class DecoderBatch {
     }
   }
 
-  /** Appends tokens to each row. Their counts may differ in the first call only. */
+  /** Appends tokens to each row. A row that already has tokens must get as many as any other. */
   async appendTokens(tokensByRow: number[][]): Promise<Prediction[]> {
     const { tokenCount, rows } = this
     const newCount = Math.max(...tokensByRow.map((tokens) => tokens.length))
+    if (newCount > MAX_NEW_COUNT) {
+      await this.appendTokens(tokensByRow.map((tokens) => tokens.slice(0, -MAX_NEW_COUNT)))
+      return this.appendTokens(tokensByRow.map((tokens) => tokens.slice(-MAX_NEW_COUNT)))
+    }
     const tokens = new Int32Array(rows.length * newCount)
     const positions = new Int32Array(tokens.length)
     const frameMask = new Float32Array(rows.length * MAX_FRAME_COUNT).fill(MASKED_SCORE)
@@ -183,15 +183,4 @@ export class DecoderBatch {
     }
     return this.session.run(inputs)
   }
-}
-
-function listPredictions(outputs: InferenceSession.ReturnType): Prediction[] {
-  const getVector = (name: string, index: number) => {
-    const { data, dims } = outputs[name]!
-    return (data as Float32Array).subarray(index * dims.at(-1)!, (index + 1) * dims.at(-1)!)
-  }
-  return Array.from({ length: outputs.frameWeights!.size / MAX_FRAME_COUNT }, (_, index) => ({
-    logProbabilities: getVector('logProbabilities', index),
-    frameWeights: getVector('frameWeights', index),
-  }))
 }

@@ -2,14 +2,14 @@ import { findLoopStart } from '../findLoopStart.ts'
 import type { Recognition, TimedText } from '../SpeechRecognizer.ts'
 import { alignTokens } from './alignTokens.ts'
 import { echoesPrompt } from './createPrompt.ts'
-import type { Prediction } from './DecoderBatch.ts'
+import type { Prediction } from './prediction.ts'
 import { END_TOKEN, type WhisperTokenizer } from './WhisperTokenizer.ts'
 
 const MIN_LOOP_TOKEN_COUNT = 32
 const MIN_MEAN_LOG_PROBABILITY = -0.9
 /** The model's no-speech probability is unreliable alone, so it only rejects very little text. */
 const MIN_DISTINCT_TOKEN_COUNT = 14
-const MAX_NO_SPEECH_PROBABILITIES = { complete: 0.6, truncated: 0.6, uncertain: 0.4 }
+const MAX_NO_SPEECH_PROBABILITIES = { complete: 0.75, truncated: 0.6, uncertain: 0.4 }
 
 /** The greedy transcript of one window. */
 export class Hypothesis {

@@ -1,12 +1,7 @@
 import { join } from 'node:path'
-import type { LanguageHint } from '@tadween/domain/language.ts'
 import { InferenceSession, Tensor } from 'onnxruntime-node'
 import { getFullRange, shiftRange, sliceSamples } from '../ranges.ts'
-import {
-  type Recognition,
-  type RecognitionOptions,
-  type SpeechRecognizer,
-} from '../SpeechRecognizer.ts'
+import { type RecognitionOptions, type SpeechRecognizer } from '../SpeechRecognizer.ts'
 import { buildGraphs } from './buildGraphs.ts'
 import { openCheckpoint } from './checkpoint.ts'
 import {
@@ -18,10 +13,11 @@ import {
   type Clip,
 } from './clip.ts'
 import { createPrompt } from './createPrompt.ts'
-import { DecoderBatch, MAX_ROW_COUNT, swapRemove, type Prediction } from './DecoderBatch.ts'
+import { DecoderBatch, MAX_ROW_COUNT, swapRemove } from './DecoderBatch.ts'
 import { HEAD_SIZE, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
 import { Hypothesis } from './Hypothesis.ts'
-import { findLanguageRuns } from './languageRuns.ts'
+import { findLanguageRuns, mayBeAccentedEnglish } from './languageRuns.ts'
+import type { Prediction } from './prediction.ts'
 import { LANGUAGE_TOKENS, START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
 
 class WhisperRecognizer implements SpeechRecognizer {
@@ -51,7 +47,7 @@ class WhisperRecognizer implements SpeechRecognizer {
     return clips.map(({ recognitions }) => mergeRecognitions(recognitions))
   }
 
-  /** Recognises the clips that hold one language, and returns the parts of the others. */
+  /** Returns the clips that need another pass: parts in one language, and second attempts. */
   private async recognizeClips(clips: Clip[], options: RecognitionOptions): Promise<Clip[]> {
     const { batch, tokenizer } = this
     batch.clearRows()
@@ -65,36 +61,45 @@ class WhisperRecognizer implements SpeechRecognizer {
     const probesByClip = await batch.probeFrames(START_TOKEN, clips.map(listProbeRanges))
     const getScore = (prediction: Prediction, token: number) =>
       prediction.logProbabilities[tokenizer.getOutputIndex(token)]!
-    const parts: Clip[] = []
-    const hypotheses = clips.map((clip, index) => {
-      const [wholeProbe, ...sliceProbes] = probesByClip[index]!
-      const arabicLogOdds = sliceProbes.map(
+    const arabicLogOdds = probesByClip.map(([, ...sliceProbes]) =>
+      sliceProbes.map(
         (probe) => getScore(probe, LANGUAGE_TOKENS.ar) - getScore(probe, LANGUAGE_TOKENS.en)
       )
+    )
+    const nextClips: Clip[] = []
+    const hypotheses = clips.map((clip, index) => {
       const runs =
         clip.languageHint === 'auto'
-          ? findLanguageRuns(clip.samples, arabicLogOdds)
+          ? findLanguageRuns(clip.samples, arabicLogOdds[index]!)
           : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
       if (runs.length > 1) {
         for (const run of runs) {
           const samples = sliceSamples(clip.samples, run)
-          parts.push({ ...clip, samples, offsetMs: run.startMs, languageHint: run.language })
+          nextClips.push({ ...clip, samples, offsetMs: run.startMs, languageHint: run.language })
         }
         return undefined
       }
       const prompt = createPrompt(tokenizer, runs[0]!.language, options.vocabulary)
-      const noSpeechProbability = Math.exp(getScore(wholeProbe!, tokenizer.noSpeechToken))
+      const noSpeechProbability = Math.exp(
+        getScore(probesByClip[index]![0]!, tokenizer.noSpeechToken)
+      )
       return new Hypothesis(tokenizer, prompt, countFrames(clip), noSpeechProbability)
     })
 
     await this.decodeRows([...hypotheses])
-    clips.forEach(({ offsetMs, recognitions }, index) => {
-      const recognition = hypotheses[index]?.getRecognition()
-      if (!recognition) return
-      const segments = recognition.segments.map((segment) => shiftRange(segment, offsetMs))
-      recognitions.push({ ...recognition, segments })
+    clips.forEach((clip, index) => {
+      const attempt = hypotheses[index]?.getRecognition()
+      if (!attempt) return
+      if (attempt.outcome === 'uncertain' && mayBeAccentedEnglish(arabicLogOdds[index]!)) {
+        nextClips.push({ ...clip, languageHint: 'en', previousAttempt: attempt })
+        return
+      }
+      const recognition =
+        attempt.outcome === 'complete' ? attempt : (clip.previousAttempt ?? attempt)
+      const segments = recognition.segments.map((segment) => shiftRange(segment, clip.offsetMs))
+      clip.recognitions.push({ ...recognition, segments })
     })
-    return parts
+    return nextClips
   }
 
   /** Decodes in lockstep. An absent or finished row is removed from `rows` and from the batch. */
@@ -127,7 +132,7 @@ export async function loadWhisperRecognizer(
       enableMemPattern: false,
       // A decoder step is hundreds of small operations, so threads spin briefly between them.
       // Unbounded spinning is slower when other processes need the cores.
-      extra: { session: { intra_op: { spin_duration_us: '300' }, set_denormal_as_zero: '1' } },
+      extra: { session: { intra_op: { spin_duration_us: '150' }, set_denormal_as_zero: '1' } },
     })
   const batch = new DecoderBatch(
     await createSession('decoder.onnx'),

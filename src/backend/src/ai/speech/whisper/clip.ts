@@ -14,6 +14,8 @@ export interface Clip {
   samples: Float32Array
   offsetMs: number
   languageHint: LanguageHint
+  /** The result in the other language, which stands unless this attempt is complete. */
+  previousAttempt?: Recognition
   /** Collects the results of the window's clips. */
   recognitions: Recognition[]
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { findLanguageRuns } from './languageRuns.ts'
+import { findLanguageRuns, mayBeAccentedEnglish } from './languageRuns.ts'
 
 const samples = new Float32Array(16 * 16_000).fill(0.1).fill(0, 6400 * 16, 6560 * 16)
 
@@ -7,6 +7,15 @@ test('cuts at the pause nearest to a change of language', () => {
   expect(findLanguageRuns(samples, [-7, -5, -10, 1, 4, 2, -1, 8])).toEqual([
     { startMs: 0, endMs: 6480, language: 'en' },
     { startMs: 6480, endMs: 16_000, language: 'ar' },
+  ])
+})
+
+test('only a window that narrowly counts as Arabic may be accented English', () => {
+  expect([[1, -7, 1], [4, -1, 5], [-8, -7, -9], []].map(mayBeAccentedEnglish)).toEqual([
+    true,
+    false,
+    false,
+    false,
   ])
 })
 

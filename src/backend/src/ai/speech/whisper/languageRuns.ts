@@ -35,6 +35,12 @@ function selectLanguages(arabicLogOdds: number[]): Language[] {
   return (paths.ar.score > paths.en.score ? paths.ar : paths.en).languages
 }
 
+/** True for a window that is Arabic only because Arabic evidence counts more. */
+export function mayBeAccentedEnglish(arabicLogOdds: number[]): boolean {
+  const totalLogOdds = arabicLogOdds.reduce((sum, logOdds) => sum + logOdds, 0)
+  return totalLogOdds < 0 && !selectLanguages(arabicLogOdds).includes('en')
+}
+
 /** Divides a window where its language changes. `arabicLogOdds` describes equal slices of it. */
 export function findLanguageRuns(samples: Float32Array, arabicLogOdds: number[]): LanguageRun[] {
   const { endMs } = getFullRange(samples)
