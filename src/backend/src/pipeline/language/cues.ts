@@ -6,8 +6,8 @@ export interface CueMatch {
   endIndex: number
 }
 
-/** Also matches nothing beside an omitted optional word. */
-const WORD_BOUNDARY = '(?: |(?<![^ ])|$)'
+/** Also matches nothing beside an omitted optional word, which may leave a leading «و» or «ف». */
+const WORD_BOUNDARY = '(?: |(?<=(?:^| )[وف]?)|$)'
 
 const NOTATION: Record<string, string> = {
   ' ': WORD_BOUNDARY,

@@ -60,6 +60,8 @@ function resolveNamedMonth(match: DateMatch) {
 }
 
 function resolveNumberedMonth(match: DateMatch) {
+  // In "Tuesday three thirty" the numbers are a time of day.
+  if (!match.isArabic) return hasSymbol(match, 'WEEKDAY') ? resolveWeekday(match) : undefined
   const numbers = listNumbers(match, 'NUMBER', 'ORDINAL', 'MIDDLE')
   return resolveDayOfMonth(match, numbers.at(-1), numbers.at(-2))
 }
@@ -128,7 +130,7 @@ export const DATE_RULES: readonly DateRule[] = [
   { pattern: `END ${LINKS}(MONTHS ${LINK}?)?(MONTH |HIJRI )(YEAR )?`, resolve: resolveNamedMonth },
   { pattern: `${WEEKDAY}(${DAY}|END )${LINK}*MONTHS NUMBER `, resolve: resolveNumberedMonth },
   {
-    pattern: `(WEEKDAY (NEXT )?|DAYS |ب?تاريخ |قبل |لغايه |لحد |اقصاه |حتي )NUMBER NUMBER `,
+    pattern: `((NEXT )?WEEKDAY (NEXT )?|DAYS |ب?تاريخ |قبل |لغايه |لحد |اقصاه |حتي )NUMBER NUMBER `,
     resolve: resolveNumberedMonth,
   },
   {
@@ -142,10 +144,18 @@ export const DATE_RULES: readonly DateRule[] = [
     pattern: `(WEEKDAY |WEEKS )(after |before |اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |${LINK}|that )?(?!lunch |noon |NUMBER |we |close )`,
   },
   { pattern: `${WEEKDAY}NUMBER THIS_MONTH `, resolve: resolveBareDay },
+  { pattern: `WEEKDAY NUMBER (?=الساعه |at )`, resolve: resolveBareDay },
+  { pattern: `WITHIN (NUMBER |a )?WEEKS (DAYS )?WEEKDAY `, resolve: resolveDuration },
   { pattern: `WITHIN NUMBER HOURS `, resolve: resolveHours },
   { pattern: `(MONTHS END |MONTH_END )`, resolve: resolvePeriodEnd },
   { pattern: `(WITHIN )?(NUMBER )?WORKDAYS (FROM_NOW )?` },
   { pattern: `(WITHIN )?${DURATION}(NUMBER )?FROM_NOW `, resolve: resolveDuration },
+  {
+    pattern: `FROM_NOW (ل |الي |لحد )?${DURATION}(?!NEXT |WEEKDAY |NUMBER )`,
+    resolve: resolveDuration,
+  },
+  // «أسبوعين وتكون جاهزة» answers "how long do you need?".
+  { pattern: `^${DURATION}وب?[يتان](كون|خلص|جهز|سلم)\\S* `, resolve: resolveDuration },
   { pattern: `(NUMBER |a )WEEKS TODAY `, resolve: resolveDuration },
   {
     pattern: `a WEEKS (on |from )WEEKDAY `,
@@ -164,7 +174,7 @@ export const DATE_RULES: readonly DateRule[] = [
   },
   { pattern: `WEEKDAY (${LINK}${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
   {
-    pattern: `(?<=^|(by|on|before|until|till|for|due|say|that|that's) )${LINK}ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
+    pattern: `(?<=^|(by|on|before|until|till|for|due|than|deadline|say|that|that's) )${LINK}ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
     resolve: resolveBareDay,
   },
   { pattern: `(?<!NUMBER )(DAYS |ب?تاريخ )NUMBER (MONTHS (NEXT )?)?`, resolve: resolveBareDay },

@@ -48,7 +48,7 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ],
   [
     'TODAY',
-    'today, tonight, this (afternoon|evening), end of [the] day, اليوم, الليلة, النهاردة, النهاردا',
+    'today, tonight, this (afternoon|evening), end of [the] day, (نهاية|آخر) الدوام, اليوم, الليلة, النهاردة, النهاردا',
     0,
   ],
   ...WEEKDAYS.map((cueList, index): [string, string, number] => ['WEEKDAY', cueList, index]),
@@ -58,11 +58,11 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ['MONTH_END', "month's (out|end), month is out"],
   ['HOURS', 'hours, ساعة'],
   ['MIDDLE', '[ل|ب](منتصف|نص|نصف)', 15],
-  ['DAYS', '[ب]يومين, نهارين', 2],
-  ['WEEKS', '[ب][أ]سبوعين, جمعتين, سيمانتين, fortnight', 2],
-  ['MONTHS', '[ب]شهرين', 2],
+  ['DAYS', '[ب]يومين, يومان, نهارين', 2],
+  ['WEEKS', '[ب][أ]سبوعين, أسبوعان, جمعتين, سيمانتين, fortnight', 2],
+  ['MONTHS', '[ب]شهرين, شهران', 2],
   ['DAYS', 'day[s], [ل|ب]يوم, يوما, [ت]أيام, تيام, نهار'],
-  ['WEEKS', "week[s|'s], [ال|بال|هال|لل|ب]أسبوع, أسابيع, [ال]سيمان(ة|ات)"],
+  ['WEEKS', "week[s|'s], [ال|بال|هال|لل|ب]أسبوع, أسابيع, جمعة, سمانة, [ال]سيمان(ة|ات)"],
   ['THIS_MONTH', '(بال|فال)شهر {ال(قادم|مقبل|جاي|ياي|ماضي)}'],
   ['MONTHS', 'month[s], [ال|بال|هال|لل|ب|فال]شهر, أشهر, [ت]شهور'],
   ['YEARS', 'year, [ال|هال]سنة, [ال|ل]عام'],
@@ -71,7 +71,7 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ['PAST', 'last, ago, ال(ماضي|فائت|سابق|منصرم)[ة], (اللي|الي) (فات|راح|طاف|داز)[ت]'],
   [
     'WITHIN',
-    'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, (معك|معاك|عندك|قدامك|أمامك)[ي|م], (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
+    'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, لا (ي|ت)تجاوز, أقصاها, (مع|معا|عند|قدام|أمام)(ك|كي|كم|ه|ها), (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
   ],
   ['OF', 'of, من'],
   ['THE', 'the, this, في, ديال, د, هذا, هذه, هاد, ده, دي, الجاري, الحالي, الموافق, ال'],
@@ -111,7 +111,13 @@ export function convertToDateSymbols(phrase: Phrase): Phrase<NumberToken> {
     if (index < nextIndex) return
     const symbolMatch = matchesByIndex.get(index)
     const numberMatch = symbolMatch ? undefined : readNumber(phrase.tokens, index)
-    if (numberMatch) {
+    // «عشرين الشهر» is a day of the month, and «عشرين شهر» a duration.
+    const endsDayOfMonth =
+      token.value === 'الشهر' &&
+      tokens.at(-1)?.value === 'NUMBER' &&
+      !/NEXT|PAST/.test(matchesByIndex.get(index + 1)?.token.value ?? '')
+    if (endsDayOfMonth) tokens.push({ ...token, value: 'THIS_MONTH' })
+    else if (numberMatch) {
       tokens.push({ ...numberMatch.token, value: classifyNumber(numberMatch.token) })
     } else tokens.push(symbolMatch?.token ?? token)
     nextIndex = (symbolMatch ?? numberMatch)?.endIndex ?? 0

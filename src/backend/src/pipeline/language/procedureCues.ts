@@ -64,5 +64,5 @@ export const VOTE_RESULT_CUES: [VoteResult, RegExp][] = [
 
 export const NEGATION_CUES = compileCues(`
   لا, ما, لم, لن, ليس[ت], مش, مو, مب, موب, غير, [ب]دون, عدم, بلا, محد, ماحد, محدش, مفيش, مافي, ماكو
-  no, not, never, nobody, nothing, neither, nor, without, *n't, cannot
+  no, not, never, nobody['s], nothing['s], neither, nor, without, *n't, cannot
 `)

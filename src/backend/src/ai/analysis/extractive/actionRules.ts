@@ -5,6 +5,7 @@ import { MOTION_CUES, OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
 import { REPORT_CUES } from './cues/discourse.ts'
 import { SELF_INTRODUCTION_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
+import { hasFormula } from './deliberation.ts'
 import {
   findAcceptance,
   hasDeadline,
@@ -99,14 +100,16 @@ function readUnownedTask({
   preceding,
   following,
   sinceLastTask,
+  meetingDate,
 }: Exchange): TaskStatement | undefined {
   const unowned = findAsserted(utterance, cues.UNOWNED_TASK_CUES)
-  const record = findAsserted(utterance, cues.RECORD_TASK_CUES)
+  const record = hasFormula(utterance) ? undefined : findAsserted(utterance, cues.RECORD_TASK_CUES)
   const obligation = findAsserted(utterance, cues.OBLIGATION_CUES)
   if (!(unowned ?? record ?? obligation) || !isConcise(utterance)) return undefined
   if (!unowned && !record) {
     const weight = sumWeights(
       [mentionsWork(utterance), 1],
+      [hasDeadline(utterance, meetingDate), 2],
       [matchesAny(utterance, cues.PASSIVE_OBLIGATION_CUES), 1],
       [matchesAny(utterance, cues.ADDITION_CUES), sinceLastTask ? 1.5 : 0.5],
       [sinceLastTask ?? followsDecision(preceding), 1.5]

@@ -96,9 +96,13 @@ export function findAcceptance(
     if (reply.isQuestion) continue
     const isFirstTurn = reply.segmentIndexes[0] === replies[0]?.segmentIndexes[0]
     const isPromised = matchesAny(reply, cues.ENGLISH_PROMISE_CUES, cues.ARABIC_PROMISE_CUES)
+    // Without a yes, a day with an hour may be the next meeting, and replaces no spoken deadline.
     const isDated = isAffirmed
       ? findDeadline(reply, meetingDate)
-      : isFirstTurn && hasDeadline(reply, meetingDate)
+      : isFirstTurn &&
+        hasDeadline(reply, meetingDate) &&
+        !findDeadline(reply, meetingDate)?.hasTime &&
+        !hasDeadline(utterance, meetingDate)
     if ((isExpected || isAffirmed) && (isDated || (isFirstTurn && isPromised)))
       return { reply, weight: 2 }
     if (isFirstTurn && isAffirmed && !matchesAny(reply, ASSENT_CUES))

@@ -44,6 +44,41 @@ describe('decisions', () => {
     expect(listTexts(decisions)).toEqual(['فليكن العدد ثلاثمئة طالب للكلية.'])
   })
 
+  it.each([
+    ['يغلق المقصف إلى حين إصلاح التهوية.', 'دكتورة هند، هل لك أن تخاطبي الصيانة غدًا؟'],
+    ['خلاص الدوام يصير من السابعة', 'البند الثاني عقد الصيانة'],
+    ['Then the late fee is dropped.', 'Next item, the car park.'],
+  ])('reads "%s" as a decision only when it closes its topic', async (statement, nextLine) => {
+    expect((await extractMinutes([statement, nextLine])).decisions).toHaveLength(1)
+    expect((await extractMinutes([statement])).decisions).toEqual([])
+  })
+
+  it('takes no plain remark for a decision because a task follows it', async () => {
+    const minutes = await extractMinutes([
+      'مكيفات المستودع قديمة جدا',
+      'يكلف فهد بجمع عروض الأسعار',
+    ])
+    expect(minutes).toMatchObject({ decisions: [], actions: [{ owner: 'فهد' }] })
+  })
+
+  it('gives one decision for a proposal and the reply that repeats it', async () => {
+    const { decisions } = await extractMinutes([
+      'أقترح ننقل الأرشيف إلى الدور الأرضي',
+      'على بركة الله ننقل الأرشيف',
+      'البند الثاني عقد الصيانة',
+    ])
+    expect(listTexts(decisions)).toEqual(['ننقل الأرشيف إلى الدور الأرضي.'])
+  })
+
+  it('quotes both halves of a decision that the recogniser cut', async () => {
+    const { decisions } = await extractMinutes([
+      'the council resolves to object',
+      'on grounds of parking',
+      'next item the harbour',
+    ])
+    expect(listTexts(decisions)).toEqual(['The council resolves to object on grounds of parking.'])
+  })
+
   it('says that a defeated motion was defeated', async () => {
     const { decisions } = await extractMinutes([
       'I move we double the membership fee.',
@@ -80,7 +115,33 @@ describe('decisions', () => {
   })
 })
 
+describe('topics', () => {
+  const secondTopic = ['هسه الكهربائيات', 'المولد اشتغل ساعتين', 'قررنا استلام أعمال الكهرباء']
+
+  it('finds a topic that is only named, after the previous one has closed', async () => {
+    const { agenda } = await extractMinutes([
+      'البند الأول السطح',
+      'قررت اللجنة إعادة عزل السطح',
+      ...secondTopic,
+    ])
+    expect(listTexts(agenda)).toEqual(['السطح', 'الكهربائيات'])
+  })
+
+  it('does not take the same words for a topic in the middle of a discussion', async () => {
+    const { agenda } = await extractMinutes(['البند الأول السطح', 'الميل غلط', ...secondTopic])
+    expect(listTexts(agenda)).toEqual(['السطح'])
+  })
+})
+
 describe('actions', () => {
+  it('does not take the date of the next meeting for a deadline', async () => {
+    const { actions } = await extractMinutes([
+      'يكلف فهد بإعداد جدول المناوبات',
+      'الريفيو سبعة ديسمبر الساعة عشرة',
+    ])
+    expect(actions.map(({ owner, due }) => [owner, due])).toEqual([['فهد', undefined]])
+  })
+
   it.each([
     [
       ['يكلف الدكتور فهد بإعداد جدول المراقبات وموعده ١٥ نوفمبر'],

@@ -38,10 +38,10 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
 
   async analyzeMeeting({ segments, template, vocabulary, meetingDate }) {
     const utterances = createUtterances(segments, vocabulary)
-    const topics = findTopics(utterances)
     const { actions, claimed } = findActions(utterances, meetingDate)
+    const { topics, openers } = findTopics(utterances, claimed)
     const { followUps, sources } = findFollowUp(utterances, meetingDate, claimed)
-    const decisions = findDecisions(utterances, new Set([...claimed, ...sources]))
+    const decisions = findDecisions(utterances, new Set([...claimed, ...sources]), openers)
     const discussions = groupDiscussions(utterances, topics, collectIndexes(decisions, actions))
     const quotedIndexes = collectIndexes(topics, decisions, actions, followUps)
     const sectionContent = findSectionContent(template, {

@@ -71,3 +71,15 @@ export function countLeadingTokens(phrase: Phrase, cues: RegExp): number {
     0
   )
 }
+
+/** Many rules ask the same question of an utterance and its neighbours. */
+export function memoizeByUtterance<Value extends number | boolean>(
+  computeValue: (utterance: Utterance) => Value
+) {
+  const values = new WeakMap<Utterance, Value>()
+  return (utterance: Utterance): Value => {
+    const value = values.get(utterance) ?? computeValue(utterance)
+    values.set(utterance, value)
+    return value
+  }
+}

@@ -43,7 +43,10 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
   const isNegated =
     !followsPunctuation(utterance, startIndex) &&
     (hasCue(getPreceding(1), NEGATION_CUES) ||
-      /^و?(ما|لم|لن|مش|مو|not|\S+n't|never) (?!خلاص|خلص)/.test(getPreceding(2).folded) ||
+      (/^و?(ما|لم|لن|مش|مو|not|\S+n't|never|no(thing|body)\S*) (?!خلاص|خلص)/.test(
+        getPreceding(2).folded
+      ) &&
+        !/^و?(لحدي?|قبل|بعد|زي|متل) ما /.test(getPreceding(3).folded)) ||
       /n't (think|believe|say)/.test(getPreceding(4).folded))
   const following = slicePhrase(utterance, endIndex, endIndex + 5)
   const isRecalled =

@@ -95,7 +95,10 @@ function isInNameSlot(candidate: NameCandidate): boolean {
   )
 }
 
-export function startsName(candidate: NameCandidate, { givenKeys }: KnownNames): boolean {
+export function startsName(
+  candidate: NameCandidate,
+  { givenKeys, familyKeys }: KnownNames
+): boolean {
   const { word, spelling, precedingWords, followingWords, sentence } = candidate
   const previous = precedingWords.at(-1) ?? ''
   if (isGivenName(word)) return word.length > 3 || !/^[بل]$/.test(previous) || givenKeys.has(word)
@@ -117,6 +120,9 @@ export function startsName(candidate: NameCandidate, { givenKeys }: KnownNames):
     )
   }
   if (!hasNameCase(candidate)) return false
+  // In a roll call without commas, an unlisted given name was read as the previous person's surname.
+  if (!sentence.isRollCall && /^\p{Lu}/u.test(spelling) && familyKeys.has(getNameKey(word)))
+    return true
   if (
     isKnown ||
     (AMBIGUOUS_NAMES.has(word) && /^[يت](تولي|مسك|تكفل)$/.test(followingWords[0] ?? ''))

@@ -38,7 +38,9 @@ export function quoteWords(utterance: Utterance, startIndex = 0, endIndex?: numb
 export function quoteSentence(utterance: Utterance, startIndex = 0, endIndex?: number): string {
   const words = quoteWords(utterance, startIndex, endIndex)
   const questionMark = isArabic(words) ? '؟' : '?'
-  return words && words + (utterance.isQuestion && startIndex === 0 ? questionMark : '.')
+  return (
+    words && words + (utterance.isQuestion && startIndex === 0 && !endIndex ? questionMark : '.')
+  )
 }
 
 /** Removes the preposition that ties a quote to its cue, as in «يكلف فهد بإعداد…». */

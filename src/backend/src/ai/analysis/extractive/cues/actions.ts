@@ -9,7 +9,7 @@ const ARABIC_NON_TASK = `[س|ب|ه|ح|غ|ك](ي|ت|أ|ن)${defineChoice(`
 `)}`
 const NON_TASK = defineChoice(`
   be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
-  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up} *, receive, get$
+  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up} *, receive, get$
 `)
 const NOT_VERB =
   '{يا|يعني|يوم|يمكن|يلا|يالله|تمام|ترى|تقريبا|تحت|تاني*|تالت*|تلات*|تسع*|تمان*|تقرير*|توه|توها|تبع*}'
@@ -17,7 +17,7 @@ const TAKE_ON = '[س|ه|ح|ب|غ|غا|ك](ي|ت)(تولى|تولي|تكفل|تك
 
 /** The task follows the cue, and `@` is its owner. */
 export const ASSIGNMENT_CUES = compileCues(`
-  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
+  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, ${TAKE_ON} [*] @ [و @]
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
@@ -36,7 +36,7 @@ export const HANDOVER_CUES = compileCues(`
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|مع|يم) @, ^(ي|ت)___* @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) يا @"
+  "(عند|على|مع|يم) @, ^(ي|ت)___* @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
 )
 
 /** The task starts with the last word of the cue. */
@@ -44,7 +44,7 @@ export const FUTURE_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*)
 `)
 export const PRESENT_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ can {you|we|i|tell|say|see|confirm|correct|explain} *, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
+  @ [و @] ${YOU} [هو|هي|كمان|بعد|برضو|أيضا] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (can|should) {be|have|know|you|we|i|tell|say|see|confirm|correct|explain} *, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
 `)
 /** In formal Arabic the verb precedes its subject. */
 export const VERB_FIRST_TASK_CUES = compileCues(
@@ -52,9 +52,10 @@ export const VERB_FIRST_TASK_CUES = compileCues(
 )
 
 export const REQUEST_CUES = compileCues(`
-  [هل|واش] ([ب]تقدر|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] (يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله يخليك
+  [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله (يخليك|يعافيك|يسعدك)
   (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|leave), if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  (كم|قديش|شحال|شكد) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect)
 `)
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
@@ -73,7 +74,7 @@ export const THANKS_CUES = compileCues(
 
 /** Words with which a person takes on a task. */
 export const UNDERTAKING_CUES = compileCues(`
-  أبشر[ي|وا], ^[سامع*] حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
+  أبشر[ي|وا], ^[سامع*] حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, سأ___*(ها|هم), أنا [*] (ب|ه|ح)___*(ها|هم), فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
   will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
@@ -165,7 +166,7 @@ export const ADDITION_CUES = compileCues('^و*, كذلك, أيضا, كمان, ب
 export const COMPLETION_CUES = compileCues(`
   أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل)(ت|نا|وا)[ه|ها|هم], انتهي(ت|نا) من, كان[ت]
   already, yesterday, (has|have|had|'s|i've|we've) (sent|done|finished|completed|submitted), (was|were) {going}
-  @ (خلص|أنهى|أنجز|سلم|كمل|انتهى) * و*, @ {[ب|ه|ح|س](ي|ت)*|ليت|ياريت} ___*ت, (@|^i) {need} *ed, (@|^i) sent, (أنا|آني) {[ب|ه|ح]أ*|هبعت|ببعت|أبعت|نبعت} ___*ت
+  @ (خلص|أنهى|أنجز|سلم|كمل|انتهى) * و*, @ {[ب|ه|ح|س](ي|ت)*|ليت|ياريت} ___*ت, (@|^i) {need} *ed, (@|^i) sent, (أنا|آني) ات___*ت, (أنا|آني) {[ب|ه|ح]أ*|هبعت|ببعت|أبعت|نبعت} ___*ت
 `)
 
 export const PERSONAL_CUES = compileCues(

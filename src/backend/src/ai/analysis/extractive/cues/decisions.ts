@@ -5,78 +5,77 @@ import { BODY, CONCLUSION, NO_OBJECTION } from './discourse.ts'
 /** The first person plural of the imperfect, with the future markers of each dialect. */
 const WE = '[راح|رح|غادي|باش|سوف] [س|ب|ه|ح|م|غ|غا|ك]ن'
 const RULING_VERB = defineChoice(`
-  [ي|ت]قرر[ت], [ي|ت]وافق[ت], (أوصى|أوصت|يوصي|توصي), (ا|ي|ت)عتمد[ت], (أ|ي|ت)قر[ت], [ي|ت]صادق[ت], صدقت, (ا|ي|ت)تفق[ت], [ي|ت]رفض[ت], [ي|ت]فوض[ت], ارتأ(ى|ت)
-  (بي|بت|كي|كت)(قرر|وافق|وصي|عتمد|صادق|رفض), (انتهى|انتهت|خلص|خلصت), صوت[ت], (أجاز|أجمع|اختار|استبعد|أيد|فوض|أجل|أرجأ|استقر|حسم|أمن)[ت], (ي|ت)(جيز|ؤيد|ستبعد|ؤجل|رجئ|قبل|رشح), قبلت
+  [ب|ك][ي|ت](قرر|وافق|صادق|رفض|فوض)[ت|ا], [ب|ك](ا|ي|ت)(عتمد|تفق|قر|ستبعد|وصي)[ت], أوصت, صدقت, ارتأ(ى|ت), انته(ى|ت), قبلت
+  (خلص|صوت|أجاز|أجمع|اختار|أيد|أجل|أرجأ|استقر|حسم)[ت], [ب](ي|ت)(جيز|ؤيد|ؤجل|رجئ|قبل|رشح|نسب)
 `)
 const RULED =
-  '(decided|agreed|resolved|approved|adopted|endorsed|ratified|voted|settled on|rejected|concluded)'
+  '(decided|agreed|resolved|approved|adopted|endorsed|ratified|voted|(settled|landed) on|rejected|concluded|chosen|opted)'
 const RULES =
   '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|recommend|authorise|authorize|appoint|award|confirm)[s]'
 const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
+const EVERYONE = '(الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي|كلياتنا)'
+const GOOD = `${defineChoice(`
+  تمام, حلو, ممتاز, عظيم, زين, وجيه, سديد, معقول, مناسب, سليم, كويس, منيح, مزيان, باهي, سمح, طيب, جيد, صح, مظبوط, منطقي, عدل, عال
+`)}[ة]`
+const THUS = '(كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا)'
+const THIS = '(هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي)'
 
 const OBJECTION_CALL = defineChoice(`
-  (حد|حدا|أحد|في|فيه|أكو|زول|شي حد|فما) [عنده|عندو] (معترض|اعتراض|مانع)
-  any (objection*|pushback|dissent), (anyone|anybody) [got a|have a] (problem [with that]|object*|against|disagree*|opposed)
+  (حد|حدا|أحد|في|فيه|أكو|زول|فما|كاين|هل (من|هناك)) [عنده|عندو|أي|شي] (معترض|اعتراض|مانع), (حد|حدا|أحد|زول) عنده (كلام|رأي)
+  any (objection*|pushback|dissent), (is that|are we [all]) agreed, (anyone|anybody) [got a|have a] (problem [with that]|object*|against|disagree*|opposed)
 `)
+const NONE = '(no|none|nope|nobody|no one|لا|لأ|ماكو|مفيش|محد|أبدا|ما (حدا|في|كاين))'
 export const OBJECTION_CALL_CUES = compileCues(OBJECTION_CALL)
-export const NONE_CUES = compileCues(
-  '^(no|none|nope|nobody|no one|done|لا|لأ|ماكو|مفيش|محد|ما (حدا|في|كاين))$, ^أبدا'
-)
+export const NONE_CUES = compileCues(`^${NONE}$, ^أبدا`)
 
 /** Cues that open the statement of a decision. */
 export const RULING_CUES = compileCues(`
-  ${RULING_VERB} ${BODY}, ${BODY} ${RULING_VERB}
-  قررنا, اتفقنا, تفقنا, اتفاهمنا, تفاهمنا, توافقنا, اعتمدنا*, وافقنا, صادقنا, أقررنا, أقرينا, استقرينا, استقر (الرأي|رأي*), رسينا[ه|ها], حسمنا*, (أخذنا|خذينا|خدنا|اتخذنا) [ال]قرار[ا], أنا (اعتمدت|قررت|وافقت), ${BODY} موافق[ة|ين|ون] على, تقرر, متفقين (على|إن*)
-  (تم|تمت|جرى|صار) (الاتفاق|الموافقة|المصادقة|التصديق|اعتماد|الاعتماد|إقرار|رفض|قبول|انتخاب|تأجيل)
-  (^|${CONCLUSION} )(قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), (^|صار |طلع )(القرار|التوصية|التوجيه|الاتفاق) (هو|هي|إن[ه|و|نا]|كالتالي|الآتي|اللي *نا), (صار|طلع) (القرار|الاتفاق), (القرار|الرأي|الكلام) النهائي, ${CONCLUSION} (القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
-  (we|we've|we have|${BODY} [has|have]) ${ADVERB} ${RULED} {(on|upon|to)$}, (we {decide}|${BODY}) ${ADVERB} ${RULES}, (we're|we are|everyone's|everybody's) [all] (agreed|decided|in agreement)
-  (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), ^(resolved|agreed|decided) (that|to)
+  ${RULING_VERB} ${BODY}, ${BODY} ${RULING_VERB}, ${BODY} موافق[ة|ين|ون] على, تقرر, أنا (اعتمدت|قررت|وافقت)
+  (قرر|[ا]ت[ا]فق|[ا]تفاهم|توافق|وافق|صادق|أقرر|أقري|استقري|رسي|فوض|أجمع|أجز|ارتأي)نا, (اعتمد|حسم)نا*, (خلصنا|انتهينا|توصلنا) [إذن] إلى, استقر (الرأي|رأي*|الأمر), وقع (اختيار*|الاختيار), (أخذنا|خذينا|خدنا|اتخذنا) [ال]قرار[ا], (متفقين|متفاهمين) (على|إن*|${WE}__*)
+  (تم|تمت|جرى|صار|حصلت|صدرت) (الاتفاق|الموافقة|المصادقة|التصديق|اعتماد|الاعتماد|إقرار|رفض|قبول|انتخاب|تأجيل)
+  (^|${CONCLUSION} )(قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), ^(القرار|التوصية|التوجيه|الاتفاق) (هو|هي|إن[ه|و|نا]|كالتالي|الآتي|اللي *نا), (القرار|الرأي|الكلام) النهائي, ${CONCLUSION} (القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
+  (we|we've|we have|${BODY} [has|have]) ${ADVERB} ${RULED} {(on|upon|to)$}, (we {decide}|${BODY}) ${ADVERB} ${RULES}, (we're|we are|everyone's|everybody's|${BODY}[_s] [is|are]) [all] (agreed|decided|in agreement|(content|minded) to)
+  (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), ^(resolved|agreed|decided) (that|to), (we have|we've) [got|reached|come to] [a|an] (consensus|agreement|decision)
   (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
-  تافقنا, (حصلت|صدرت) الموافقة, (متفقين|متفاهمين) ${WE}__*, ${BODY} ([ب](ي|ت)نسب|(ي|ت)رى), (ي|ت)(نسب|رى) ${BODY}, ${CONCLUSION} ${WE}(ثبت|لغي|وقف|ؤجل|أجل|مدد|قبل|ختار|ستبعد)*
-  وقع (اختيار*|الاختيار), فوضنا, أجمعنا, أجزنا, ارتأينا, (خلصنا|انتهينا|توصلنا) [إذن] إلى, (رسى|رسا|استقر) (الأمر|الاختيار|العطاء), انعقد (الرأي|الإجماع), ^(يقر|يجاز|يصادق) {على}, ^(أقر|اعتمد|أجيز) (المقترح|الاقتراح|القرار)
-  (we have|we've got|there's|there is|we've reached) [a] (consensus|agreement|deal), (we've|we have) (landed on|zeroed in on|finalised|finalized|shortlisted|chosen|opted|picked|selected), (we|we're|we are|${BODY} [is|are]) (content|minded) to, ${BODY} (is|are) happy (to|with|for)
-  (we've|we have) (come to|reached) (an|a) (agreement|decision)
 `)
 
 /** Cues that follow or stand for the thing decided, or that have other senses in long speech. */
 export const CLOSURE_CUES = compileCues(`
-  (هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي|هذاكا) [هو] (المعتمد|هو القرار|القرار النهائي|قرار ${BODY}$|قرار[نا|ي]$|النهائي|نهائي|آخر كلام), (قرار|كلام) نهائي, (معتمد|معتمدة|يعتمد|تعتمد)$, ^معتمد, موافق عليه[ا], (اعتمد|أقر|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
-  (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|deferred|endorsed|defeated), that's (final|a decision|the decision|our decision)
+  ${THIS} [هو] (المعتمد|قرار[نا|ي] [${BODY}]$|القرار النهائي|[ال]نهائي|آخر كلام|رأي ${BODY}), (قرار|كلام) نهائي, (صار|صدر|اتخذ|اتاخد) [ال]قرار$, ^... (معتمد|معتمدة)$, ^معتمد, موافق عليه[ا], ^(أقر|اعتمد|أجيز) [المقترح|الاقتراح]$, (اعتمد|أقر|أجيز|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
+  اعتمدو(ا|ه|ها), ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|<ب*>|مع) {${THUS}}, (ي|ت)عتمد {على|عليه|عليها|ذلك|هذا}
+  (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|refused|granted|deferred|endorsed|defeated|elected), that's (final|a decision|the decision|our decision)
   (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, consider (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried)$, ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
-  (هذا|هاد|ده|هيدا) (فاينل|final), (هذا|هاد|ده|هيدا) رأي ${BODY}, (^|من * )approved$, (got|have|has|gets|give it) (the|a) (green light|go ahead)
-  [${WE}|ا]عتمدوا, ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|<ب*>|مع) {كذا|كده|كدا|هيك|جذي|هيج|هكا|هالأساس}, يعتمد {على|عليه|عليها|ذلك|هذا}, تعتمد {على|عليه|عليها}
-  (we're|we are) (going (with|ahead|for)|approving|rejecting|adopting|finalising|finalizing|selecting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|proceed with|move (forward|ahead) with|stick with|settle on|approve|adopt) {that|it}, (we'll|we will) go for {that|it}
-  (^|و)(هذا|هاد|ده|هيدا) القرار$, (نال|حاز|حظي)[ت] [على] [ب]موافقة, (عدى|عدت|مر|مرت|مشى|مشت) بال(إجماع|أغلبية), (is|are) (refused|granted|selected|shortlisted|appointed|elected), it's a (yes|go), good to go
-  (ما|مفيش|مافي|ماكو|بدون|بلا) [في|فيها|بيها] (نقاش|رجعة|كلام تاني)$, وانتهينا$, صار قرار$, end of (discussion|story)$
-  it is fixed
+  (we're|we are) (going (with|ahead|for)|approving|rejecting|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|proceed with|move (forward|ahead) with|stick with|settle on|approve|adopt) {that|it}
 `)
 
 /** Formulas with which a meeting adopts what was just said. */
 export const ADOPTION_CUES = compileCues(`
-  ${NO_OBJECTION}, توكلنا على الله, على (بركة|خيرة) الله, هو كذلك, فليكن, ليكن, ${WE}مشي[و|وا|ها|ه] [على] (كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا|عليه[ا]|فيه[ا]|بيه[ا]|هالأساس)
-  (الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي) (موافق|متفق|مع|يهز)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(سوي|عمل|دير)[و|وا|ها] (كذا|كده|هيك|جذي|هيج|هكا), (هيك|كذا|كده) (منعمل|نسوي|نعمل), عين العقل, ^[*] [*] [*] [*] [*] صار$
-  nod(s|ding), so be it, (let's|we'll|we will) (do|go with) (that|it|this), that goes in,  done deal, that's (the plan|what we'll do), make it so, (everyone's|everybody's|we're all|all) (happy|on board|in favour|in favor|agreed), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe|but} * [*] it is [then]$, ^[مفيش مشكلة] (sold|deal) {with|is|in|to|for}
-  (الكل|كلنا|الجميع|كلهم|كلكم) (راضي*|يؤيد*|على), [ف]ليثبت,  (خلص|خلاص|صافي) (مشيت|مشت|مشي|تم)$
-  (محل|موضع) (اتفاق|إجماع), أجيز$, (ما في|مافي|ماكو|مفيش) (زول|حد|حدا|أحد) (معترض|ضد), (كلنا|الكل) (أوكي|ok|okay|تمام|معاك|معك|وياك), (الناس|الجماعة) (الكل|كلها|كلهم) (موافق|متفق|متفاهم)*, متفاهمين
-  (lock|locking) (it|that) in, (that's|it's) (a go|unanimous|sorted|locked), (that|which) settles (it|that), (all|everyone|everybody) (agree[s|d]|(is|are) (fine|okay|ok|good|aligned|happy)), we're aligned, (let's|we'll) (run|proceed) with (that|it)
-  توكل(ي|وا) على الله, مشي الحال, ${OBJECTION_CALL} (لا|لأ|ماكو|أبدا|ما (حدا|في|كاين)|مفيش|محد|no|none|nobody)
-  [ونحن] نقبل(ه|ها|بذلك)$
+  ${NO_OBJECTION}, ${OBJECTION_CALL} ${NONE}, توكل(نا|ي|وا) على الله, على (بركة|خيرة) الله, هو كذلك, ليكن [ذلك|كذلك]$, مشي الحال, (محل|موضع) (اتفاق|إجماع)
+  ${EVERYONE} (موافق|مت[ا]فق|متفاهم|مع|ويا|راضي|يؤيد|أوكي)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(مشي|سوي|عمل|دير)[و|وا|ها|ه] [على] ${THUS}, ${WE}مشي[و|وا] (عليه|فيه|بيه)[ا]
+  so be it, nod(s|ding), (let's|we'll|we will) (do|go with|run with|proceed with) (that|it|this), that's (the plan|what we'll do), (that|which) settles (it|that), (lock|locking) (it|that) in
+  (everyone|everybody|all)['s] [is|are] (happy|on board|in favour|in favor|agree[s|d]|fine|aligned), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe} * [*] it is [then]$
 `)
 
-/** Agreement that adopts only an explicit proposal. */
+/** Any word of the vocabulary of deciding, whatever the sentence around it. */
+export const DECISION_WORD_CUES = compileCues(`
+  [ال]قرار[ا|نا|ي], *عتمد*, [بال|ال|ب]اعتماد, [بال|ال|ب](موافقة|توصية|اتفاق), (مت[ا]فق|متفاهم|موافق)(ين|ون), [ان|م]حس[و]م[ت|ة], نهائي[ا], رسمي[ا], فاينل, (اختيار|رأي)نا, [بال]إجماع, بال(أغلبية|أكثرية)
+  (مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|[أ]لغي|استبعد)نا, ${WE}(ثبت|لغي|ؤجل|أجل|قبل|ختار|ستبعد)*, انتهينا$, (أقر|أجيز|استقر)[ت], ^(اكتب|سجل|ثبت|دون)(ي|وا), ^لي(دون|ثبت|سجل)
+  approve[d], agree[d|s], agreement, aligned, on board, done deal, decided, decision, final, settled, official[ly], lock[ed|ing] in, confirmed, consensus, unanimous[ly], sign[ed|ing] off, green light, go[es] ahead, we've landed, (making|make) (the|a) call, (is|are|gets|stands) (suspended|cancel*|extended|frozen|postponed|banned|awarded|fixed)
+`)
+
+/** A speaker's own agreement. */
 export const ASSENT_CUES = compileCues(`
-  موافق[ة|ين|ون], متفق[ة|ين|ون], (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام|كلامك) (حلو|ممتاز|زين|وجيه|سديد|معقول|سليم|كويس|منيح|مزيان|طيب|جيد|صح|مظبوط|منطقي)[ة], خوش (فكرة|حجي|رأي), ^[تمام|طيب|ماشي|إي|إيه|زين] (خلاص|خلص|صافي|واخا|صار), ماشي الحال, داكور[دو], نعم الرأي, ^(منيح|ممتاز|معقول|مناسب|حلو)[ة]
-  ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us), (fine|good|happy|okay|ok) with (that|it), same here, (i|we) agree$
+  (موافق|مت[ا]فق|متفاهم)[ة|ين|ون], (أ|ن)(وافق|ؤيد)ك*, (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام*) ${GOOD}, خوش *, ماشي الحال, داكور[دو], نعم الرأي, عين العقل
+  ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us), (fine|good|happy|okay|ok) with (that|it), (i|we) agree$, (i|we) concur, (sold|deal) {with|is|in|to|for|the|out}
 `)
 
-/** Approval that counts only in a short reply with no reservation, after which the meeting moves on. */
+/** Approval that counts only in a short reply. */
 export const PRAISE_CUES = compileCues(`
-  تمام, ماشي, زين, خوش, منيح[ة], باهي, مزيان, ممتاز[ة], عظيم, حلو[ة], أحسن, الفل, عال, مظبوط, مضبوط, معقول, مناسب, في محله, (الكل|كلنا|الجميع), تم, أوكي, موافقين
-  perfect, brilliant, excellent, lovely, great, love (it|that), like (it|that), hear hear, fine, sensible, absolutely, definitely, (everyone|everybody), done
+  {صح|طيب} ${GOOD}, ماشي, أحسن, تم, أوكي, خلاص, خلص, صافي, واخا, صار
+  perfect, brilliant, excellent, lovely, great, love (it|that), hear hear, fine, sensible, absolutely, definitely, done
 `)
-export const DESCRIPTION_CUES = compileCues("^(it's|it is|that's|that is|they're|it was|كان[ت])")
 export const RESERVATION_CUES = compileCues(
-  'بس, لكن, ولكن, إلا أن*, غير أن*, أما, بعدين, لاحقا, but, though, however, except, later, would'
+  '^بس, لكن, إلا أن*, غير أن*, بعدين, لاحقا, لسه, لسا, but, though, however, except, later, yet'
 )
 
 export const MOTION_CUES = compileCues(`
@@ -85,44 +84,56 @@ export const MOTION_CUES = compileCues(`
 `)
 
 export const PROPOSAL_CUES = compileCues(`
-  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول|نشوف) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رايكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا (لو|عن), حبذا لو, (يا ليت|يا ريت|ياريت) <ن*>, ودي, ما تيجوا, أحسن
-  خل(ونا|ينا|نا|يونا|ي|ل), (الأفضل|الأحسن|الأنسب|الحل|الأولى|أحسن) [شي|حل|حاجة] [أن|إنه|إننا], ما (لها|له|لنا|في|فيه) إلا
-  let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we), ^maybe we
+  [أنا] (أقول|أشوف|أرى|بقول|بشوف|شايف|شايفة|أكول|نقول) [إن|إنه|إنو], [من|في] رأيي, برأيي, (وش|شو|إيش|إيه|شنو|ما) (رأيكم|رأيكن|قولكم) [لو], شرايكم, (ليش|ليه|علاش) (ما|لا), لماذا لا, (طب|طيب) ما, ماذا (لو|عن), حبذا لو, (يا ليت|يا ريت|ياريت) <ن*>, ودي, ما تيجوا
+  خل(ونا|ينا|نا|يونا|ي|ل), (الأفضل|الأحسن|الأنسب|الأسلم|الحل|^الأولى|^أحسن) [شي|حل|حاجة] [أن|إنه|إننا], ما (لها|له|لنا|أمامنا) إلا
+  let's [just], let us, why (don't we|not) [just], (what|how) about [we], what if we, (we|we'd) (should|could|ought to|better) [just], (shall|should|could|can|can't|couldn't) we [just], ^could ... not, i'd (say|want|rather|like|go), i (say|vote|reckon) [we], better (to|we), ^maybe we, (happy|content|willing) to <approve|adopt|accept|agree>
 `)
 
-export const CONCLUSION_CUES = compileCues(
-  `^[*] [*] {then (the|they|he|she|it|i|there|you)|يبقى (إحنا|أنت|هو|هي|عندنا)} ${CONCLUSION}, then$, بناء على ما (تقدم|سبق), في ضوء (ذلك|ما (تقدم|سبق)), من ثم, (okay|ok|right|fine|alright) so we, ^fine, (عكل|على كل) حال, الخلاصة, الزبدة, بالمحصلة, آخر الكلام, bottom line`
-)
-
-/** A statement of what "we" will do, or of how things are to be. */
-export const COURSE_OF_ACTION_CUES = compileCues(`
-  (^|${CONCLUSION} ){نعم|نتمنى|نأمل|نعتقد|نعرف|نشكر*|نريد|نحتاج|نبي|نبغى|نقول|منطق*|نفس*|نسب*|نسيت|نحن|نحنا|نقط*|نتيج*|نتائج|نتايج|نص*|نهاي*|نظام*|نسخ*|ناقص*|من*ه|منها|منهم|منذ|هنا*|سنة|سنين|سنوات|بنت*|بند|بنك|كنا|كنت} ${WE}__*
-  [ب|ه|ح](ي|ت)(صير|كون|بقى|تم|ولي) {عندك|عندكم}, [س]يتم, (ي|ت)(منع|ؤجل|لغى|وقف|قبل|ستبعد|منح|خصص|حال), ل(ي|ت)كن, ^لازم
-  (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say|keep in mind|think|try|not forget}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing, (then|so) we {*ed|*n't|lost|went|spent|made|took|saw|have|had|are|were|can|could|need|know|do|don't|got|did|all}, (stays|stay|remains|will stay)
-  ${CONCLUSION} {عندنا|علينا|معانا|كلنا|إحنا} ___*نا, {منطق*|مناسب*|مناقش*|منافس*} (من|هن|حن|سن)___*(ه|ها|هم|هن), (باش|راح|رح|غادي) ن__*
-  ^we (grant|keep|drop|cancel|close|buy|hire|extend|refuse|postpone|raise|cut|move|switch|stop), (goes|go) ahead
-  (خلاص|خلص|صافي|عيل|لعد|أجل|إمالا|لكان) ... {يعني|يمكن|يعطيك*|تمام|ترى|تفضل*|نتيج*|نفس*} [ب|ه|ح](ي|ت|ن)___*
+export const CONCLUSION_CUES = compileCues(`
+  ^[*] [*] {then (the|they|he|she|it|i|there|you)|يبقى (إحنا|أنت|هو|هي|عندنا)} ${CONCLUSION}, ^then (the|it's), then$, بناء على ما (تقدم|سبق), في ضوء (ذلك|ما (تقدم|سبق)), (okay|ok|right|fine|alright) so we, ^fine, الخلاصة, الزبدة, bottom line
 `)
 
-export const SUMMING_UP_CUES = compileCues(
-  '^(طيب|تمام|زين|إنزين|حسنا|ماشي|باهي|واخا|أوكي|okay|ok|right|alright|all right|so|good|very well)'
-)
-
-/** The stronger members of `CONCLUSION_CUES` and `COURSE_OF_ACTION_CUES`. */
-export const FINALITY_CUES = compileCues(
-  'خلاص, خلص, صافي, عيل, لعد, ^[*] [*] (أجل|يبقى|إمالا|مالا|لكان), that settles it'
-)
-export const COMMITMENT_CUES = compileCues(`
-  ^{هنا*|سنة|سنين|سنوات|حنا} (هن|حن|سن|غن)___*, ^(باش|راح|رح|غادي) ن__*, (س|ه|ح)يتم, ^(ي|ت)(منع|ؤجل|لغى|ستبعد|منح|خصص|حال), [ف]ل(ي|ت)كن
+/** Words that end a discussion wherever they stand in the sentence. */
+export const FINALITY_CUES = compileCues('خلاص, خلص, صافي, عيل, لعد, إمالا, * it is$')
+/** The meeting itself is the subject. */
+export const BODY_ACTION_CUES = compileCues(`
+  ^${BODY} (___*ت|[ب|ك](ي|ت)___*), ^(___*ت|(ي|ت)___*) ${BODY}, (^[*] (قرار|رأي|توصية)|decision of|view of) ${BODY}, ^كما (ي|ت)(وصي|قرر|وافق)
 `)
 
-export const DECISION_WORD_CUES = compileCues(`
-  ^[ال]قرار[نا] {مو|مش|مب|ليس|ما|من|عند|بيد*}, متفقين, موافقين, (معتمد|مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|ألغي|لغي|استبعد)نا, نهائي[ا], رسمي[ا], رأي ${BODY}, اعتبارا من, ابتداء من, من (الآن فصاعدا|(اليوم|هنا|الحين|هلأ|هسة) (ورايح|وطالع))
-  approved, final, settled, official[ly], locked, confirmed, effective (today|immediately|from|tomorrow|*day), from now on, going forward, with immediate effect, (is|are|stands) (suspended|cancelled|canceled|extended|frozen|postponed|banned|awarded)
-  ^${BODY} {الجاي*|القادم*} (___*ت|[ب](ي|ت)___*), (اختيار|رأي)نا, [بال]إجماع, بالأغلبية, consensus, unanimous[ly], sign[ed|ing] off, (lock|locking) in, greenlit
-  ^{(حصل|اطلع|اشتغل|لف|مر|عدي|تعود|رد|دور|تكلم|حكي|صرف|عثر|كن|إحن|عند|عد|بد|خلي|خلو|كل|قدر|حاول|جرب|بدأ|بدي|قعد)*} ___*نا (على|ن___*), (انحسم|محسوم|حسم)[ت|ة], انتهينا$, انتهى (الموضوع|الأمر|النقاش), صار معلوم, green light, aligned on, consider ... (approved|agreed|settled)
-  ^(أقر|اعتمد|أجيز)[ت] {على}, مقصى, ^(اكتب|سجل)(ي|وا)
-  ^[ف]لي(دون|ثبت|سجل)
+/** Nouns and verbs of thought that have the form of `WE` and a verb. */
+const NOT_WE_VERB = `{${defineChoice(`
+  [ب|م]ن(تمنى|أمل|عتقد|عرف|شكر*|ريد|حتاج|بي|بغى|قول|قدر*|تفهم|فضل|شوف*|سمع*), نعم, نموذج*, نفس*, نسب*, نسيت, نحن[ا], نقط*, نت(يج|ائج|ايج)*, نص[ف|ها|هم|اب|يب], نها(ي|ر)*, نظام*, نسخ*, ناقص*, ناس, نوفمبر
+  من(ه|ها|هم|كم|ذ|يح*|طق*|اسب*|اقش*|افس*|اقص*|تصف|تدب*|ظر*|تج*|صة|هج*), هن(ا*|ي), سن(ة|ين|تين|وات), بن(ت*|د|ك|ات), كن(ا|ت), حنا
+`)}}`
+const WE_VERB = `${NOT_WE_VERB} [س|ب|ه|ح|م|غ|غا]ن___*`
+const CHANGE =
+  '(take|make|give|keep|leave|drop|cancel|close|buy|hire|extend|refuse|postpone|raise|cut|cap|move|switch|stop|offer|hold|grant)'
+const NOT_VERB = '{يعني|يمكن|يعطيك*|يوم*|تمام|ترى|تفضل*|تقريبا|تسلم*|ت(لات|سع|مان|اني|الت)*|ت__ي_*}'
+
+/** A verb that says what "we" will do. */
+export const JOINT_ACTION_CUES = compileCues(`
+  ${WE_VERB}, (we'll|we will|we're going to|we're gonna|we shall|let's) {have|be|see|need|get|know|talk|look|hope|say|keep in mind|think|try|not forget}, (we're|we are) {going|doing|talking|looking|getting|running|waiting|seeing|trying} *ing
+  we {*ed|*n't|lost|went|spent|made|took|saw|said|have|had|are|were|can|could|should|would|might|need|know|think|want|do|got|did|all|also|still|only|just|never} *
+`)
+/** The sentence opens with such a verb, or with an order to the whole meeting. */
+export const DIRECTIVE_CUES = compileCues(`
+  ^[راح|رح|غادي|باش|سوف] ${WE_VERB}, ^ل(ي|ت)كن, ^(خل|شيل|وقف|الغ|أجل|كنسل)وا, ^__*و(ه|ها), ^لا بد, ^(ي|ت)(منع|ؤجل|لغى|ستبعد|منح|خصص|حال|غلق|رفع|مدد), ^(we'll|we will|we're going to), ^we ${CHANGE}, ^${CHANGE} (the|it|them|all)
+`)
+/** An impersonal ruling, as in «يُغلق المختبر». */
+export const IMPERSONAL_CUES = compileCues(`^${NOT_VERB} [س](ي|ت)___* {@}`)
+/** A statement of how things are to be from now on. */
+export const NEW_STATE_CUES = compileCues(`
+  [ب|ه|ح|س](ي|ت)(صير|كون|بقى|ضل|تم|ولي|روح) {عندك|عندكم}, [ب|ه|ح](يت|تت|ين|تن)___*, (ي|ت)(منع|ؤجل|لغى|وقف|قبل|ستبعد|منح|خصص|حال)
+  stay[s], remains, goes (to|on|up), gets, moves to, will be, (is|are|it's) [now] ___*ed
+`)
+export const POLICY_CUES = compileCues(`
+  (اعتبارا|ابتداء|بدءا) من, من * (فصاعدا|ورايح|وطالع|وجاي), من (اليوم|الحين|النهاردة|هسة)
+  effective (immediately|from|tomorrow|next|*day), from (now on|here on|today), going forward, with immediate effect, (starting|as of) (today|next|*day)
+`)
+/** A statement of how things are. */
+export const DESCRIPTION_CUES = compileCues(`
+  ^(عندنا|عنا|عدنا|لدينا|معانا|في[ه|ها]|أكو|كاين[ة]|هناك|هذا|هذي|هاي|ده|دي|هو|هي|لأن*), عندي, عنده[ا|م], أنا, آني
+  ^(it's|it is|that's|that is|they|they're|he|she|there's|there|because|we have|we've got), i, i'm, i've, my
 `)
 
 /** The decision itself is in the next sentence. */
@@ -140,8 +151,8 @@ export const REJECTION_CUES = compileCues(`
 `)
 
 export const OBJECTION_CUES = compileCues(`
-  ^لا {خلاص|خلص|أجل|عيل|لعد|صافي|بأس|مانع|اعتراض|أرى|يوجد|خلاف}, ما (ينفع*|يصير|بيصير|بيزبط|نقدر|فينا|أتفق|أوافق|أظن|أعتقد|يمكنش), مينفعش, (مش|مو|مب|غير|ماني|لست) (موافق|مقتنع|وقت|مناسب|ممكن)*, لا (أوافق|أتفق|يمكن*|يسعنا|نستطيع|أؤيد|نؤيد), سابق[ة] لأوان*, محد ثنى, صعب[ة], مستحيل, [أ|ب|كن]سحب[ت] (الاقتراح|اقتراحي|كلامي), سيبك, بلاها, بلاش, ولا كأني, انس(ى|وا)*
-  ^no {objection*|argument*|problem|dissent|worries|corrections|one}, (don't|do not) (think|agree), disagree, won't work, can't, forget it, withdraw*, not (now|today|this|yet), never mind, rather not, no seconder, lapses, ما [ب]تزبط, لسه بدري, better not, so no$, too (expensive|late|risky|soon)
+  ^لا {خلاص|خلص|أجل|عيل|لعد|صافي|بأس|مانع|اعتراض|أرى|يوجد|خلاف}, ما (ينفع*|يصير|بيصير|بيزبط|نقدر|فينا|أتفق|أوافق|أظن|أعتقد|يمكنش), مينفعش, (مش|مو|مب|غير|ماني|لست) (موافق|مقتنع|وقت|مناسب|ممكن)*, لا (أوافق|أتفق|يمكن*|يسعنا|نستطيع|أؤيد|نؤيد), سابق[ة] لأوان*, صعب[ة], مستحيل, [أ|ب|كن]سحب[ت] (الاقتراح|اقتراحي|كلامي), سيبك, بلاها, بلاش, انس(ى|وا)*
+  ^no {objection*|argument*|problem|dissent|worries|corrections|one}, (don't|do not) (think|agree), disagree, won't work, can't, forget it, withdraw*, not (now|today|this|yet), never mind, rather not, no seconder, lapses, ما [ب]تزبط, better not, too (expensive|late|risky|soon)
 `)
 
 /** Steps of the meeting itself, which are not decisions. */
@@ -172,7 +183,7 @@ export const OUTCOME_CUES: [Outcome, RegExp][] = [
 ]
 
 export const VOTE_CALL_CUES = compileCues(`
-  نصوت*, [ال|لل]تصويت, (من|مين|منو|شكون) (يؤيد|موافق|مع[اها|ها]), يرفع (يده|إيده|يدو|إيدو), (those|all) in (favour|favor), show of hands, (a|the) vote, ^[i] second[ed] [that|it]$, any (against|opposed|abstentions)
+  نصوت*, [ال|لل]تصويت, (من|مين|منو|شكون) (يؤيد|موافق|مع[اها|ها]), *رفع* (يده|إيده|يدو|إيدو|أيدي*), hands [up] for, (those|all) in (favour|favor), show of hands, (a|the) vote, ^[i] second[ed] [that|it]$, any (against|opposed|abstentions)
 `)
 export const VOTE_COUNT_CUES = {
   forCount: compileCues(

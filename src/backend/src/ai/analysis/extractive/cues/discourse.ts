@@ -31,8 +31,8 @@ export const TRAILING_CUES = compileCues(`
 /** A segment that ends with one of these continues in the next. */
 export const UNFINISHED_CUES = compileCues(`
   (في|من|إلى|عن|أن|إنه|إنو|بأن|و|ال|أو|خلال|قبل|بعد|حتى|لحد|لغاية|الساعة|الذي|التي|اللي|أقصاه|موعد|بتاريخ|بمبلغ|راح|رح|غادي|باش|لازم|سوف|عبد)$
-  (قرر|قررت|قررنا|اتفقنا على|نعتمد|يكلف|تكلف|نكلف|يتولى|تتولى|يوصي|توصي|وافق|وافقت) [${BODY}] [بالإجماع|بالأغلبية] [على]$
-  ال(دكتور|أستاذ|مهندس|سيد)[ة]$, (يكلف|تكلف|نكلف|يتولى|تتولى) @$
+  (قرر|قررت|قررنا|اتفقنا على|نعتمد|يكلف|تكلف|نكلف|يتولى|تتولى|يوصي|توصي|وافق|وافقت) [${BODY}] [بالإجماع|بالأغلبية|بإجماع *|بأغلبية *] [على]$
+  *(تفق|وافق|صادق|ستقر)* على$, ${BODY} (approves|authori*s|adopts|recommends)$, ال(دكتور|أستاذ|مهندس|سيد)[ة]$, (يكلف|تكلف|نكلف|يتولى|تتولى) @$
   (the|a|an|of|and|or|by|from|our|their|your|within|before|until|than)$, @ (will|to)$, (agreed|decided|resolves|resolved|going|needs|need|has|have|is) (to|that)$
 `)
 
@@ -44,7 +44,7 @@ export const CONTINUATION_CUES = compileCues(`
 
 /** Each of the following voids a cue that comes after it in the same clause. */
 export const CONDITION_CUES = compileCues(`
-  لو {سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
+  لو {من|سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
   if {you (can|could|would|don't mind)|possible}, unless, suppose, supposing, assuming, once, whether, until, had we, were we, should (the|they|it|that), in case, when, before we
 `)
 export const HEDGE_CUES = compileCues(`
@@ -56,9 +56,10 @@ export const RECALL_CUES = compileCues(`
   سابقا, سبق (أن|وأن|و*), من (زمان|سنة|سنتين|شهر|شهرين), قبل (سنة|سنتين|شهر|شهرين|عام|عامين|فترة|كده), وقتها, حينها, آنذاك, يومها, [ت|ب|بت|كت]تذكر(ون|وا|و|ين), فاكر[ين|ة], [أ]ذكركم, للتذكير, عقلتو, كما تعلمون, كنا قد, كان[ت] [${BODY}] قد
   last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter), (previous|earlier) (meeting|session), back in, ago, previously, originally, at the time, (was|were) supposed to, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
   ^العام {القادم|المقبل|الجاي|الدراسي|المالي}, ${BODY} السابق[ة]
-  عملول, عامنول, [ال]عام [ال]أول, عام اللي فات
+  عملول, ع[ا]من[ا]ول, [ال]عام [ال]أول, عام اللي فات
   في (اجتماع|جلسة|دورة) {اليوم|النهاردة}, في ال(دورة|جلسة|جولة) ال{حالية}*, at (the|our) * meeting
 `)
+export const PAST_CUES = compileCues('was, were, كان[ت|وا]')
 /** "Voted in 2023": a date right after the verb says when something was decided. */
 export const DATED_CUES = compileCues(`
   ^[that|it|this] (in|في|سنة|عام) (19__|20__|january|february|march|april|may|june|july|august|september|october|november|december)
@@ -70,7 +71,7 @@ export const REPORT_CUES = compileCues(`
 export const QUESTION_CUES = compileCues(`
   ^(هل|واش|متى|إمتى|إيمتى|وقتاش|شوكت|ليش|ليه|لماذا|علاش|كيف|إزاي|شلون|كيفاش|وين|فين|أين|مين|منو|شكون|وش|شو|إيش|شنو|ماذا|كم|قديش|شحال|شكد|شكثر|بكام)
   ^[*] (هو|مش|مو|مب) (إحنا|أنت|أنتو|أنتم|كنا), ^يعني (قرر|اتفق|وافق|اعتمد)(وا|تو|توا|تم), أليس*, (ولا|أم|لو|أو) (لا|لأ|لسه|لسا|لسع|بعد*|إيه|شو|شنو|وش|كيف|مازال|عاد*)$, ولا (أنا|ده|هذا), لو (آني|أنا) غلطان*, or not$, ^is it true, مش كده$
-  ^[wait|sorry] {(can|may) i take it} (did|didn't|do|does|have|haven't|has|are|aren't|is|isn't|was|wasn't|were|should|shall|can|could|would|will) (we|you|they|it|that|this|there|i|he|she|anyone|anybody|everyone|everybody|@)
+  ^[wait|sorry] {(can|may) i take it|is that agreed * *} (did|didn't|do|does|have|haven't|has|are|aren't|is|isn't|was|wasn't|were|should|shall|can|could|would|will) (we|you|they|it|that|this|there|i|he|she|anyone|anybody|everyone|everybody|@)
   ^(did|does|has|is|was|are) the, ^[wait|sorry] (what {we|i}|what's|who|who's|whose|why|how|where|which {is|means}|when (did|do|is|will|can)), or (did|was|am|have) (i|we|that), (didn't|haven't|hadn't|weren't|did|have) we$
 `)
 /** "If nobody objects" is a formula of adoption, not a condition or a negation. */
@@ -84,7 +85,7 @@ export const NO_OBJECTION_CUES = compileCues(NO_OBJECTION)
 export const HOUSEKEEPING_CUES = compileCues(`
   السلام عليكم, وعليكم السلام, (صباح|مساء) (الخير|النور), يعطيكم العافية, مع [ألف] [ال]سلامة, جزاكم الله, (رفعت|نرفع|ترفع) الجلسة, انتهى الاجتماع, الصلاة والسلام
   [ال](مكيف|تكييف|شباك|مايك|ميكروفون|ميكرو|بروجكتر|قهوة|شاي|شاهي|أتاي|كرك), *(سكر|قفل|فتح|سد|غلق)* (الباب|النافذة), *(رفع|علي|وطي|قصر)* (الصوت|صوتك), *(كبر|شارك|عرض)* (الشاشة|الخط), الشريحة, [ت]ناول(ني|يني), [ب]تسمع(ني|ينا|ونا|وني|نا), سامع(ني|ين|يني|ينا)
-  good (morning|afternoon|evening), thanks (everyone|everybody|all), thank you (all|everyone|everybody), adjourned, meeting [is] closed
+  good (morning|afternoon|evening), ^(morning|afternoon|evening)$, thanks (everyone|everybody|all), thank you (all|everyone|everybody), adjourned, meeting [is] closed, (call|declare) (this|the) meeting
   [un]mute[d], (hear|see) (me|us|you), speak up, (my|your) screen, (next|previous|that|this) slide, scroll, zoom in, pass [me] the, (close|shut|open|get) the (door|window|blinds|lights), coffee, tea, biscuit*, say that again, repeat that, (walk|take|talk) (us|me) through, (tell|remind|show) (us|me)
 `)
 

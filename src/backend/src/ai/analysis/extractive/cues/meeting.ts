@@ -1,7 +1,7 @@
 import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
 
 const ITEM = '(بند|نقطة|موضوع|محور|فقرة|ملف|مسألة|جند|topic|item|point)'
-const THING = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة)`
+const THING = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة|أمر)`
 const ORDINAL =
   '(أول|أولى|لولى|لول|أولاني|ثاني|ثالث|رابع|خامس|سادس|سابع|ثامن|تاسع|عاشر|أخير|آخر|تالي|موالي|جاي)[ة]'
 const NUMBER =
@@ -12,30 +12,48 @@ const ARABIC_LINK =
 const ENGLISH_LINK =
   '[on (the|our|my) (agenda|list)|of business] [for] [today|tonight] [then] [which] [is]'
 
-/** The topic follows the cue. */
+const NOW = '(الآن|الحين|دحين|ذلحين|هلأ|هلق*|هسة|هسا|هسع|دلوقت[ي]|دابا|توا|تو|درك|دروك|بقى)'
+const REMAINS = '(باقي|بقي|يبقى|تبقى|بقات|فاضل|فضل|ضل|ضايل|عاد)[ت|ة|لنا]'
+const WITH_US = '(عندنا|لدينا|لنا|لينا|عنا|عدنا|معانا)'
+const WE = '[خلونا|خلينا|خل] [ل|س|ب|ه|ح|م|غ]ن'
+const ADVERB = `[${NOW}|أولا|مباشرة|طوالي|على طول|بسرعة|أعمالنا|اجتماعنا|جلستنا]`
+const WE_MOVE = `${WE}(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|عدي|جي|يجي|يي|أتي|مر|تحول|صل|وصل|دش|روح|فوت)[و|وا] ${ADVERB}`
+const WE_START = `${WE}(بدأ|بدي|بتدي|بلش|ستهل|ختم)[و|وا] ${ADVERB}`
+
+/** Cues that announce a topic by themselves. The topic follows the cue. */
 export const TOPIC_CUES = compileCues(`
-  (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|اللي (بعد|عقب|ورا)*|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
-  [خلونا|خلينا] [ل|س|ب|ه|ح|م|غ]ن(نتقل|تنقل|خش|دخل|دوز|تعدى|تعدا|جي|يجي|أتي|مر|تحول|صل|وصل|دش|روح|فوت)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى] (إلى|على|في|ل), [ل|س|ب|ه|ح|م]ن(نتقل|دوز|جي|يجي|بدأ|بدا|بتدي|بلش|ستهل)[و|وا] [الآن|الحين|هلأ|هلق|هسة|دلوقتي|دابا|توا|بقى|أولا|أعمالنا|اجتماعنا|جلستنا] <ب*|ل*>
-  ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^(باقي|بقي|فاضل|ضل|ظل) [عندنا|لنا|عنا] ${ITEM}
-  [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, ^(number|point) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the |right )${ENGLISH_ORDINAL} (thing|one) {i|we|you|that|tomorrow|in|on|was|monday|tuesday|wednesday|thursday|friday|sunday} ${ENGLISH_LINK}
-  (moving|let's move|let us move|we move|we'll move) (on [to]|onto|to), (turning|let's turn|we turn|we come|coming) [now] to, (brings|takes) us [on] to [number ${NUMBER}], (let's|let us|we'll|we will|shall we) (start|begin|kick off|open) with, starting with, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
-  ^اللي بعد(ه|و|ها), ^(بقى|باقي|بقي|فاضل|ضل|ظل) (عندنا|لنا|عنا|لينا), ^(نروح|نمشيو) [الآن|الحين] (إلى|على|ل), نمشي (لي|ل|إلى) موضوع,  (switching|shifting) [gears] to, ^now for
-  ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ^[عندنا|نشوف] موضوع {ثاني|آخر}, ^بعد (ذلك|داك|كده), (خلونا|خلينا) [في الأول|الحين|أول] (نتكلم|نحكي|نناقش) [عن|في], [ل|س|ب|ه|ح|م]نناقش, [ل|س|ب|ه|ح|م]ن(وصل|صل|فوت|تعدى|تعداو|تحول)[و|وا] [الآن|توا] <ل*>
-  top of the agenda [is], moving (along|right along), ^to the (question|matter) of, (one|the) (remaining|other|last) (matter|item) is, that leaves, ^(next|now) we have, let's (take up|get into|go to|jump to|dive into)
-  (فين|وين|أين) وصلنا (في|ب), ^خلونا في, where are we (on|with)
+  (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|(اللي |ال)(بعد|عقب|ورا)(ه|و|ها)|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
+  ${WE_MOVE} {لو|لما|لأن*|لا|لك*} (إلى|على|في|حق|ل|<ل*|عال*>), ${WE_START} {بسم|باسم|ب[ي]ه[ا]|بس|بعد*|بدري|بكير|بكر*} (في|<ب*>)
+  ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^اللي (بعد|عقب)(ه|و|ها)
+  ^${REMAINS} ([${WITH_US}] ${ITEM}|${WITH_US} <ال*>), ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), (خلونا|خلينا) ... (نتكلم|نحكي) (عن|في|<بال*>), ^(فيما|في ما) يستجد [من أعمال], [ل|س|ب|ه|ح|م]نناقش
+  [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, ^([agenda] number|point|نمرة|نمبر) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item|topic|point|matter|agenda|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the )${ENGLISH_ORDINAL} (thing|one|piece|bit) [i've got|i have] {i|we|you|that|tomorrow|in|on {the|my|our} *|was|of|(mon|tues|wednes|thurs|fri|sun)day} ${ENGLISH_LINK}
+  (moving|(let's|let us|we|we'll) (move|proceed)) (on [to]|onto|to|along), we now (go|move|come|turn) to, (أبدأ|أبتدي|ببلش) <بال*|ب___*ات>, (turning|let's turn|we turn|we come|coming|^switching|switching gears) [now] to, (brings|takes) us [on] to [number ${NUMBER}], (let's|let us|we'll|we will|shall we|^we|we (can|could)|i want to|i'd like to) (start|begin|kick off|open) (with|بال), starting with, ^[under] (old|new|unfinished) business, ^next we have, let's (talk about|discuss), ^(on to|onto|finally|lastly|next is|first is|last but not least)
+`)
+/** Cues that announce a topic only at a break in the meeting. The topic follows the cue. */
+export const TRANSITION_CUES = compileCues(`
+  ^[*] [*] ${NOW}, ^${REMAINS} [${WITH_US}], (خلونا|خلينا) في, نستمع [أولا|الآن] إلى, (فين|وين|أين) وصلنا [في], يبق إلا, ^أما, ^(عندنا|أمامنا) ... ${ITEM}, ^بعد (ذلك|داك|ده|كده|هيك) [${WITH_US}], ^(بعدين|بعدها|وراها|عقبها|في الآخر|ختاما) [${WITH_US}]
+  ^[*] [*] [*] [*] [ل|ب](موضوع|مسألة|سالفة|حكاية|قصة|ملف|بند) {ثاني|آخر}, ${THING} (ثاني|ثانية|آخر|أخرى|أخير|أخيرة), ^[ال]${ORDINAL}, ^[ب|م]ن(شوف|بص|سير|مشي|رجع|حكي|تكلم|اخذ)[و] ${ADVERB} [على|في|لي|عن]
+  (عطينا|عطنا|احكيلنا|احكي لنا|حدثنا|حدثينا|قول[ي] لنا|قولنا|قوليلنا|خبرنا|خبرينا|طمنا|طمنينا|(أ|ن)سمع [أول]) [عن|على]
+  ^[*] [*] [*] [*] [*] now [then|for|to|we have], ^(first|second|third|next|last) {year|time|week|month|quarter|term|*day} [off] [is|was|we'll take], (switching|shifting|changing) (gears|tack), (that|which) [just] leaves, top of the agenda [is], (other|remaining|more|last) (matter|item|thing) [is], (question|matter|subject) of
+  (let's|let us) (do|take [up]|get (into|to)|go to|jump to|dive into|look at), where are we (on|with), (tell|take|walk|talk|update) us (about|through|on)
+`)
+/** A question or invitation that opens a subject named beside it. */
+export const STATUS_QUESTION_CUES = compileCues(`
+  (وش|شو|إيش|إيه|شنو|كيف|شلون|ما|واش) (صار|حصل|[ال]وضع*|[ال]أخبار*|[ال]خبر*|سالف*|قص*|حكاي*|الجديد), شخبار*, شصار, (أخبار*|عامل[ة]) إيه, (فين|وين|أين|لوين) وصل*, وصل* (لفين|لوين|لإيه), [ا]تفضل[ي]
+  where are we, how (is|are|did), how's, what's (the (latest|status|story)|happening), [any] (update|news), over to you, give us
 `)
 /** «نقدر نبدأ بشعبة واحدة» starts a piece of work, not a topic. */
 export const MODAL_CUES = compileCues(
-  '([ب|م]نقدر*|ممكن|فينا|لازم|يمكن|أن|قبل ما|بعد ما|لما|لو|إذا|حتى|عشان|can|could|might|if|when|until)$'
+  '([ب|م]نقدر*|ممكن|فينا|لازم|يمكن|أن|قبل ما|بعد ما|لما|لو|إذا|حتى|عشان|أين|دي|ده|هي|كان[ت]|might|if|when|until)$'
 )
 export const OTHER_BUSINESS_CUES = compileCues(
-  'ما يستجد [من] [أعمال], any (other|general) business, aob'
+  '[في]ما يستجد [من] [أعمال], any (other|general) business, aob'
 )
 
 const NEXT = '(ال(قادم|مقبل|جاي|ياي|تالي|ماجي)[ة]|اللي (جاي[ة]|بعد*))'
 export const NEXT_MEETING_CUES = compileCues(`
   [ال|لل](اجتماع|جلسة|جلست|لقاء|لقاؤ|لقائ|لقا|دورة|دورت|جولة|جولت|موعد|ميتنج|ميتنغ|meeting|sync|قعدة|إحاطة)[نا] ${NEXT}, [س|ب|ه|ح|م|غ]ن(لتقي|جتمع|تقابل|تلاقى|تلاقا|شوفكم)[و|وا], موعدنا, (اجتماع|جلسة) [ال]متابعة, (يجتمع|تجتمع|ينعقد|تنعقد) (المجلس|اللجنة)
-  date of the next, we're (back|next together), أشوفكم, [ب|م]نرجع (نقعد|نجلس), back here, same time (next|on|in), (تعقد|يعقد) (الجلسة|الاجتماع), (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
+  ^{الأسبوع} ال* ${NEXT} <[يوم] ال(أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)>, date of the next, we're (back|next together), أشوفكم, [ب|م]نرجع (نقعد|نجلس), back here, ^same time, same time (next|on|in), (تعقد|يعقد) (الجلسة|الاجتماع), get [back] together, (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
 `)
 
 const PLACE = defineChoice(`

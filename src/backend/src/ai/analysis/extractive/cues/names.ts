@@ -7,7 +7,7 @@ export const TITLE_SLOT_CUES = compileCues(`
 `)
 export const OWNER_SLOT_CUES = compileCues(`
   (يكلف|نكلف|تكليف|كلفنا) § ب*, ^[و] § (يتولى|تتولى)
-  ^[and] § (will|is to) (send|prepare|draft|write|update|review|check|book|call|contact|submit|share|follow|organi*|arrange|negotiate|finali*|set up)
+  ^[and] § (can|could|would|will) you, ^[and] § (will|is to) (send|prepare|draft|write|update|review|check|book|call|contact|submit|share|follow|organi*|arrange|negotiate|finali*|set up)
 `)
 export const ROLL_CALL_SLOT_CUES = compileCues(`
   @ (و|and) §, (أنا|آني|معكم|معاكم|محدثكم|معنا|معانا|ويانا|معي|معايا|وياي|حاضر*|حضر*|بحضور|الحضور) § (ال*|و*)
