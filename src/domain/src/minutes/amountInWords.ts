@@ -14,7 +14,18 @@ import {
 const MASCULINE_UNITS = ['', 'واحد', 'اثنان', 'ثلاثة', 'أربعة', 'خمسة', 'ستة', 'سبعة', 'ثمانية', 'تسعة', 'عشرة', 'أحد عشر', 'اثنا عشر']
 // prettier-ignore
 const FEMININE_UNITS = ['', 'إحدى', 'اثنتان', 'ثلاث', 'أربع', 'خمس', 'ست', 'سبع', 'ثماني', 'تسع', 'عشر', 'إحدى عشرة', 'اثنتا عشرة']
-const TENS = ['', '', 'عشرون', 'ثلاثون', 'أربعون', 'خمسون', 'ستون', 'سبعون', 'ثمانون', 'تسعون']
+export const ARABIC_TENS = [
+  '',
+  '',
+  'عشرون',
+  'ثلاثون',
+  'أربعون',
+  'خمسون',
+  'ستون',
+  'سبعون',
+  'ثمانون',
+  'تسعون',
+]
 // prettier-ignore
 const HUNDREDS = ['', 'مائة', 'مائتان', 'ثلاثمائة', 'أربعمائة', 'خمسمائة', 'ستمائة', 'سبعمائة', 'ثمانمائة', 'تسعمائة']
 const SCALES: [number, ArabicCountedNoun][] = [
@@ -30,7 +41,7 @@ function spellBelowHundred(count: number, isFeminine: boolean): string {
   if (count <= 12) return units[count] ?? ''
   const unit = units[count % 10] ?? ''
   if (count < 20) return `${unit} ${isFeminine ? 'عشرة' : 'عشر'}`
-  const tens = TENS[Math.floor(count / 10)] ?? ''
+  const tens = ARABIC_TENS[Math.floor(count / 10)] ?? ''
   return unit ? `${unit === 'ثماني' ? 'ثمانٍ' : unit} و${tens}` : tens
 }
 
