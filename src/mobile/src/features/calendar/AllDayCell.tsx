@@ -5,6 +5,7 @@ import { Icon } from '#src/components/Icon.tsx'
 import { layoutStyles } from '#src/components/Stack.tsx'
 import { createStylesHook, useColors } from '#src/theme/theme.ts'
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, RADII, SPACING, TONES } from '#src/theme/tokens.ts'
+import { NarrowTitle } from './NarrowTitle.tsx'
 import type { CalendarDay } from './repository.ts'
 
 const MAX_NARROW_ITEM_COUNT = 2
@@ -70,16 +71,21 @@ export function AllDayCell({
             pressed && styles.pressed,
           ]}
         >
-          {!isNarrow && <Icon name={icon} size={16} color={TONES[tone].foreground} />}
-          <AppText
-            variant={isNarrow ? 'small' : 'label'}
-            color={TONES[tone].foreground}
-            numberOfLines={isNarrow ? 2 : 1}
-            maxFontSizeMultiplier={1.2}
-            style={[layoutStyles.flexible, isNarrow && styles.narrowTitle]}
-          >
-            {title}
-          </AppText>
+          {isNarrow ? (
+            <NarrowTitle title={title} lineCount={2} color={TONES[tone].foreground} />
+          ) : (
+            <>
+              <Icon name={icon} size={16} color={TONES[tone].foreground} />
+              <AppText
+                variant="label"
+                color={TONES[tone].foreground}
+                numberOfLines={1}
+                style={layoutStyles.flexible}
+              >
+                {title}
+              </AppText>
+            </>
+          )}
         </Pressable>
       ))}
     </View>
@@ -102,6 +108,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.sm,
   },
   wideItem: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
-  narrowTitle: { fontSize: 11 },
   pressed: { opacity: DISABLED_OPACITY },
 }))

@@ -11,6 +11,7 @@ import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { createStylesHook } from '#src/theme/theme.ts'
 import { MIN_TARGET_SIZE, RADII, SPACING } from '#src/theme/tokens.ts'
 import { formatEventTimes, formatFullDate } from './calendarText.ts'
+import { NarrowTitle } from './NarrowTitle.tsx'
 import type { CalendarDay } from './repository.ts'
 
 /** One point per minute. */
@@ -63,6 +64,7 @@ export function DayColumn({
       {layOutEvents(day.events, day.date, timeZone, MIN_TARGET_SIZE).map(
         ({ event, startMin, endMin, columnIndex, columnCount }) => {
           const height = endMin - startMin
+          const lineCount = Math.floor((height - SPACING.xs) / TITLE_LINE_HEIGHT)
           const timeText = formatEventTimes(event, timeZone, language, t)
           const bounds = {
             top: startMin,
@@ -83,26 +85,27 @@ export function DayColumn({
                 pressed && styles.pressed,
               ]}
             >
-              <AppText
-                variant="small"
-                color="primary"
-                maxFontSizeMultiplier={1.2}
-                numberOfLines={
-                  Math.floor((height - SPACING.xs) / TITLE_LINE_HEIGHT) - (isNarrow ? 0 : 1)
-                }
-                style={isNarrow && styles.narrowTitle}
-              >
-                {event.title}
-              </AppText>
-              {!isNarrow && (
-                <AppText
-                  variant="small"
-                  color="textMuted"
-                  maxFontSizeMultiplier={1.2}
-                  numberOfLines={1}
-                >
-                  {timeText}
-                </AppText>
+              {isNarrow ? (
+                <NarrowTitle title={event.title} lineCount={lineCount} color="primary" />
+              ) : (
+                <>
+                  <AppText
+                    variant="small"
+                    color="primary"
+                    maxFontSizeMultiplier={1.2}
+                    numberOfLines={lineCount - 1}
+                  >
+                    {event.title}
+                  </AppText>
+                  <AppText
+                    variant="small"
+                    color="textMuted"
+                    maxFontSizeMultiplier={1.2}
+                    numberOfLines={1}
+                  >
+                    {timeText}
+                  </AppText>
+                </>
               )}
             </Pressable>
           )
@@ -128,7 +131,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.primaryTint,
   },
   narrowBlock: { paddingHorizontal: SPACING.xxs },
-  narrowTitle: { fontSize: 11 },
   pressed: { backgroundColor: colors.primaryTintPressed },
   nowLine: {
     position: 'absolute',
