@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
   test: {
+    // More workers would exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       {
         test: {

@@ -1,4 +1,4 @@
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { defineConfig } from '@playwright/test'
 
@@ -12,6 +12,8 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIRECTORY,
   reporter: 'list',
   fullyParallel: true,
+  // More workers would exceed PostgreSQL's default limit of 100 connections.
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 30_000 },
