@@ -10,7 +10,7 @@ const worker = wrap<SqliteDriver>(
 
 export const sqlite: SqliteDriver = {
   executeQuery(sql, params) {
-    const execute = () => worker.executeQuery(sql, params)
-    return ALLOCATING_STATEMENT.test(sql) ? guardWrite('full', execute) : execute()
+    const executeInWorker = () => worker.executeQuery(sql, params)
+    return ALLOCATING_STATEMENT.test(sql) ? guardWrite('full', executeInWorker) : executeInWorker()
   },
 }

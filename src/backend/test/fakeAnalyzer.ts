@@ -77,8 +77,9 @@ export const fakeAnalyzer: Required<MeetingAnalyzer> = {
     const sourceLanguage = getOtherLanguage(targetLanguage)
     return texts.map(
       (text) =>
-        KNOWN_TEXTS.find((known) => known[sourceLanguage] === text)?.[targetLanguage] ??
-        `${TRANSLATION_PREFIXES[targetLanguage]}: ${text}`
+        KNOWN_TEXTS.find((translations) => translations[sourceLanguage] === text)?.[
+          targetLanguage
+        ] ?? `${TRANSLATION_PREFIXES[targetLanguage]}: ${text}`
     )
   },
 }

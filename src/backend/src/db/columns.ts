@@ -1,5 +1,5 @@
 import { timestamp } from 'drizzle-orm/pg-core'
 
-export function instant(columnName: string) {
+export function createTimestampColumn(columnName: string) {
   return timestamp(columnName, { withTimezone: true, precision: 3 })
 }

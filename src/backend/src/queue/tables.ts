@@ -1,10 +1,10 @@
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 
 /** One row per running attempt at a queue task. Its worker extends `expiresAt` while it lives. */
 export const taskLeases = pgTable('task_leases', {
   id: uuid('id').primaryKey(),
   queueName: text('queue_name').notNull(),
   taskId: uuid('task_id').notNull(),
-  expiresAt: instant('expires_at').notNull(),
+  expiresAt: createTimestampColumn('expires_at').notNull(),
 })

@@ -49,12 +49,12 @@ function scoreMatch(first: IndexedCandidate, second: IndexedCandidate, areNames:
 
 /**
  * Pairs the candidates of one collection one to one: by id, then by source overlap, then by text
- * similarity. Returns the index in `known` for each matched index in `incoming`.
+ * similarity. Returns the index in `knownCandidates` for each matched index in `incomingCandidates`.
  */
 export function matchItems(
   collection: string,
-  known: readonly MatchCandidate[],
-  incoming: readonly MatchCandidate[]
+  knownCandidates: readonly MatchCandidate[],
+  incomingCandidates: readonly MatchCandidate[]
 ): Map<number, number> {
   const matches = new Map<number, number>()
   const matchedKnownIndexes = new Set<number>()
@@ -64,17 +64,19 @@ export function matchItems(
     matchedKnownIndexes.add(knownIndex)
   }
 
-  const knownIds = known.map(({ id }) => id)
-  incoming.forEach(({ id }, index) => addMatch(index, knownIds.indexOf(id)))
+  const knownIds = knownCandidates.map(({ id }) => id)
+  incomingCandidates.forEach(({ id }, index) => addMatch(index, knownIds.indexOf(id)))
 
-  const openKnown = known.flatMap((candidate, index) => {
+  const unmatchedKnownCandidates = knownCandidates.flatMap((candidate, index) => {
     if (matchedKnownIndexes.has(index)) return []
     const texts = new Set([candidate.text, candidate.generatedText ?? candidate.text])
     return [...texts].map((text) => indexCandidate({ ...candidate, text }, index))
   })
   const pairs: { incomingIndex: number; knownIndex: number; score: number }[] = []
-  for (const first of incoming.map(indexCandidate).filter(({ index }) => !matches.has(index))) {
-    for (const second of openKnown) {
+  for (const first of incomingCandidates
+    .map(indexCandidate)
+    .filter(({ index }) => !matches.has(index))) {
+    for (const second of unmatchedKnownCandidates) {
       const score = scoreMatch(first, second, collection === 'attendees')
       if (score > 0) pairs.push({ incomingIndex: first.index, knownIndex: second.index, score })
     }

@@ -54,17 +54,25 @@ function listLinkedIds(minutes: Minutes): Set<string | undefined> {
 }
 
 /** Adds what was heard to a roster member or a follow-up row copied from the previous meeting. */
-export function addHeardValues(copied: Item, heard: Item): Item {
-  const { sourceRange, needsReview, status, absenceReason, proxyName } = heard
-  if (!copied.cells) {
-    return { ...heard, ...copied, sourceRange, needsReview, status, absenceReason, proxyName }
+export function addHeardValues(copiedItem: Item, heardItem: Item): Item {
+  const { sourceRange, needsReview, status, absenceReason, proxyName } = heardItem
+  if (!copiedItem.cells) {
+    return {
+      ...heardItem,
+      ...copiedItem,
+      sourceRange,
+      needsReview,
+      status,
+      absenceReason,
+      proxyName,
+    }
   }
-  const update = heard.cells?.update
+  const update = heardItem.cells?.update
   return {
-    ...copied,
+    ...copiedItem,
     sourceRange,
     needsReview,
-    cells: { ...copied.cells, ...(update && { update }) },
+    cells: { ...copiedItem.cells, ...(update && { update }) },
   }
 }
 
@@ -93,8 +101,12 @@ function mergeCollection(
   const storedItems = listItems(stored, collection)
   const generatedItems = listItems(generated, collection).map((item) => remapLinks(item, idMap))
   const deletedItems = stored.deletedItems.filter((item) => item.collection === collection)
-  const known = [...toMatchCandidates(collection, storedItems), ...deletedItems]
-  const matches = matchItems(collection, known, toMatchCandidates(collection, generatedItems))
+  const knownCandidates = [...toMatchCandidates(collection, storedItems), ...deletedItems]
+  const matches = matchItems(
+    collection,
+    knownCandidates,
+    toMatchCandidates(collection, generatedItems)
+  )
   const generatedIndexes = new Map([...matches].map(([index, knownIndex]) => [knownIndex, index]))
 
   const items = storedItems.flatMap((item, index) => {
@@ -119,7 +131,7 @@ function mergeCollection(
   let insertionIndex = matches.size > 0 ? 0 : items.length
   generatedItems.forEach((item, index) => {
     const knownId =
-      known[matches.get(index) ?? -1]?.id ??
+      knownCandidates[matches.get(index) ?? -1]?.id ??
       idsByTextKey.get(getTextKey(getItemText(collection, item)))
     if (knownId) {
       idMap.set(item.id, knownId)

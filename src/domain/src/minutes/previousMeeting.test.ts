@@ -42,7 +42,7 @@ const tasks = [
   ...state,
 }))
 const continued = continueFromPreviousMeeting(createMinutes(), previous, tasks)
-const heard = createMinutes({
+const generatedMinutes = createMinutes({
   attendees: [createHeardItem('heard', 4, { name: 'Huda Salem', status: 'remote' })],
   sections: {
     'follow-up': {
@@ -103,8 +103,8 @@ it('lists the actions with their progress, and carries the unfinished ones to th
 })
 
 it.each([
-  ['before', mergeMinutes(continued, heard)],
-  ['after', continueFromPreviousMeeting(heard, previous, tasks)],
+  ['before', mergeMinutes(continued, generatedMinutes)],
+  ['after', continueFromPreviousMeeting(generatedMinutes, previous, tasks)],
 ])('adds what was heard when the meeting is continued %s processing', (_, minutes) => {
   expect(minutes.attendees).toMatchObject([
     { name: 'Dr Huda Salem', role: 'Chair', status: 'remote', needsReview: undefined },
@@ -132,5 +132,5 @@ it('adds a follow-up section to a template that has none', () => {
   const listSectionIds = (minutes) =>
     getMinutesTemplate({ ...minutes, templateId: 'team-meeting' }).sections.map(({ id }) => id)
   expect(listSectionIds(continued)).toContain('follow-up')
-  expect(listSectionIds(heard)).not.toContain('follow-up')
+  expect(listSectionIds(generatedMinutes)).not.toContain('follow-up')
 })

@@ -115,11 +115,15 @@ function replaceCopiedItems(minutes: Minutes, collection: string, copiedItems: I
     if (item.valueOrigin !== 'computed') return [item]
     return item.sourceRange ? [{ ...item, valueOrigin: 'ai' }] : []
   })
-  const known = [
+  const knownCandidates = [
     ...toMatchCandidates(collection, ownItems),
     ...minutes.deletedItems.filter((item) => item.collection === collection),
   ]
-  const matches = matchItems(collection, known, toMatchCandidates(collection, copiedItems))
+  const matches = matchItems(
+    collection,
+    knownCandidates,
+    toMatchCandidates(collection, copiedItems)
+  )
   const matchedIndexes = new Set(matches.values())
   const items = copiedItems.flatMap((copiedItem, index) => {
     const knownIndex = matches.get(index)

@@ -44,9 +44,12 @@ export function getConflictWinner(
 
 /**
  * When one device renames a recording while another processes it, the winning version lacks either
- * the typed title or the link to the minutes. Returns the loser's fields that fill those gaps.
+ * the typed title or the link to the minutes. Returns the losing version's fields that fill those gaps.
  */
-export function getSurvivingFields(loser: Recording, winner: Recording): Partial<Recording> {
+export function getSurvivingFields(
+  losingVersion: Recording,
+  winningVersion: Recording
+): Partial<Recording> {
   const {
     title,
     isTitleEdited,
@@ -55,13 +58,13 @@ export function getSurvivingFields(loser: Recording, winner: Recording): Partial
     status,
     failReason,
     minutesCharged,
-  } = loser
+  } = losingVersion
   return {
     ...(title &&
-      !winner.isTitleEdited &&
-      (isTitleEdited || !winner.title) && { title, isTitleEdited }),
-    ...(minutesLanguage && !winner.minutesLanguage && { minutesLanguage }),
+      !winningVersion.isTitleEdited &&
+      (isTitleEdited || !winningVersion.title) && { title, isTitleEdited }),
+    ...(minutesLanguage && !winningVersion.minutesLanguage && { minutesLanguage }),
     ...(detectedLanguage &&
-      !winner.detectedLanguage && { detectedLanguage, status, failReason, minutesCharged }),
+      !winningVersion.detectedLanguage && { detectedLanguage, status, failReason, minutesCharged }),
   }
 }

@@ -13,15 +13,15 @@ const createEmptyContent = () => ({
 
 test('minutes lose the typed text of every kind of section, and no generated text', () => {
   const typed = { id: 'item', valueOrigin: 'user' }
-  const winner = { ...createEmptyContent(), agenda: [{ ...typed, text: 'Kept' }] }
-  const loser = {
-    ...winner,
+  const winningVersion = { ...createEmptyContent(), agenda: [{ ...typed, text: 'Kept' }] }
+  const losingVersion = {
+    ...winningVersion,
     identity: { venue: { ...typed, value: 'القاعة الكبرى' } },
     attendees: [{ ...typed, name: 'هند', role: 'مقررة', status: 'present' }],
     decisions: [{ id: 'generated', valueOrigin: 'ai', text: 'Generated' }],
     sections: { bids: { rows: [{ ...typed, cells: { bidder: 'Acme', amount: '500' } }] } },
   }
-  expect(listLostText('minutes', loser, winner)).toEqual([
+  expect(listLostText('minutes', losingVersion, winningVersion)).toEqual([
     'القاعة الكبرى',
     'هند · مقررة',
     'Acme · 500',
@@ -46,6 +46,8 @@ test("the order of an item's keys, which parsing changes, loses nothing", () => 
     ...createEmptyContent(),
     attendees: [{ valueOrigin: 'user', ...attendee }],
   })
-  const loser = createMinutes({ role: 'Chair', name: 'Hind' })
-  expect(listLostText('minutes', loser, createMinutes({ name: 'Hind', role: 'Chair' }))).toEqual([])
+  const losingVersion = createMinutes({ role: 'Chair', name: 'Hind' })
+  expect(
+    listLostText('minutes', losingVersion, createMinutes({ name: 'Hind', role: 'Chair' }))
+  ).toEqual([])
 })

@@ -61,14 +61,16 @@ const TYPED_TEXT_READERS: { [Kind in RecordKind]: (record: RecordOfKind<Kind>) =
     setting: () => [],
   }
 
-/** The distinct lines that the user may have typed in `loser` and that `winner` lacks. */
+/** The distinct lines that the user may have typed in `losingVersion` and that `winningVersion` lacks. */
 export function listLostText<Kind extends RecordKind>(
   kind: Kind,
-  loser: RecordOfKind<Kind>,
-  winner: RecordOfKind<Kind> | null
+  losingVersion: RecordOfKind<Kind>,
+  winningVersion: RecordOfKind<Kind> | null
 ): string[] {
-  if (!winner && 'segments' in loser && !loser.edited) return []
+  if (!winningVersion && 'segments' in losingVersion && !losingVersion.edited) return []
   const listText = TYPED_TEXT_READERS[kind]
-  const keptLines = new Set(winner ? listText(winner) : [])
-  return [...new Set(listText(loser))].flatMap((line) => (line && !keptLines.has(line) ? line : []))
+  const keptLines = new Set(winningVersion ? listText(winningVersion) : [])
+  return [...new Set(listText(losingVersion))].flatMap((line) =>
+    line && !keptLines.has(line) ? line : []
+  )
 }

@@ -12,7 +12,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer of our server arrived. The server may still have carried out the request. */
+/** No API response was received. The server may still have executed the request. */
 export class NetworkError extends Error {
   override name = 'NetworkError'
 }

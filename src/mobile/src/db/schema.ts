@@ -20,8 +20,8 @@ import {
 
 // There are no foreign keys, because a restore delivers records in any order.
 
-const json = <Value>() => text({ mode: 'json' }).$type<Value>()
-const boolean = () => integer({ mode: 'boolean' }).notNull()
+const createJsonColumn = <Value>() => text({ mode: 'json' }).$type<Value>()
+const createBooleanColumn = () => integer({ mode: 'boolean' }).notNull()
 
 const recordColumns = {
   /** `GUEST_OWNER_ID` or an account id. */
@@ -29,7 +29,7 @@ const recordColumns = {
   id: text().notNull(),
   updatedAt: text().notNull(),
   /** Top-level fields written by a newer release, which go back to the server with each change. */
-  unknownFields: json<Record<string, unknown>>(),
+  unknownFields: createJsonColumn<Record<string, unknown>>(),
 }
 
 function defineRecordKey(table: { ownerId: AnySQLiteColumn; id: AnySQLiteColumn }) {
@@ -41,7 +41,7 @@ export const recordings = sqliteTable(
   {
     ...recordColumns,
     title: text().notNull(),
-    isTitleEdited: boolean(),
+    isTitleEdited: createBooleanColumn(),
     createdAt: text().notNull(),
     endedAt: text().notNull(),
     timeZone: text().notNull(),
@@ -56,7 +56,7 @@ export const recordings = sqliteTable(
     minutesCharged: integer().notNull(),
     templateId: text(),
     minutesLanguage: text().$type<Language>(),
-    vocabulary: json<string[]>().notNull(),
+    vocabulary: createJsonColumn<string[]>().notNull(),
     previousRecordingId: text(),
     /** Per device. Null when the audio is not on this phone. */
     audioPath: text(),
@@ -74,8 +74,8 @@ export const transcripts = sqliteTable(
   {
     ...recordColumns,
     recordingId: text().notNull(),
-    edited: boolean(),
-    segments: json<Segment[]>().notNull(),
+    edited: createBooleanColumn(),
+    segments: createJsonColumn<Segment[]>().notNull(),
   },
   (table) => [defineRecordKey(table)]
 )
@@ -86,10 +86,10 @@ export const summaries = sqliteTable(
     ...recordColumns,
     recordingId: text().notNull(),
     language: text().$type<Language>().notNull(),
-    insights: json<string[]>().notNull(),
-    insightSourceRanges: json<SourceRange[]>().notNull(),
-    decisions: json<string[]>().notNull(),
-    actionItems: json<string[]>().notNull(),
+    insights: createJsonColumn<string[]>().notNull(),
+    insightSourceRanges: createJsonColumn<SourceRange[]>().notNull(),
+    decisions: createJsonColumn<string[]>().notNull(),
+    actionItems: createJsonColumn<string[]>().notNull(),
   },
   (table) => [defineRecordKey(table)]
 )
@@ -103,15 +103,15 @@ export const minutes = sqliteTable(
     language: text().$type<Language>().notNull(),
     generationMethod: text().$type<Minutes['generationMethod']>(),
     approvalStatus: text().$type<Minutes['approvalStatus']>().notNull(),
-    isOutOfDate: boolean(),
-    identity: json<Minutes['identity']>().notNull(),
-    attendees: json<Minutes['attendees']>().notNull(),
-    agenda: json<Minutes['agenda']>().notNull(),
-    discussions: json<Minutes['discussions']>().notNull(),
-    decisions: json<Minutes['decisions']>().notNull(),
-    actions: json<Minutes['actions']>().notNull(),
-    sections: json<Minutes['sections']>().notNull(),
-    deletedItems: json<Minutes['deletedItems']>().notNull(),
+    isOutOfDate: createBooleanColumn(),
+    identity: createJsonColumn<Minutes['identity']>().notNull(),
+    attendees: createJsonColumn<Minutes['attendees']>().notNull(),
+    agenda: createJsonColumn<Minutes['agenda']>().notNull(),
+    discussions: createJsonColumn<Minutes['discussions']>().notNull(),
+    decisions: createJsonColumn<Minutes['decisions']>().notNull(),
+    actions: createJsonColumn<Minutes['actions']>().notNull(),
+    sections: createJsonColumn<Minutes['sections']>().notNull(),
+    deletedItems: createJsonColumn<Minutes['deletedItems']>().notNull(),
   },
   (table) => [
     defineRecordKey(table),
@@ -125,7 +125,7 @@ export const tasks = sqliteTable(
     ...recordColumns,
     recordingId: text(),
     actionId: text(),
-    sourceRange: json<SourceRange>(),
+    sourceRange: createJsonColumn<SourceRange>(),
     title: text().notNull(),
     owner: text(),
     priority: text().$type<Priority>().notNull(),
@@ -133,7 +133,7 @@ export const tasks = sqliteTable(
     progress: integer().notNull(),
     status: text().$type<TaskStatus>().notNull(),
     reminderAt: text(),
-    editedFields: json<string[]>().notNull(),
+    editedFields: createJsonColumn<string[]>().notNull(),
     createdAt: text().notNull(),
   },
   (table) => [
@@ -150,15 +150,15 @@ export const events = sqliteTable(
     ...recordColumns,
     recordingId: text(),
     kind: text().$type<CalendarEvent['kind']>().notNull(),
-    sourceRange: json<SourceRange>(),
+    sourceRange: createJsonColumn<SourceRange>(),
     title: text().notNull(),
     location: text(),
     start: text().notNull(),
     end: text().notNull(),
     timeZone: text().notNull(),
-    isAllDay: boolean(),
+    isAllDay: createBooleanColumn(),
     reminderMin: integer(),
-    isEdited: boolean(),
+    isEdited: createBooleanColumn(),
     /** Per device. */
     deviceEventId: text(),
   },
@@ -173,13 +173,13 @@ export const brandings = sqliteTable(
   'brandings',
   {
     ...recordColumns,
-    logo: json<Logo>(),
-    letterheadLines: json<string[]>().notNull(),
-    signatureRows: json<SignatureRow[]>().notNull(),
-    signatureEnabled: boolean(),
+    logo: createJsonColumn<Logo>(),
+    letterheadLines: createJsonColumn<string[]>().notNull(),
+    signatureRows: createJsonColumn<SignatureRow[]>().notNull(),
+    signatureEnabled: createBooleanColumn(),
     digitStyle: text().$type<Branding['digitStyle']>().notNull(),
     decisionYearCalendar: text().$type<Branding['decisionYearCalendar']>().notNull(),
-    hasBasmala: boolean(),
+    hasBasmala: createBooleanColumn(),
   },
   (table) => [defineRecordKey(table)]
 )
@@ -212,7 +212,7 @@ export const jobOutbox = sqliteTable('job_outbox', {
   /** Null for `deleteMedia`. */
   jobId: text(),
   jobKind: text({ enum: ['audio', 'rerun', 'translation'] }),
-  request: json<JobRequest>(),
+  request: createJsonColumn<JobRequest>(),
   /** Server-adjusted. Null for `deleteMedia`. */
   queuedAtMs: integer(),
 })
@@ -244,7 +244,7 @@ export const accounts = sqliteTable('accounts', {
   backupCursor: integer().notNull().default(0),
   lastBackupAt: text(),
   /** A restore has been requested and has not finished. */
-  isRestoring: boolean().default(false),
+  isRestoring: createBooleanColumn().default(false),
 })
 
 /** The `updatedAt` of each record as this phone last exchanged it with the server. */
@@ -257,12 +257,12 @@ export const backupDeferredRecords = sqliteTable(
     ownerId: text().notNull(),
     kind: text().notNull(),
     id: text().notNull(),
-    entry: json<SnapshotEntry>().notNull(),
+    entry: createJsonColumn<SnapshotEntry>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.kind, table.id] })]
 )
 
-/** What the server refused for good. A newer edit or "Back up now" tries again. */
+/** Items that the server rejected permanently. A newer edit or "Back up now" retries them. */
 export const backupRefusals = sqliteTable(
   'backup_refusals',
   {
@@ -281,6 +281,6 @@ export const backupConflicts = sqliteTable('backup_conflicts', {
   ownerId: text().notNull(),
   kind: text().$type<Exclude<RecordKind, 'setting'>>().notNull(),
   title: text().notNull(),
-  lostLines: json<string[]>().notNull(),
-  record: json<RecordOfKind<Exclude<RecordKind, 'setting'>>>().notNull(),
+  lostLines: createJsonColumn<string[]>().notNull(),
+  record: createJsonColumn<RecordOfKind<Exclude<RecordKind, 'setting'>>>().notNull(),
 })

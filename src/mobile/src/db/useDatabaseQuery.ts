@@ -36,12 +36,12 @@ export function useDatabaseQuery<Data>(
 
 export function refreshQueriesOnWrite(database: Database, queryClient: QueryClient): void {
   database.subscribe((writtenTableNames) => {
-    const predicate = (query: object) =>
+    const readsWrittenTable = (query: object) =>
       [...writtenTableNames].some((tableName) => tableNamesByQuery.get(query)?.has(tableName))
     // A stale result that nothing shows is dropped, so that no screen or form opens on old data.
     queryClient.removeQueries({
-      predicate: (query) => query.getObserversCount() === 0 && predicate(query),
+      predicate: (query) => query.getObserversCount() === 0 && readsWrittenTable(query),
     })
-    void queryClient.invalidateQueries({ predicate })
+    void queryClient.invalidateQueries({ predicate: readsWrittenTable })
   })
 }

@@ -78,12 +78,12 @@ export function testSqlite(test) {
   })
 
   test('rolls back a transaction after a rejected statement', async ({ sqlite }) => {
-    const execute = (sql) => sqlite.executeQuery(sql, [])
-    await execute('CREATE TEMP TABLE items (id INTEGER PRIMARY KEY)')
-    await execute('BEGIN')
-    expect(await execute('INSERT INTO items VALUES (7) RETURNING id')).toEqual([[7]])
-    await expect(execute('INSERT INTO items VALUES (7)')).rejects.toThrow('UNIQUE')
-    await execute('ROLLBACK')
-    expect(await execute('SELECT id FROM items')).toEqual([])
+    const executeSql = (sql) => sqlite.executeQuery(sql, [])
+    await executeSql('CREATE TEMP TABLE items (id INTEGER PRIMARY KEY)')
+    await executeSql('BEGIN')
+    expect(await executeSql('INSERT INTO items VALUES (7) RETURNING id')).toEqual([[7]])
+    await expect(executeSql('INSERT INTO items VALUES (7)')).rejects.toThrow('UNIQUE')
+    await executeSql('ROLLBACK')
+    expect(await executeSql('SELECT id FROM items')).toEqual([])
   })
 }

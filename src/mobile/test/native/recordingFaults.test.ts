@@ -107,12 +107,12 @@ describe.each(OPERATING_SYSTEMS)('recording on %s', (os) => {
 
   test('a failed start leaves no notification and allows the next start', async () => {
     const { services, setStorageFull } = createNativeHarness(os)
-    const start = () => services.recorder.start(RECORDING_ID, NOTIFICATION_TEXT)
+    const startRecorder = () => services.recorder.start(RECORDING_ID, NOTIFICATION_TEXT)
     setStorageFull(true)
-    await expect(start()).rejects.toThrow(StorageFullError)
+    await expect(startRecorder()).rejects.toThrow(StorageFullError)
     expect(audioInput).toMatchObject({ notification: null, isObservingInterruptions: false })
     setStorageFull(false)
-    await start()
+    await startRecorder()
     expect(audioInput.state).toBe('recording')
   })
 

@@ -1,10 +1,10 @@
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 
 export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey(),
   email: text('email').notNull().unique(),
-  createdAt: instant('created_at').notNull(),
+  createdAt: createTimestampColumn('created_at').notNull(),
 })
 
 /** A column whose rows are deleted with their account. */

@@ -1,5 +1,5 @@
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 import { defineAccountReference } from '#src/features/account/tables.ts'
 
 /** The latest code of each address. */
@@ -7,7 +7,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text('email_hash').primaryKey(),
   codeHash: text('code_hash').notNull(),
   attemptCount: integer('attempt_count').notNull(),
-  expiresAt: instant('expires_at').notNull(),
+  expiresAt: createTimestampColumn('expires_at').notNull(),
 })
 
 export const sessions = pgTable(
@@ -16,9 +16,9 @@ export const sessions = pgTable(
     accountId: defineAccountReference(),
     deviceHash: text('device_hash').notNull(),
     accessTokenHash: text('access_token_hash').notNull().unique(),
-    accessExpiresAt: instant('access_expires_at').notNull(),
+    accessExpiresAt: createTimestampColumn('access_expires_at').notNull(),
     refreshTokenHash: text('refresh_token_hash').notNull(),
-    refreshExpiresAt: instant('refresh_expires_at').notNull(),
+    refreshExpiresAt: createTimestampColumn('refresh_expires_at').notNull(),
     /** With the previous refresh token, this derives the current pair. */
     rotationKey: text('rotation_key').notNull(),
     /** Null once the current pair has been used, which proves that the device received it. */

@@ -5,7 +5,7 @@ import { ApiError } from '#src/http/ApiError.ts'
 
 const STORE_TIMEOUT_MS = 8000
 
-/** What the store says of a subscription now. */
+/** A subscription's current state, as reported by the store. */
 export interface StoreSubscription {
   /** Stays the same through renewals. */
   id: string

@@ -1,7 +1,7 @@
 import type { StoreReceipt } from '@tadween/domain/api/billing.ts'
 import type { PaidPlan } from '@tadween/domain/api/entitlement.ts'
 import { index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 import { accounts } from '#src/features/account/tables.ts'
 
 export const subscriptions = pgTable(
@@ -14,12 +14,12 @@ export const subscriptions = pgTable(
     receipt: json('receipt').$type<StoreReceipt>(),
     plan: text('plan').$type<PaidPlan>().notNull(),
     paymentHash: text('payment_hash').notNull(),
-    cycleStart: instant('cycle_start').notNull(),
-    cycleEnd: instant('cycle_end').notNull(),
+    cycleStart: createTimestampColumn('cycle_start').notNull(),
+    cycleEnd: createTimestampColumn('cycle_end').notNull(),
     /** When the store last answered. */
-    checkedAt: instant('checked_at').notNull(),
+    checkedAt: createTimestampColumn('checked_at').notNull(),
     /** Null once the store has said that the subscription ended. */
-    nextCheckAt: instant('next_check_at'),
+    nextCheckAt: createTimestampColumn('next_check_at'),
   },
   (table) => [index().on(table.accountId)]
 )

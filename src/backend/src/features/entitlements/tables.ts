@@ -1,13 +1,13 @@
 import type { PaidPlan } from '@tadween/domain/api/entitlement.ts'
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     id: uuid('id').primaryKey(),
     deviceHash: text('device_hash').notNull(),
-    cycleStart: instant('cycle_start').notNull(),
+    cycleStart: createTimestampColumn('cycle_start').notNull(),
     chargeMin: integer('charge_min').notNull(),
     /** A released entry counts for nothing. */
     state: text('state', { enum: ['reserved', 'charged', 'released'] }).notNull(),
@@ -28,8 +28,8 @@ export const ledgerEntries = pgTable(
 export const accountPlans = pgTable('account_plans', {
   accountId: text('account_id').primaryKey(),
   plan: text('plan').$type<PaidPlan>().notNull(),
-  cycleStart: instant('cycle_start').notNull(),
-  cycleEnd: instant('cycle_end').notNull(),
+  cycleStart: createTimestampColumn('cycle_start').notNull(),
+  cycleEnd: createTimestampColumn('cycle_end').notNull(),
 })
 
 /** Minutes that the operator adds to each of an owner's cycles. */

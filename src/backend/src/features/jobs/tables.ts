@@ -2,7 +2,7 @@ import type { FailureCode } from '@tadween/domain/api/errors.ts'
 import type { Job, JobRequest, JobStep } from '@tadween/domain/api/jobs.ts'
 import type { Segment } from '@tadween/domain/records/transcript.ts'
 import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 import type { TranscriptionChunk } from '#src/pipeline/Transcriber.ts'
 
 // Content is `json`, not `jsonb`, which rejects the U+0000 and lone surrogates of pasted text.
@@ -29,8 +29,8 @@ export const jobs = pgTable(
     request: json('request').$type<JobRequest>(),
     /** Null once acknowledged or expired. */
     result: json('result').$type<NonNullable<Job['result']>>(),
-    createdAt: instant('created_at').notNull(),
-    finishedAt: instant('finished_at'),
+    createdAt: createTimestampColumn('created_at').notNull(),
+    finishedAt: createTimestampColumn('finished_at'),
   },
   (table) => [
     index().on(table.ownerId, table.recordingId),
@@ -54,8 +54,8 @@ export const jobSteps = pgTable(
     step: text('step').$type<JobStep>().notNull(),
     state: text('state', { enum: ['running', 'done', 'failed'] }).notNull(),
     output: json('output'),
-    startedAt: instant('started_at').notNull(),
-    finishedAt: instant('finished_at'),
+    startedAt: createTimestampColumn('started_at').notNull(),
+    finishedAt: createTimestampColumn('finished_at'),
   },
   (table) => [primaryKey({ columns: [table.jobId, table.step] })]
 )

@@ -1,5 +1,5 @@
 import { bigint, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
-import { instant } from '#src/db/columns.ts'
+import { createTimestampColumn } from '#src/db/columns.ts'
 
 export const mediaFiles = pgTable(
   'media_files',
@@ -16,7 +16,7 @@ export const mediaFiles = pgTable(
     sha256: text('sha256'),
     /** Measured by the first job request. */
     durationSec: integer('duration_sec'),
-    updatedAt: instant('updated_at').notNull(),
+    updatedAt: createTimestampColumn('updated_at').notNull(),
   },
   (table) => [unique().on(table.ownerId, table.recordingId)]
 )

@@ -39,11 +39,12 @@ async function removeLosingVersion(
   const sourceVersion = await findLocalVersion(source, kind, id)
   const targetVersion = await findLocalVersion(target, kind, id)
   if (!sourceVersion || !targetVersion) return
-  const [scope, loser, winner] =
+  const [scope, losingVersion, winningVersion] =
     getConflictWinner(kind, sourceVersion, targetVersion) === 'device'
       ? [target, targetVersion, sourceVersion]
       : [source, sourceVersion, targetVersion]
-  if (loser.record) await keepLostText(scope, kind, loser.record, winner.record)
+  if (losingVersion.record)
+    await keepLostText(scope, kind, losingVersion.record, winningVersion.record)
   await scope.orm.delete(RECORD_TABLES[kind]).where(matchRecord(scope, RECORD_TABLES[kind], id))
   await scope.orm
     .delete(schema.tombstones)

@@ -16,32 +16,33 @@ import { findLocalVersion, findRecordTitle } from './localRecords.ts'
 
 export type Conflict = typeof backupConflicts.$inferSelect
 
-/** Keeps `loser` on this phone when it has typed text that `winner` lacks. */
+/** Keeps `losingVersion` on this phone when it has typed text that `winningVersion` lacks. */
 export async function keepLostText(
   scope: Scope,
   kind: TableKind,
-  loser: RecordOfKind<TableKind>,
-  winner: RecordOfKind<TableKind> | null
+  losingVersion: RecordOfKind<TableKind>,
+  winningVersion: RecordOfKind<TableKind> | null
 ): Promise<void> {
-  const lostLines = listLostText(kind, loser, winner)
+  const lostLines = listLostText(kind, losingVersion, winningVersion)
   if (lostLines.length === 0) return
-  const title = await findRecordTitle(scope, loser)
+  const title = await findRecordTitle(scope, losingVersion)
   await scope.orm
     .insert(backupConflicts)
-    .values({ ownerId: scope.ownerId, kind, title, lostLines, record: loser })
+    .values({ ownerId: scope.ownerId, kind, title, lostLines, record: losingVersion })
 }
 
-/** `winner` must be the stored version. Returns it with the loser's surviving fields. */
+/** `winningVersion` must be the stored version. Returns it with the losing version's surviving fields. */
 export async function keepSurvivingFields(
   scope: Scope,
-  loser: RecordOfKind<TableKind>,
-  winner: RecordOfKind<TableKind> | null
+  losingVersion: RecordOfKind<TableKind>,
+  winningVersion: RecordOfKind<TableKind> | null
 ): Promise<RecordOfKind<TableKind> | null> {
-  if (!winner || !('isTitleEdited' in winner && 'isTitleEdited' in loser)) return winner
-  const fields = getSurvivingFields(loser, winner)
+  if (!winningVersion || !('isTitleEdited' in winningVersion && 'isTitleEdited' in losingVersion))
+    return winningVersion
+  const fields = getSurvivingFields(losingVersion, winningVersion)
   return Object.keys(fields).length > 0
-    ? updateRecord(scope, 'recording', winner.id, fields)
-    : winner
+    ? updateRecord(scope, 'recording', winningVersion.id, fields)
+    : winningVersion
 }
 
 export function listConflicts(scope: Scope): Promise<Conflict[]> {

@@ -53,8 +53,11 @@ export function useItemForm(view: MinutesView, target: ItemTarget, item: Item) {
   function saveValue(column: ItemColumn, value: string) {
     const isTranslation = isTranslationEdit(initialItem, column)
     const keptFlags = item.needsTranslation && !isTranslation && { needsTranslation: true }
-    const change = (stored: Item) => ({ ...setItemValue(stored, column.key, value), ...keptFlags })
-    applyEdit((minutes) => editItem(minutes, collection, initialItem, change), isTranslation)
+    const applyValue = (stored: Item) => ({
+      ...setItemValue(stored, column.key, value),
+      ...keptFlags,
+    })
+    applyEdit((minutes) => editItem(minutes, collection, initialItem, applyValue), isTranslation)
   }
   const form = useValueForm(view.minutes.language, (key) => getItemValue(item, key), saveValue)
 
