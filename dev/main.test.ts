@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process'
-import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
+import { listenOnFreePort } from '@tadween/backend/test/listenOnFreePort.ts'
 import { expect, onTestFinished, test } from 'vitest'
 import { checkNodeVersion } from './server/prerequisites.ts'
 
@@ -25,10 +25,9 @@ test.each([
 })
 
 test('a port in use is named with its setting', async () => {
-  const server = createServer().listen(0, '127.0.0.1')
+  const server = createServer()
   onTestFinished(() => void server.close())
-  await once(server, 'listening')
-  const { port } = server.address()
+  const port = await listenOnFreePort(server)
 
   expect(await readStartupError({ PREVIEW_PORT: `${port}` })).toBe(
     `Port ${port} is in use. Stop the program that uses it, or set PREVIEW_PORT.`

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto'
 import { PipelineError } from '@tadween/backend/pipeline/PipelineError.ts'
+import { computeSha256 } from '@tadween/backend/test/ApiClient.ts'
 import { generateAudio } from '@tadween/backend/test/audio.ts'
 import { fakeTranscriber } from '@tadween/backend/test/fakeTranscriber.ts'
 import { SAMPLE_LINES, SAMPLE_PHRASES } from '@tadween/backend/test/sampleMeeting.ts'
@@ -163,7 +163,6 @@ test('an upload killed part-way resumes from the offset that the server holds', 
   await device.launchApp()
 
   await expect(getVisibleText(page, t('home.statuses.ready'))).toBeVisible({ timeout: 90_000 })
-  const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex')
   expect(computeSha256(Buffer.concat(chunks))).toBe(computeSha256(audio))
 })
 

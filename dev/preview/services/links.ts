@@ -1,8 +1,9 @@
-import type { LinkService } from '@tadween/mobile/platform/services/device.ts'
+import {
+  RECORD_REQUEST_TIMEOUT_MS,
+  type LinkService,
+} from '@tadween/mobile/platform/services/device.ts'
 import { linkEvents, notificationTapEvents } from '../simulator/deviceEvents.ts'
 import { deviceStore, selectIsForeground } from '../simulator/deviceState.ts'
-
-const RECORD_REQUEST_TIMEOUT_MS = 30_000
 
 const initialUrl =
   location.pathname === '/' ? null : `tadween:/${location.pathname}${location.search}`

@@ -1,5 +1,3 @@
-import { DEFAULT_BRANDING } from '@tadween/domain/records/branding.ts'
-import { saveRecord } from '@tadween/mobile/db/records.ts'
 import { reinstateVersion } from '@tadween/mobile/features/backup/conflicts.ts'
 import { deleteRecordingWithAudio } from '@tadween/mobile/features/recordings/audioStorage.ts'
 import { expect, test } from 'vitest'
@@ -10,6 +8,7 @@ import {
   readConflicts,
   readPendingItems,
   readRecord,
+  saveLetterhead,
   setUpPhoneTests,
   syncPhones,
 } from './phoneActions.ts'
@@ -24,11 +23,6 @@ async function shareMeeting() {
   await syncPhones(phone, laterPhone)
   return { phone, laterPhone, recordingId, taskId }
 }
-
-const saveLetterhead = (phone, line) =>
-  phone.database.write((scope) =>
-    saveRecord(scope, 'branding', { ...DEFAULT_BRANDING, letterheadLines: [line] })
-  )
 
 test.each([true, false])(
   'text that loses stays on its phone and can be reinstated (already backed up: %s)',

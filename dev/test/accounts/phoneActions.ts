@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { createEmailAddress } from '@tadween/backend/test/accounts.ts'
 import { startTestServer } from '@tadween/backend/test/testServer.ts'
 import { createId } from '@tadween/domain/ids.ts'
+import { DEFAULT_BRANDING } from '@tadween/domain/records/branding.ts'
 import { createTaskFromAction } from '@tadween/domain/rules/taskFromAction.ts'
 import { findRecord, listRecords, saveRecord, updateRecord } from '@tadween/mobile/db/records.ts'
 import { listConflicts } from '@tadween/mobile/features/backup/conflicts.ts'
@@ -90,6 +91,10 @@ export const readRecord = (phone, kind, id) =>
   phone.database.read((scope) => findRecord(scope, kind, id))
 export const editRecord = (phone, kind, id, changes) =>
   phone.database.write((scope) => updateRecord(scope, kind, id, changes))
+export const saveLetterhead = (phone, line) =>
+  phone.database.write((scope) =>
+    saveRecord(scope, 'branding', { ...DEFAULT_BRANDING, letterheadLines: [line] })
+  )
 export const readConflicts = (phone) => phone.database.read(listConflicts)
 export const readPendingItems = (phone) =>
   phone.database.read((scope) => listPendingItems(scope, phone.settings.store.getState().records))

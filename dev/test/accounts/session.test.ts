@@ -1,9 +1,8 @@
 import { createEmailAddress } from '@tadween/backend/test/accounts.ts'
+import { DAY_MS } from '@tadween/backend/test/accounts/testClock.ts'
 import { generateAudio } from '@tadween/backend/test/audio.ts'
 import { executeSql } from '@tadween/backend/test/postgres.ts'
 import { waitUntil } from '@tadween/backend/test/waitUntil.ts'
-import { DEFAULT_BRANDING } from '@tadween/domain/records/branding.ts'
-import { saveRecord } from '@tadween/mobile/db/records.ts'
 import { listOutboxRecordingIds } from '@tadween/mobile/features/processing/jobOutbox.ts'
 import { expect, test } from 'vitest'
 import { signInPhone } from './headlessPhone.ts'
@@ -14,12 +13,12 @@ import {
   readAllRecords,
   readConflicts,
   readRecord,
+  saveLetterhead,
   setUpPhoneTests,
   syncPhones,
 } from './phoneActions.ts'
 import { createMemoryStore, createPhoneStorage } from './phoneStorage.ts'
 
-const DAY_MS = 86_400_000
 let serverOffsetMs = 0
 const { server, launchPhone, launchAccountPhones } = await setUpPhoneTests({
   getCurrentTime: () => new Date(Date.now() + serverOffsetMs),
@@ -117,15 +116,11 @@ test("signing out hides the account's data, and a guest's later data joins the n
 test("a guest's branding that replaces the account's leaves the account's recoverable", async () => {
   const [phone] = await launchAccountPhones(1)
   const { email } = getSession(phone).account
-  const saveLetterhead = (line) =>
-    phone.database.write((scope) =>
-      saveRecord(scope, 'branding', { ...DEFAULT_BRANDING, letterheadLines: [line] })
-    )
-  await saveLetterhead('account')
+  await saveLetterhead(phone, 'account')
   await phone.account.signOut()
   phone.conditions.clockSkewMs = 600_000
   await phone.entitlement.fetchValue()
-  await saveLetterhead('guest')
+  await saveLetterhead(phone, 'guest')
   await signInPhone(phone, email)
   expect((await readRecord(phone, 'branding', 'branding')).letterheadLines).toEqual(['guest'])
   expect(await readConflicts(phone)).toMatchObject([{ lostLines: ['account'] }])

@@ -1,4 +1,3 @@
-import { once } from 'node:events'
 import { buffer } from 'node:stream/consumers'
 import PostalMime from 'postal-mime'
 import { SMTPServer } from 'smtp-server'
@@ -6,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { createSmtpSender } from '#src/features/auth/mail.ts'
 import { createLogger } from '#src/logger.ts'
 import { createEmailAddress, readSignInCode, signIn } from '../accounts.ts'
+import { listenOnFreePort } from '../listenOnFreePort.ts'
 import { startTestServer } from '../testServer.ts'
 import { expectError, startScopedServer } from '../vitestHelpers.ts'
 import { dumpTables } from '../postgres.ts'
@@ -193,15 +193,11 @@ test('the code goes out by SMTP in both languages, survives an outage, and is ne
       callback()
     },
   })
-  const listener = smtpServer.listen(0, '127.0.0.1')
-  await once(listener, 'listening')
+  const smtpPort = await listenOnFreePort(smtpServer.server)
   onTestFinished(() => smtpServer.close())
   const mailServer = await startScopedServer({
     workerCount: 0,
-    sendMail: createSmtpSender(
-      `smtp://127.0.0.1:${listener.address().port}`,
-      'Tadween <no-reply@example.com>'
-    ),
+    sendMail: createSmtpSender(`smtp://127.0.0.1:${smtpPort}`, 'Tadween <no-reply@example.com>'),
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
   })
   const client = mailServer.createClient()

@@ -1,8 +1,7 @@
-import { once } from 'node:events'
 import { createServer, type IncomingHttpHeaders } from 'node:http'
-import type { AddressInfo } from 'node:net'
 import { json } from 'node:stream/consumers'
 import type { ChatMessage } from '#src/ai/analysis/abstractive/languageModel.ts'
+import { listenOnFreePort } from '../listenOnFreePort.ts'
 
 export interface ChatRequest {
   url?: string
@@ -45,9 +44,9 @@ export async function startChatServer(
     }
     response.writeHead(reply.status ?? 200).end(JSON.stringify(reply.body ?? completion))
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const port = await listenOnFreePort(server)
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    url: `http://127.0.0.1:${port}/v1`,
     requests,
     async close() {
       server.close()

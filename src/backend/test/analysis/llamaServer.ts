@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { createServer, type AddressInfo } from 'node:net'
+import { createServer } from 'node:net'
 import { join } from 'node:path'
 import { resolveModel } from '#src/ai/models/resolveModel.ts'
 import { speechSettingsSchema } from '#src/ai/speech/settings.ts'
+import { listenOnFreePort } from '../listenOnFreePort.ts'
 import { waitUntil } from '../waitUntil.ts'
 import { convertToGguf } from './convertToGguf.ts'
 
@@ -25,9 +26,8 @@ async function prepareGguf(): Promise<string> {
 }
 
 async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  const { port } = server.address() as AddressInfo
+  const server = createServer()
+  const port = await listenOnFreePort(server)
   await once(server.close(), 'close')
   return port
 }

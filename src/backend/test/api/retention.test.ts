@@ -4,6 +4,7 @@ import { runTransaction } from '#src/db/database.ts'
 import { markRecordingBackedUp } from '#src/features/ownership/recordings.ts'
 import { getGuestOwnerId, hashDeviceId } from '#src/http/caller.ts'
 import { sweepExpiredData } from '#src/worker/sweepExpiredData.ts'
+import { DAY_MS } from '../accounts/testClock.ts'
 import { generateAudio } from '../audio.ts'
 import { createPausableTranscriber } from '../pausableTranscriber.ts'
 import { dumpTables } from '../postgres.ts'
@@ -11,7 +12,6 @@ import { SAMPLE_PEOPLE } from '../sampleMeeting.ts'
 import { expectError, startScopedServer } from '../vitestHelpers.ts'
 import { waitUntil } from '../waitUntil.ts'
 
-const DAY_MS = 24 * 3600_000
 const audio = await generateAudio(20)
 
 async function getStoredContent({ context }) {

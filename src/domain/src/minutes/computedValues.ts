@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { deriveId } from '../ids.ts'
 import { VOTE_COUNT_KEYS } from '../templates/labels.ts'
 import type { Template } from '../templates/types.ts'
@@ -9,8 +10,6 @@ import { listRowCells } from './sectionValues.ts'
 
 type SectionCalculator = (content: SectionContent, minutes: Minutes) => SectionContent
 type FieldCalculator = (getValue: (columnKey: string) => string, minutes: Minutes) => string | null
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 /** Rounds away binary floating-point error. Returns null when an operand was missing. */
 function toCanonicalNumber(value: number, fractionDigitCount = 3): string | null {
@@ -80,7 +79,9 @@ const CALCULATORS_BY_SECTION_ID: Record<string, SectionCalculator> = {
   ),
   'contract-period': createFieldCalculator('delayDays', (getValue) => {
     const overrunMs = Date.parse(getValue('actualEnd')) - Date.parse(getValue('contractEnd'))
-    return toCanonicalNumber(Math.max(0, overrunMs / DAY_MS - Number(getValue('extensionDays'))))
+    return toCanonicalNumber(
+      Math.max(0, overrunMs / millisecondsInDay - Number(getValue('extensionDays')))
+    )
   }),
   'share-quorum': createFieldCalculator('turnout', (getValue) => {
     const ratio = parseFloat(getValue('representedShares')) / parseFloat(getValue('votingShares'))

@@ -1,12 +1,12 @@
+import { millisecondsInMinute } from 'date-fns/constants'
 import type { CalendarEvent } from '../records/calendarEvent.ts'
 import type { Task } from '../records/task.ts'
 import { toCalendarDate, toInstant } from '../time/zonedTime.ts'
 
 /** Android allows 50 pending notifications and iOS 64. */
-export const MAX_SCHEDULED_REMINDERS = 50
+const MAX_SCHEDULED_REMINDERS = 50
 /** The local time from which the reminder of a due date or an all-day event counts back. */
 const DAY_START_TIME = '09:00'
-const MINUTE_MS = 60_000
 
 export type ReminderTask = Pick<Task, 'id' | 'title' | 'due' | 'status' | 'reminderAt'>
 export type ReminderEvent = Pick<
@@ -51,7 +51,11 @@ export function computeReminders({
     if (status === 'done') continue
     if (reminderAt) reminders.push({ id, task, fireAtMs: Date.parse(reminderAt) })
     else if (due)
-      reminders.push({ id, task, fireAtMs: getDayStartMs(due) - reminderLeadMin * MINUTE_MS })
+      reminders.push({
+        id,
+        task,
+        fireAtMs: getDayStartMs(due) - reminderLeadMin * millisecondsInMinute,
+      })
   }
   for (const event of events) {
     // A `meeting` event is a recording, so it has already taken place.
@@ -62,7 +66,7 @@ export function computeReminders({
     reminders.push({
       id: event.id,
       event,
-      fireAtMs: startMs - (event.reminderMin ?? reminderLeadMin) * MINUTE_MS,
+      fireAtMs: startMs - (event.reminderMin ?? reminderLeadMin) * millisecondsInMinute,
     })
   }
 

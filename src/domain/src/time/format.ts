@@ -1,4 +1,5 @@
 import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date'
+import { millisecondsInHour } from 'date-fns/constants'
 import { format } from 'date-fns/format'
 import { arSA } from 'date-fns/locale/ar-SA'
 import { enGB } from 'date-fns/locale/en-GB'
@@ -47,6 +48,6 @@ export function formatHijriDate(calendarDate: string, language: Language): strin
 /** `mm:ss`, or `h:mm:ss` from one hour. */
 export function formatDuration(durationMs: number): string {
   const clock = new Date(Math.max(0, durationMs)).toISOString().slice(14, 19)
-  const hourCount = Math.floor(durationMs / 3_600_000)
+  const hourCount = Math.floor(durationMs / millisecondsInHour)
   return hourCount > 0 ? `${hourCount}:${clock}` : clock
 }

@@ -1,7 +1,6 @@
 import { parseDate, parseDateTime } from '@internationalized/date'
+import { millisecondsInDay } from 'date-fns/constants'
 import { getUtcOffsetMs } from './utcOffset.ts'
-
-const DAY_MS = 86_400_000
 
 type Instant = Date | string | number
 
@@ -23,11 +22,11 @@ export function toClockTime(instant: Instant, timeZone: string): string {
 /** A time that a daylight-saving change skips moves forward; a repeated one takes the earlier. */
 export function toInstant(calendarDate: string, clockTime: string, timeZone: string): Date {
   const wallClockMs = parseDateTime(`${calendarDate}T${clockTime}`).toDate('UTC').getTime()
-  const previousOffsetMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone)
+  const previousOffsetMs = getUtcOffsetMs(wallClockMs - millisecondsInDay, timeZone)
   const isValidOffset = (offsetMs: number) =>
     getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs
   if (isValidOffset(previousOffsetMs)) return new Date(wallClockMs - previousOffsetMs)
-  const nextOffsetMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone)
+  const nextOffsetMs = getUtcOffsetMs(wallClockMs + millisecondsInDay, timeZone)
   return new Date(wallClockMs - (isValidOffset(nextOffsetMs) ? nextOffsetMs : previousOffsetMs))
 }
 

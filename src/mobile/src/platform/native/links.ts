@@ -1,8 +1,6 @@
 import { AppState, Linking } from 'react-native'
-import type { LinkService } from '#src/platform/services/device.ts'
+import { RECORD_REQUEST_TIMEOUT_MS, type LinkService } from '#src/platform/services/device.ts'
 import { loadRecordRequests } from './localModules.ts'
-
-const RECORD_REQUEST_TIMEOUT_MS = 30_000
 
 export function createLinkService(): LinkService {
   const recordRequests = loadRecordRequests()

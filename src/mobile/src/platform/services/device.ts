@@ -29,6 +29,9 @@ export interface PermissionService {
   openSystemSettings(): Promise<void>
 }
 
+/** The maximum age of a widget request that still starts a recording. */
+export const RECORD_REQUEST_TIMEOUT_MS = 30_000
+
 export interface LinkService {
   /** The `tadween://` link that launched the app. */
   getInitialUrl(): Promise<string | null>
