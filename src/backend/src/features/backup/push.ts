@@ -12,7 +12,7 @@ import {
   isUnlinkableKind,
   UNLINKED_FIELDS,
 } from '@tadween/domain/rules/conflict.ts'
-import { and, eq, getTableColumns, inArray, notInArray, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { Transaction } from '#src/db/database.ts'
 import type { ServerContext } from '#src/dependencies.ts'
 import { lockAccount } from '#src/features/account/service.ts'
@@ -20,14 +20,13 @@ import { recordingStates } from '#src/features/media/tables.ts'
 import { deleteRecording, markRecordingBackedUp } from '#src/features/ownership/recordings.ts'
 import { ApiError } from '#src/http/ApiError.ts'
 import { requireAccountId, type Caller } from '#src/http/caller.ts'
+import { detachRecords, serializeData, upsertRecords } from './recordWrites.ts'
 import { getBackupTotals } from './snapshot.ts'
 import { backupRecords, backups, type BackupRecord } from './tables.ts'
 
 const MAX_OVERWRITTEN_VERSIONS = 20
-const COLUMNS = getTableColumns(backupRecords)
-const { data: _data, ...METADATA_COLUMNS } = COLUMNS
+const { data: _data, ...METADATA_COLUMNS } = getTableColumns(backupRecords)
 
-type BackupTotals = typeof backups.$inferSelect
 type RecordMetadata = Omit<BackupRecord, 'data'>
 
 function formatKey({ kind, id }: RecordKey): string {
@@ -36,11 +35,6 @@ function formatKey({ kind, id }: RecordKey): string {
 
 function parseRecordingId(change: BackupChange): string | null {
   return uuidSchema.safeParse(getRecordingId(change)).data?.toLowerCase() ?? null
-}
-
-function serializeData(fields: object | null): Pick<BackupRecord, 'data' | 'byteCount'> {
-  const data = fields && JSON.stringify(fields)
-  return { data, byteCount: Buffer.byteLength(data ?? '') }
 }
 
 async function loadStoredState(
@@ -70,47 +64,6 @@ async function loadStoredState(
     deletedRecordingIds: new Set(
       states.filter((row) => row.state === 'deleted').map((row) => row.recordingId)
     ),
-  }
-}
-
-async function upsertRecords(transaction: Transaction, records: BackupRecord[]): Promise<void> {
-  if (records.length === 0) return
-  const newValues = Object.entries(COLUMNS).map(([key, { name }]) => [
-    key,
-    sql`excluded.${sql.identifier(name)}`,
-  ])
-  await transaction
-    .insert(backupRecords)
-    .values(records)
-    .onConflictDoUpdate({
-      target: [COLUMNS.accountId, COLUMNS.id, COLUMNS.kind],
-      set: Object.fromEntries(newValues),
-    })
-}
-
-/** Deletes the records that the recording owns, and unlinks the others without changing `updatedAt`. */
-async function detachRecords(
-  transaction: Transaction,
-  totals: BackupTotals,
-  recordingId: string
-): Promise<void> {
-  const isAttached = and(
-    eq(COLUMNS.accountId, totals.accountId),
-    eq(COLUMNS.recordingId, recordingId)
-  )
-  const unlinkableKinds = Object.keys(UNLINKED_FIELDS)
-  const deletedRecords = await transaction
-    .delete(backupRecords)
-    .where(and(isAttached, notInArray(COLUMNS.kind, ['recording', ...unlinkableKinds])))
-    .returning({ byteCount: COLUMNS.byteCount })
-  for (const { byteCount } of deletedRecords) totals.byteCount -= byteCount
-  for (const record of await transaction.select().from(backupRecords).where(isAttached)) {
-    if (!record.data || !isUnlinkableKind(record.kind)) continue
-    const content = serializeData({ ...JSON.parse(record.data), ...UNLINKED_FIELDS[record.kind] })
-    totals.byteCount += content.byteCount - record.byteCount
-    await upsertRecords(transaction, [
-      { ...record, ...content, recordingId: null, revision: ++totals.latestRevision },
-    ])
   }
 }
 
