@@ -65,6 +65,20 @@ test.each([
   }
 )
 
+test('an Arabic window does not start with a Latin letter, but may go on with one', () => {
+  const hypothesis = new Hypothesis(tokenizer, createPrompt(tokenizer, 'ar', []), 1500, 0)
+  const [letterToken, digitToken] = tokenizer.encodeText('I7')
+  const scores = { [letterToken]: -0.5, [digitToken]: -1 }
+  const logProbabilities = Float32Array.from(
+    tokenizer.outputTokenIds,
+    (token) => scores[token] ?? -20
+  )
+  for (const expectedToken of [digitToken, letterToken]) {
+    hypothesis.appendBestToken({ logProbabilities, frameWeights: new Float32Array(1500) })
+    expect(hypothesis.pendingTokens).toEqual([expectedToken])
+  }
+})
+
 test('a copy of the prompt is not a transcript', () => {
   const promptTokens = createPrompt(tokenizer, 'ar', []).filter((token) => token < END_TOKEN)
   expect(decodeTokens(promptTokens)).toEqual({ words: [], outcome: 'uncertain' })

@@ -3,7 +3,7 @@ import type { Recognition, TimedText } from '../SpeechRecognizer.ts'
 import { alignTokens } from './alignTokens.ts'
 import { echoesPrompt } from './createPrompt.ts'
 import type { Prediction } from './prediction.ts'
-import { END_TOKEN, type WhisperTokenizer } from './WhisperTokenizer.ts'
+import { END_TOKEN, LANGUAGE_TOKENS, type WhisperTokenizer } from './WhisperTokenizer.ts'
 
 const MIN_LOOP_TOKEN_COUNT = 32
 const MIN_MEAN_LOG_PROBABILITY = -0.9
@@ -34,16 +34,19 @@ export class Hypothesis {
   }
 
   appendBestToken({ logProbabilities, frameWeights }: Prediction): void {
-    const endIndex = this.tokenizer.getOutputIndex(END_TOKEN)
+    const { tokenizer } = this
+    // An Arabic window that starts with an English word tends to go on as a translation.
+    const excludesLatin = this.pendingTokens.includes(LANGUAGE_TOKENS.ar)
+    const endIndex = tokenizer.getOutputIndex(END_TOKEN)
     let bestIndex = endIndex
     let bestScore = -Infinity
     for (let index = 0; index <= endIndex; index++) {
-      if (logProbabilities[index]! > bestScore) {
-        bestIndex = index
-        bestScore = logProbabilities[index]!
-      }
+      if (logProbabilities[index]! <= bestScore) continue
+      if (excludesLatin && tokenizer.hasLatinLetter(tokenizer.outputTokenIds[index]!)) continue
+      bestIndex = index
+      bestScore = logProbabilities[index]!
     }
-    this.tokens.push(this.tokenizer.outputTokenIds[bestIndex]!)
+    this.tokens.push(tokenizer.outputTokenIds[bestIndex]!)
     this.weightsByToken.push(frameWeights)
     this.logProbability += bestScore
   }

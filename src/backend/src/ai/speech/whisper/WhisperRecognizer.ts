@@ -16,7 +16,8 @@ import { createPrompt } from './createPrompt.ts'
 import { DecoderBatch, MAX_ROW_COUNT, swapRemove } from './DecoderBatch.ts'
 import { HEAD_SIZE, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
 import { Hypothesis } from './Hypothesis.ts'
-import { findLanguageRuns, mayBeAccentedEnglish } from './languageRuns.ts'
+import { findLanguageRuns } from './languageRuns.ts'
+import { planSecondAttempt } from './planSecondAttempt.ts'
 import type { Prediction } from './prediction.ts'
 import { LANGUAGE_TOKENS, START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
 
@@ -66,12 +67,14 @@ class WhisperRecognizer implements SpeechRecognizer {
         (probe) => getScore(probe, LANGUAGE_TOKENS.ar) - getScore(probe, LANGUAGE_TOKENS.en)
       )
     )
+    const runsByClip = clips.map((clip, index) =>
+      clip.languageHint === 'auto'
+        ? findLanguageRuns(clip.samples, arabicLogOdds[index]!)
+        : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
+    )
     const nextClips: Clip[] = []
     const hypotheses = clips.map((clip, index) => {
-      const runs =
-        clip.languageHint === 'auto'
-          ? findLanguageRuns(clip.samples, arabicLogOdds[index]!)
-          : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
+      const runs = runsByClip[index]!
       if (runs.length > 1) {
         for (const run of runs) {
           const samples = sliceSamples(clip.samples, run)
@@ -79,7 +82,9 @@ class WhisperRecognizer implements SpeechRecognizer {
         }
         return undefined
       }
-      const prompt = createPrompt(tokenizer, runs[0]!.language, options.vocabulary)
+      const prompt = createPrompt(tokenizer, runs[0]!.language, options.vocabulary, {
+        hasStyleExample: !clip.previousAttempt,
+      })
       const noSpeechProbability = Math.exp(
         getScore(probesByClip[index]![0]!, tokenizer.noSpeechToken)
       )
@@ -90,8 +95,12 @@ class WhisperRecognizer implements SpeechRecognizer {
     clips.forEach((clip, index) => {
       const attempt = hypotheses[index]?.getRecognition()
       if (!attempt) return
-      if (attempt.outcome === 'uncertain' && mayBeAccentedEnglish(arabicLogOdds[index]!)) {
-        nextClips.push({ ...clip, languageHint: 'en', previousAttempt: attempt })
+      const secondAttempt = planSecondAttempt(clip, attempt, {
+        language: runsByClip[index]![0]!.language,
+        arabicLogOdds: arabicLogOdds[index]!,
+      })
+      if (secondAttempt) {
+        nextClips.push(secondAttempt)
         return
       }
       const recognition =

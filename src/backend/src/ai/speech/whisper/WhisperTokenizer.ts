@@ -76,6 +76,10 @@ export class WhisperTokenizer {
     return this.tokenizer.encode(text).ids
   }
 
+  hasLatinLetter(token: number): boolean {
+    return token < END_TOKEN && /[a-z]/i.test(this.tokenizer.id_to_token(token) ?? '')
+  }
+
   startsWord(token: number): boolean {
     return this.tokenizer.id_to_token(token)?.startsWith('Ġ') ?? false
   }

@@ -14,7 +14,7 @@ export interface Clip {
   samples: Float32Array
   offsetMs: number
   languageHint: LanguageHint
-  /** The result in the other language, which stands unless this attempt is complete. */
+  /** Set on a second attempt. This result stands unless the second is complete. */
   previousAttempt?: Recognition
   /** Collects the results of the window's clips. */
   recognitions: Recognition[]
@@ -35,10 +35,9 @@ export function padSamples(clip: Clip): Float32Array {
   return samples
 }
 
-/** The whole clip, then equal slices of it if its language is unknown. */
+/** The whole clip, then equal slices of it. */
 export function listProbeRanges(clip: Clip): FrameRange[] {
   const ranges: FrameRange[] = [[0, countPaddedFrames(clip)]]
-  if (clip.languageHint !== 'auto') return ranges
   const sliceCount = Math.ceil(countFrames(clip) / LANGUAGE_SLICE_FRAME_COUNT)
   const getBoundary = (index: number) => Math.round((countFrames(clip) * index) / sliceCount)
   for (let index = 0; index < sliceCount; index++) {
@@ -50,7 +49,9 @@ export function listProbeRanges(clip: Clip): FrameRange[] {
 export function mergeRecognitions(recognitions: Recognition[]): Recognition {
   const outcomes = recognitions.map(({ outcome }) => outcome)
   return {
-    segments: recognitions.flatMap(({ segments }) => segments),
+    segments: recognitions
+      .flatMap(({ segments }) => segments)
+      .sort((first, second) => first.startMs - second.startMs),
     outcome: OUTCOMES.find((outcome) => outcomes.includes(outcome)) ?? 'no_speech',
   }
 }

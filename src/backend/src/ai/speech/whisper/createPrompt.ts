@@ -23,7 +23,8 @@ export function echoesPrompt(text: string): boolean {
 export function createPrompt(
   tokenizer: WhisperTokenizer,
   language: Language,
-  vocabulary: readonly string[]
+  vocabulary: readonly string[],
+  { hasStyleExample = true } = {}
 ): number[] {
   const context: number[] = []
   for (const term of vocabulary) {
@@ -31,7 +32,8 @@ export function createPrompt(
     if (context.length + termTokens.length <= MAX_VOCABULARY_TOKEN_COUNT)
       context.push(...termTokens)
   }
-  if (language === 'ar') context.push(...tokenizer.encodeText(ARABIC_STYLE_EXAMPLE))
+  if (language === 'ar' && hasStyleExample)
+    context.push(...tokenizer.encodeText(ARABIC_STYLE_EXAMPLE))
   return [
     ...(context.length > 0 ? [tokenizer.previousTextToken, ...context] : []),
     START_TOKEN,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { findLanguageRuns, mayBeAccentedEnglish } from './languageRuns.ts'
+import { createTimedWords } from '../../../../test/speech/timedWords.ts'
+import { containsTranslation, findLanguageRuns, mayBeAccentedEnglish } from './languageRuns.ts'
 
 const samples = new Float32Array(16 * 16_000).fill(0.1).fill(0, 6400 * 16, 6560 * 16)
 
@@ -17,6 +18,12 @@ test('only a window that narrowly counts as Arabic may be accented English', () 
     false,
     false,
   ])
+})
+
+test('English text is a translation only where the audio is Arabic', () => {
+  const words = createTimedWords('بعد الدوام we go out to buy bread and milk')
+  expect(containsTranslation(words, samples, [5, 4, 6, 5, 5, 5, 5, 5])).toBe(true)
+  expect(containsTranslation(words, samples, [2, -6, 3, 5, 5, 5, 5, 5])).toBe(false)
 })
 
 test.each([

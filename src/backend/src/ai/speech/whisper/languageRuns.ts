@@ -2,9 +2,12 @@ import { getOtherLanguage, type Language } from '@tadween/domain/language.ts'
 import type { SourceRange } from '@tadween/domain/primitives.ts'
 import { findPauseMs } from '../findPauseMs.ts'
 import { getFullRange } from '../ranges.ts'
+import type { TimedText } from '../SpeechRecognizer.ts'
 
 /** In log odds. It keeps a borrowed term or a misjudged slice inside the surrounding run. */
 const SWITCH_COST = 9
+/** A shorter English phrase can share its slices with Arabic speech. */
+const MIN_TRANSLATED_WORD_COUNT = 6
 
 export interface LanguageRun extends SourceRange {
   language: Language
@@ -39,6 +42,21 @@ function selectLanguages(arabicLogOdds: number[]): Language[] {
 export function mayBeAccentedEnglish(arabicLogOdds: number[]): boolean {
   const totalLogOdds = arabicLogOdds.reduce((sum, logOdds) => sum + logOdds, 0)
   return totalLogOdds < 0 && !selectLanguages(arabicLogOdds).includes('en')
+}
+
+/** True if `words` holds a stretch of English where the audio of `samples` is Arabic. */
+export function containsTranslation(
+  words: TimedText[],
+  samples: Float32Array,
+  arabicLogOdds: number[]
+): boolean {
+  const sliceMs = getFullRange(samples).endMs / arabicLogOdds.length
+  let wordCount = 0
+  return words.some(({ text, startMs }) => {
+    const isArabicAudio = (arabicLogOdds[Math.floor(startMs / sliceMs)] ?? 0) > 0
+    wordCount = isArabicAudio && /[a-z]/i.test(text) ? wordCount + 1 : 0
+    return wordCount >= MIN_TRANSLATED_WORD_COUNT
+  })
 }
 
 /** Divides a window where its language changes. `arabicLogOdds` describes equal slices of it. */
