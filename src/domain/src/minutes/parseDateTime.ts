@@ -10,12 +10,14 @@ import { formatCalendarDate, getHijriMonthName } from '../time/format.ts'
 import { rejectInput, type ParseResult } from './parseResult.ts'
 
 const DATE_PATTERN = /^(\d{1,4})[ ./-]+(\d{1,2}|\D+?)[ ,./-]+(\d{1,4}) ?(?:م|ه|ah)?$/
+const MONTH_NAME_FIRST = /^([a-z]+)\.? (\d{1,2})\b/
 const TIME_PATTERN = /^(\d{1,2})(?:[:.](\d{2}))? ?(?:(ص|صباحا|a\.?m\.?)|(م|مساءا?|ظهرا|p\.?m\.?))?$/
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0')
 }
 
+/** `name` may be abbreviated. Returns 0 when no month or more than one matches. */
 function findMonthNumber(name: string, isHijri: boolean): number {
   const months = Array.from({ length: 12 }, (_, index) => index + 1)
   const isNamed = (month: number) =>
@@ -23,14 +25,16 @@ function findMonthNumber(name: string, isHijri: boolean): number {
       const monthName = isHijri
         ? getHijriMonthName(month, language)
         : formatCalendarDate(`2000-${padTwoDigits(month)}-01`, language, 'MMMM')
-      return normalizeText(monthName) === name
+      return normalizeText(monthName).startsWith(name)
     })
-  return months.find(isNamed) ?? 0
+  const [month = 0, ...otherMonths] = months.filter(isNamed)
+  return otherMonths.length === 0 ? month : 0
 }
 
-/** `text` is in `normalizeText` form, day or year first. A year before 1600 is Umm al-Qura. */
+/** `text` is in `normalizeText` form. A month in digits is never first. A year before 1600 is Umm al-Qura. */
 export function parseDate(text: string): ParseResult {
-  const [, first = '', monthText = '', last = ''] = DATE_PATTERN.exec(text) ?? []
+  const [, first = '', monthText = '', last = ''] =
+    DATE_PATTERN.exec(text.replace(MONTH_NAME_FIRST, '$2 $1')) ?? []
   const [year, day] = first.length === 4 ? [+first, +last] : [+last, +first]
   const isHijri = year >= 1300 && year < 1600
   if (!isHijri && year < 1900) return rejectInput('invalid_date')

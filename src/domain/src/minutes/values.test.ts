@@ -109,3 +109,14 @@ describe('formatValue', () => {
     )
   })
 })
+
+it.each(['14 Jan 2027', '14-Jan-2027', 'January 14, 2027', 'Jan. 14 2027'])(
+  'reads the date %s',
+  (input) => {
+    expect(parseValue({ type: 'date' }, input)).toEqual({ value: '2027-01-14' })
+  }
+)
+
+it('refuses an abbreviation that fits two months', () => {
+  expect(parseValue({ type: 'date' }, '14 Ju 2027').reason).toBe('invalid_date')
+})
