@@ -34,9 +34,16 @@ function scaleText(page: Page, textScale: number) {
   }, textScale)
 }
 
-async function captureBothThemes(page: Page, basePath: string) {
-  for (const frame of page.frames())
+/** The document preview is a frame, whose fonts start loading only after its first layout. */
+async function waitForFonts(page: Page) {
+  for (const frame of page.frames()) {
+    await frame.getByText(/\S/).filter({ visible: true }).first().waitFor()
     await frame.evaluate(async () => void (await document.fonts.ready))
+  }
+}
+
+async function captureBothThemes(page: Page, basePath: string) {
+  await waitForFonts(page)
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme })
     await page.evaluate(

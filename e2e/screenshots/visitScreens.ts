@@ -52,7 +52,7 @@ export async function visitScreens({ device, stack, language, onScreen }: VisitO
   await openTab(page, t('detail.tabs.transcript'))
   await visitScreen('recording-transcript', meeting.transcript[0].segments[0].text)
   await openTab(page, t('detail.tabs.minutes'))
-  await visitScreen('recording-minutes', template.name[language])
+  await visitScreen('recording-minutes', t('minutes.quoted'))
   await openTab(page, t('detail.tabs.tasks'))
   await visitScreen('recording-tasks', t('tasks.statuses.open'))
   await visitScreen('minutes-editor', t('minutes.saved'), `${recordingPath}/minutes`)
