@@ -65,3 +65,10 @@ it('leaves hidden sections out, and all content when the minutes are secret', ()
     'Confidential'
   )
 })
+
+it('writes a session number typed in Arabic-Indic digits like the date beside it', () => {
+  const identity = createFieldValues({ sessionNumber: '٥', gregorianDate: '2027-01-07' })
+  const source = createSource('department-council', 'ar', { identity })
+  expect(createEmailText(source).subject).toContain('الجلسة 5 – 7 يناير')
+  expect(getExportFileName(source, 'pdf')).toContain('الجلسة 5 - 2027')
+})

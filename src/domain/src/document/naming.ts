@@ -1,5 +1,6 @@
 import { getFieldValue } from '../minutes/sectionValues.ts'
 import { toSafeFileName } from '../text/fileName.ts'
+import { normalizeDigits } from '../text/normalize.ts'
 import { truncateText } from '../text/truncate.ts'
 import type { DocumentContext } from './content/context.ts'
 import { sanitizeText } from './directionalRuns.ts'
@@ -22,7 +23,9 @@ export function listNameParts({
   return [
     truncateText(sanitizeText(title.replace(DOTTED_LINE, '')), MAX_TITLE_LENGTH),
     truncateText(sanitizeText(reference), MAX_REFERENCE_LENGTH),
-  ].filter(Boolean)
+  ]
+    .filter(Boolean)
+    .map(normalizeDigits)
 }
 
 export function createFileName(context: DocumentContext, extension: string): string {

@@ -53,7 +53,11 @@ function buildIdentity(context: DocumentContext): Block[] {
 export function buildFrontMatter(context: DocumentContext): Block[] {
   const { template, branding, language, values, title } = context
   const hasBasmala = branding.hasBasmala && language === 'ar'
-  const opening = template.opening && fillFormula(template.opening[language], values)
+  const formula = template.opening?.[language] ?? ''
+  const opening = fillFormula(
+    values.bodyName ? formula : formula.replace(/^\{bodyName\}/, 'The'),
+    values
+  )
   return [
     ...(hasBasmala ? [createParagraph('basmala', BASMALA)] : []),
     createParagraph('title', title),
