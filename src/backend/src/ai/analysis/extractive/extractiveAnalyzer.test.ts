@@ -53,6 +53,18 @@ describe('decisions', () => {
     expect((await extractMinutes([statement])).decisions).toEqual([])
   })
 
+  it.each([
+    ['طيب نفكر فيها ونرد عليكم'],
+    ['خلاص ما وصلنا لقرار في موضوع المواقف'],
+    ['يبقى القرار عند مدير الجامعة'],
+    ['خلص الورق من المستودع كله'],
+    ['طيب نستأجر مبنى ثاني', 'غالي مرة علينا'],
+    ["Fine, we'll leave the rota open for now."],
+    ['The landlord agreed to look at the roof.'],
+  ])('records no decision for a topic that ends with "%s"', async (...lines) => {
+    expect((await extractMinutes([...lines, 'البند الثاني عقد الصيانة'])).decisions).toEqual([])
+  })
+
   it('takes no plain remark for a decision because a task follows it', async () => {
     const minutes = await extractMinutes([
       'مكيفات المستودع قديمة جدا',

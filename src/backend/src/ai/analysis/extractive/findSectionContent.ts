@@ -2,7 +2,7 @@ import type { CustomSection, Template } from '@tadween/domain/templates/types.ts
 import { compilePhrases, hasCue } from '#src/pipeline/language/cues.ts'
 import { isTitle } from '#src/pipeline/language/names.ts'
 import { createPhrase, parsePhrase } from '#src/pipeline/language/phrase.ts'
-import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
+import { collectStems, countSharedStems, listContentWords } from '#src/pipeline/language/stems.ts'
 import { mergeCandidates, type Candidates } from '../candidates.ts'
 import { listFillableSections } from '../fillableSections.ts'
 import { isQuotedIn, type Discussion } from './discussions.ts'
@@ -26,9 +26,12 @@ function findContent(section: CustomSection, meeting: Meeting): Partial<Candidat
   const cues = compilePhrases(phrases)
   const [headingStems = [], cueStems = []] = [Object.values(section.heading), phrases].map(
     (texts) =>
-      texts.map((text) =>
-        collectStems(createPhrase(parsePhrase(text).tokens.filter(({ value }) => !isTitle(value))))
-      )
+      texts.flatMap((text) => {
+        const phrase = createPhrase(parsePhrase(text).tokens.filter(({ value }) => !isTitle(value)))
+        const stems = collectStems(phrase)
+        // The two words of «طلبات الطلاب» have one stem, which any «طلب» would match.
+        return stems.size === 1 && listContentWords(phrase).length > 1 ? [] : [stems]
+      })
   )
   /** Whether `stems` hold every word of one phrase, in any order and inflection. */
   const holdsPhrase = (

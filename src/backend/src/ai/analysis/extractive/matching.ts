@@ -3,17 +3,15 @@ import { slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { listContentWords } from '#src/pipeline/language/stems.ts'
 import type { Utterance } from './utterances.ts'
 
-/** Many rules test the same cues on an utterance and its neighbours. */
-const matchesByUtterance = new WeakMap<Utterance, Map<RegExp, CueMatch[]>>()
+const NO_MATCHES: readonly CueMatch[] = []
 
 /** Like `findCues`, except that `^` also matches after the utterance's lead-ins. */
 export function matchCues(utterance: Utterance | undefined, cues: RegExp): readonly CueMatch[] {
-  if (!utterance) return []
-  const matchesByCues = matchesByUtterance.get(utterance) ?? new Map<RegExp, CueMatch[]>()
+  if (!utterance) return NO_MATCHES
+  const { body, bodyIndex, matchesByCues } = utterance
   let matches = matchesByCues.get(cues)
   if (matches) return matches
 
-  const { body, bodyIndex } = utterance
   matches = findCues(utterance, cues)
   if (matches.length === 0 && bodyIndex > 0) {
     matches = findCues(body, cues).map(({ startIndex, endIndex }) => ({
@@ -21,7 +19,7 @@ export function matchCues(utterance: Utterance | undefined, cues: RegExp): reado
       endIndex: endIndex + bodyIndex,
     }))
   }
-  matchesByUtterance.set(utterance, matchesByCues.set(cues, matches))
+  matchesByCues.set(cues, matches.length > 0 ? matches : NO_MATCHES)
   return matches
 }
 

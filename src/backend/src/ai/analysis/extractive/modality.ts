@@ -29,7 +29,7 @@ const SCOPES: [RegExp, number][] = [
 /** False when the cue is asked, negated, conditional, hedged, proposed, reported or recalled. */
 export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMatch): boolean {
   if (utterance.isQuestion) return false
-  const formula = findCues(utterance, NO_OBJECTION_CUES).findLast(
+  const formula = matchCues(utterance, NO_OBJECTION_CUES).findLast(
     (match) => match.endIndex <= startIndex
   )
   // «إذًا» (therefore) folds to «إذا» (if), but it does not precede a past-tense verb directly.
@@ -61,9 +61,11 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
 }
 
 export function findAsserted(utterance: Utterance, ...cueSets: RegExp[]): CueMatch | undefined {
-  return cueSets
-    .flatMap((cues) => matchCues(utterance, cues))
-    .find((match) => isAsserted(utterance, match))
+  for (const cues of cueSets) {
+    const asserted = matchCues(utterance, cues).find((match) => isAsserted(utterance, match))
+    if (asserted) return asserted
+  }
+  return undefined
 }
 
 /** Indirect signs count only in a short, firm sentence. In rambling speech they occur by chance. */

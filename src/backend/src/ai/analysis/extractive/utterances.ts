@@ -1,5 +1,5 @@
 import type { Segment } from '@tadween/domain/records/transcript.ts'
-import { findCues, hasCue } from '#src/pipeline/language/cues.ts'
+import { findCues, hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
 import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
 import { createPhrase, slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems } from '#src/pipeline/language/stems.ts'
@@ -25,6 +25,8 @@ export interface Utterance extends Omit<Sentence, 'tokens'>, Phrase<NameToken> {
   body: Phrase<NameToken>
   bodyIndex: number
   stems: ReadonlySet<string>
+  /** The cache of `matchCues`, since many rules test the same cues. */
+  matchesByCues: Map<RegExp, readonly CueMatch[]>
 }
 
 const ITEM_CUES = [ASSIGNMENT_CUES, FUTURE_TASK_CUES, RULING_CUES, TOPIC_CUES, NEXT_MEETING_CUES]
@@ -40,7 +42,15 @@ function createUtterance(sentence: Sentence): Utterance {
   const isTagQuestion =
     /[,،] (okay|ok|yes|yeah|all right|alright|تمام|ماشي|زين|طيب|واضح)[?؟]$/i.test(sentence.text)
   const isQuestion = (hasQuestionMark && !isTagQuestion) || hasCue(body, QUESTION_CUES)
-  return { ...sentence, ...phrase, body, bodyIndex, isQuestion, stems: collectStems(phrase) }
+  return {
+    ...sentence,
+    ...phrase,
+    body,
+    bodyIndex,
+    isQuestion,
+    stems: collectStems(phrase),
+    matchesByCues: new Map(),
+  }
 }
 
 /** Splits before a cue that opens a second item, and in run-on speech before a new turn. */

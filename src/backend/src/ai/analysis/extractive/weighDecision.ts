@@ -2,7 +2,13 @@ import { COMPLETION_CUES } from './cues/actions.ts'
 import * as cues from './cues/decisions.ts'
 import * as discourse from './cues/discourse.ts'
 import { TOPIC_CUES } from './cues/meeting.ts'
-import { countSubjectWords, hasFormula, isAssent, type Deliberation } from './deliberation.ts'
+import {
+  countSubjectWords,
+  hasFormula,
+  isAssent,
+  statesCourseOfAction,
+  type Deliberation,
+} from './deliberation.ts'
 import { readTally } from './findVote.ts'
 import { matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
@@ -25,6 +31,10 @@ function weighWording({ statement, preceding: [previous] }: Deliberation): numbe
     previous &&
     countSubjectWords(previous) < 2 &&
     findAsserted(previous, cues.ANNOUNCEMENT_CUES, cues.REVERSAL_CUES)
+  const isDirective = matchesAny(statement, cues.DIRECTIVE_CUES)
+  const hasVerb =
+    statesCourseOfAction(statement) ||
+    matchesAny(statement, cues.IMPERSONAL_CUES, cues.DECISION_WORD_CUES)
   return sumWeights(
     [findAsserted(statement, cues.RULING_CUES), 9],
     [findAsserted(statement, cues.REVERSAL_CUES), 5.5],
@@ -32,20 +42,23 @@ function weighWording({ statement, preceding: [previous] }: Deliberation): numbe
     [findAsserted(statement, cues.DECISION_WORD_CUES), 4],
     [findAsserted(statement, cues.BODY_ACTION_CUES), 4],
     [isAnnounced, 3],
-    [matchesAny(statement, cues.FINALITY_CUES), 3],
+    [hasVerb && matchesAny(statement, cues.FINALITY_CUES), 3],
     [findAsserted(statement, cues.ADOPTION_CUES), 2.5],
-    [matchesAny(statement, cues.DIRECTIVE_CUES), 2],
+    [isDirective, 2],
     [matchesAny(statement, cues.POLICY_CUES), 2],
-    [matchesAny(statement, cues.CONCLUSION_CUES), 1.5],
+    [matchesAny(statement, cues.CONCLUSION_CUES), hasVerb ? 1.5 : 1],
     [matchesAny(statement, cues.IMPERSONAL_CUES), 1],
     [matchesAny(statement, cues.NEW_STATE_CUES), 1],
     [isProposal(statement), 1],
-    [matchesAny(statement, cues.JOINT_ACTION_CUES), 0.5]
+    [!isDirective && matchesAny(statement, cues.JOINT_ACTION_CUES), 0.5]
   )
 }
 
 function weighReception(deliberation: Deliberation): number {
   const { statement, preceding, responses, adoption, remainingCount, precedesTask } = deliberation
+  const hasOtherReply =
+    !adoption &&
+    responses.some((response) => countSubjectWords(response) > 0 && !isAssent(response))
   const hasVote = [statement, ...preceding.slice(0, 2), ...responses].some(
     (utterance) => matchesAny(utterance, cues.VOTE_CALL_CUES) || readTally(utterance)
   )
@@ -55,7 +68,7 @@ function weighReception(deliberation: Deliberation): number {
     [adoption && (isProposal(statement) || matchesAny(statement, cues.JOINT_ACTION_CUES)), 2.5],
     [!adoption && responses.some(isAssent), 3],
     [hasVote, 1],
-    [remainingCount === 0, 2.5],
+    [remainingCount === 0, hasOtherReply ? 1 : 2.5],
     [remainingCount === 1, 1],
     [precedesTask, 0.5]
   )
@@ -98,6 +111,7 @@ function isVoid({ statement, adoption, responses }: Deliberation): boolean {
   if (matchesAny(statement, discourse.RECALL_CUES, discourse.REPORT_CUES)) return true
   if (adoption && isProposal(statement)) return false
   if (matchesAny(statement, cues.PROCEDURE_CUES, discourse.HOUSEKEEPING_CUES)) return true
+  if (!adoption && matchesAny(statement, cues.PENDING_CUES)) return true
   const isAccepted = adoption !== undefined || responses.some(isAssent)
   if (isAccepted && (isProposal(statement) || matchesAny(statement, cues.DIRECTIVE_CUES)))
     return false
@@ -120,6 +134,7 @@ export function weighDecision(deliberation: Deliberation): number {
     Math.min(wordingWeight, receptionWeight) > 0 ||
     Math.max(wordingWeight, receptionWeight) >= MIN_SOLE_EVIDENCE_WEIGHT
   if (!isSupported || isVoid(deliberation)) return 0
-  const leadInWeight = statement.bodyIndex > 0 ? 1 : 0
+  const leadInWeight =
+    statement.bodyIndex > 0 && !/^(يعني|والله|بصراحه|بس|تري) /.test(statement.folded) ? 1 : 0
   return wordingWeight + leadInWeight + receptionWeight - weighDoubts(deliberation)
 }

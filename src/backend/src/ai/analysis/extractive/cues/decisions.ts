@@ -33,7 +33,7 @@ export const RULING_CUES = compileCues(`
   ${RULING_VERB} ${BODY}, ${BODY} ${RULING_VERB}, ${BODY} موافق[ة|ين|ون] على, تقرر, أنا (اعتمدت|قررت|وافقت)
   (قرر|[ا]ت[ا]فق|[ا]تفاهم|توافق|وافق|صادق|أقرر|أقري|استقري|رسي|فوض|أجمع|أجز|ارتأي)نا, (اعتمد|حسم)نا*, (خلصنا|انتهينا|توصلنا) [إذن] إلى, استقر (الرأي|رأي*|الأمر), وقع (اختيار*|الاختيار), (أخذنا|خذينا|خدنا|اتخذنا) [ال]قرار[ا], (متفقين|متفاهمين) (على|إن*|${WE}__*)
   (تم|تمت|جرى|صار|حصلت|صدرت) (الاتفاق|الموافقة|المصادقة|التصديق|اعتماد|الاعتماد|إقرار|رفض|قبول|انتخاب|تأجيل)
-  (^|${CONCLUSION} )(قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), ^(القرار|التوصية|التوجيه|الاتفاق) (هو|هي|إن[ه|و|نا]|كالتالي|الآتي|اللي *نا), (القرار|الرأي|الكلام) النهائي, ${CONCLUSION} (القرار|التوصية|التوجيه), (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
+  (^|${CONCLUSION} )(قرارنا|توصيتنا|اتفاقنا|قراري|توجيهي), ^(القرار|التوصية|التوجيه|الاتفاق) (هو|هي|إن[ه|و|نا]|كالتالي|الآتي|اللي *نا), ((القرار|الرأي|الكلام) النهائي|${CONCLUSION} (القرار|التوصية|التوجيه)) {عند*|بيد*|مو|مش|ليس}, (قرار|توصية|حكم) ${BODY} (هو|هي|إن*), (أ|ن)وجه ب*
   (we|we've|we have|${BODY} [has|have]) ${ADVERB} ${RULED} {(on|upon|to)$}, (we {decide}|${BODY}) ${ADVERB} ${RULES}, (we're|we are|everyone's|everybody's|${BODY}[_s] [is|are]) [all] (agreed|decided|in agreement|(content|minded) to)
   (it's|it is|it was|it has been|it's been) ${ADVERB} (decided|agreed|resolved|settled), ^(resolved|agreed|decided) (that|to), (we have|we've) [got|reached|come to] [a|an] (consensus|agreement|decision)
   (the|our|my) [final|joint|formal|unanimous] (decision|resolution|recommendation|verdict|ruling|agreement|call) [of ${BODY}] [then|here] is, (^|so |then |final )decision {on|making|about|was|is (not|still|pending)}
@@ -58,9 +58,9 @@ export const ADOPTION_CUES = compileCues(`
 
 /** Any word of the vocabulary of deciding, whatever the sentence around it. */
 export const DECISION_WORD_CUES = compileCues(`
-  [ال]قرار[ا|نا|ي], *عتمد*, [بال|ال|ب]اعتماد, [بال|ال|ب](موافقة|توصية|اتفاق), (مت[ا]فق|متفاهم|موافق)(ين|ون), [ان|م]حس[و]م[ت|ة], نهائي[ا], رسمي[ا], فاينل, (اختيار|رأي)نا, [بال]إجماع, بال(أغلبية|أكثرية)
-  (مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة], (قبل|رفض|اختر|ثبت|أجل|[أ]لغي|استبعد)نا, ${WE}(ثبت|لغي|ؤجل|أجل|قبل|ختار|ستبعد)*, انتهينا$, (أقر|أجيز|استقر)[ت], ^(اكتب|سجل|ثبت|دون)(ي|وا), ^لي(دون|ثبت|سجل)
-  approve[d], agree[d|s], agreement, aligned, on board, done deal, decided, decision, final, settled, official[ly], lock[ed|ing] in, confirmed, consensus, unanimous[ly], sign[ed|ing] off, green light, go[es] ahead, we've landed, (making|make) (the|a) call, (is|are|gets|stands) (suspended|cancel*|extended|frozen|postponed|banned|awarded|fixed)
+  [ال]قرار[ا|نا|ي], *عتمد* {عند|لدى|من|على|منذ}, [بال|ال|ب]اعتماد, (بال|ال|ب)(موافقة|توصية|اتفاق), (مت[ا]فق|متفاهم|موافق)(ين|ون), [ان|م]حس[و]م[ت|ة], نهائي[ا], رسمي[ا], فاينل, (اختيار|رأي)نا, [بال]إجماع, بال(أغلبية|أكثرية)
+  (مرفوض|مقبول|ممنوع|ملغي|مؤجل|مستبعد)[ة] {من (قبل|طرف)|عند}, (قبل|رفض|اختر|ثبت|أجل|[أ]لغي|استبعد)نا, ${WE}(ثبت|لغي|ؤجل|أجل|قبل|ختار|ستبعد)*, انتهينا$, (أقر|أجيز|استقر)[ت], ^(اكتب|سجل|ثبت|دون)(ي|وا), ^لي(دون|ثبت|سجل)
+  approve[d], agree[d|s] {to|with}, in agreement, aligned, on board, done deal, decided, decision, final$, settled, officially, lock[ed|ing] in, consensus, unanimous[ly], sign[ed|ing] off, green light, go[es] ahead, we've landed, (making|make) (the|a) call, (is|are|gets|stands) (suspended|cancel*|extended|frozen|postponed|banned|awarded|fixed)
 `)
 
 /** A speaker's own agreement. */
@@ -73,6 +73,11 @@ export const ASSENT_CUES = compileCues(`
 export const PRAISE_CUES = compileCues(`
   {صح|طيب} ${GOOD}, ماشي, أحسن, تم, أوكي, خلاص, خلص, صافي, واخا, صار
   perfect, brilliant, excellent, lovely, great, love (it|that), hear hear, fine, sensible, absolutely, definitely, done
+`)
+/** The matter stays open, or is for someone else to decide. */
+export const PENDING_CUES = compileCues(`
+  *ن(فكر|نتظر|ستنى|نطر|تريث|حتاج|عاني)[و|وا], (ب|في )انتظار, منتظرين, مستنيين, (الموضوع|الأمر|النقاش) [*] (مفتوح|معلق), للحين, (لحد|حتى|إلى) (الآن|هلأ|هسة|دلوقتي), القرار [النهائي] [مو|مش|ليس] (عند|بيد|يرجع|يعود)*, (ما|لم|بدون|دون) [*] [إلى] [ل]قرار
+  think (about|it over), wait[ing] (for|on|and see), await*, (leave|keep|remains|still) ... open {until|till|on|*day*|all|around}, (rests|lies) with, up to (the|them), no decision, undecided
 `)
 export const RESERVATION_CUES = compileCues(
   '^بس, لكن, إلا أن*, غير أن*, بعدين, لاحقا, لسه, لسا, but, though, however, except, later, yet'
@@ -94,7 +99,7 @@ export const CONCLUSION_CUES = compileCues(`
 `)
 
 /** Words that end a discussion wherever they stand in the sentence. */
-export const FINALITY_CUES = compileCues('خلاص, خلص, صافي, عيل, لعد, إمالا, * it is$')
+export const FINALITY_CUES = compileCues('خلاص, خلص, صافي, عيل, لعد, إمالا')
 /** The meeting itself is the subject. */
 export const BODY_ACTION_CUES = compileCues(`
   ^${BODY} (___*ت|[ب|ك](ي|ت)___*), ^(___*ت|(ي|ت)___*) ${BODY}, (^[*] (قرار|رأي|توصية)|decision of|view of) ${BODY}, ^كما (ي|ت)(وصي|قرر|وافق)
