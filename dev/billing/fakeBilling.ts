@@ -23,7 +23,7 @@ interface FakeBillingOptions {
   openSubscriptionSettings: () => void
 }
 
-export interface FakeBilling extends BillingService {
+interface FakeBilling extends BillingService {
   /** Completes the pending purchase, if any, as a bank's or a parent's approval does. */
   approvePendingPurchase(): Promise<void>
 }

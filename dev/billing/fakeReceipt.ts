@@ -3,7 +3,7 @@ import { planSchema } from '@tadween/domain/api/entitlement.ts'
 import { instantSchema } from '@tadween/domain/primitives.ts'
 import { z } from 'zod'
 
-export const fakeSubscriptionSchema = z.object({
+const fakeSubscriptionSchema = z.object({
   /** Stays the same through renewals and plan changes. */
   subscriptionId: z.string(),
   plan: planSchema.exclude(['free']),

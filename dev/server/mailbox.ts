@@ -12,7 +12,7 @@ export interface MailMessage {
   signInCode: string | null
 }
 
-export interface Mailbox {
+interface Mailbox {
   smtpUrl: string
   /** Newest first. */
   messages: MailMessage[]

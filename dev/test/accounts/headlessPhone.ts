@@ -8,7 +8,7 @@ import { startProcessing } from '@tadween/mobile/features/processing/processingS
 import { createFakeBilling, type PurchaseOutcome } from '../../billing/fakeBilling.ts'
 import { createPhoneStorage, type PhoneStorage } from './phoneStorage.ts'
 
-export interface PhoneRequest {
+interface PhoneRequest {
   /** The method and path, such as `POST /backup/changes`. */
   route: string
   init: RequestInit

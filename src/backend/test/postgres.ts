@@ -3,7 +3,7 @@ import { userInfo } from 'node:os'
 import pg from 'pg'
 import { getErrorCode } from '#src/db/errors.ts'
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/tadween'
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/tadween'
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp']
 const MISSING_DATABASE = '3D000'

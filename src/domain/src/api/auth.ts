@@ -28,7 +28,7 @@ export const codeRequestSchema = z.object({ email: emailSchema })
 export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema })
 export const refreshRequestSchema = z.object({ refreshToken: z.string().max(256) })
 
-export const accountSchema = z.object({ id: uuidSchema, email: z.string() })
+const accountSchema = z.object({ id: uuidSchema, email: z.string() })
 export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() })
 export const signInSchema = tokenPairSchema.extend({ account: accountSchema })
 

@@ -19,7 +19,7 @@ const recordVersionSchema = z.object({
   data: z.record(z.string(), z.unknown()).nullable(),
 })
 
-export const backupChangeSchema = recordVersionSchema
+const backupChangeSchema = recordVersionSchema
   .extend({
     /** The `updatedAt` of the server's version that the device edited. */
     baseUpdatedAt: instantSchema.optional(),
@@ -41,7 +41,7 @@ export const pushResponseSchema = z.object({
   cursor: revisionSchema,
 })
 
-export const snapshotEntrySchema = recordVersionSchema.extend({
+const snapshotEntrySchema = recordVersionSchema.extend({
   /** The `updatedAt` of earlier versions that a device replaced without having seen them. */
   overwrittenVersions: z.array(z.string()),
 })

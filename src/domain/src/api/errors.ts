@@ -50,5 +50,3 @@ export type ErrorCode = FailureCode | (typeof REQUEST_ERROR_CODES)[number]
 /** `code` is a string so that a client accepts the codes of a newer server. */
 export const errorDetailSchema = z.object({ code: z.string(), message: z.string() })
 export const errorResponseSchema = z.object({ error: errorDetailSchema })
-
-export type ErrorDetail = z.infer<typeof errorDetailSchema>

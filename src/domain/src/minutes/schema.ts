@@ -10,7 +10,7 @@ import {
   uuidSchema,
 } from '../primitives.ts'
 
-export const valueOriginSchema = z.enum(['ai', 'user', 'computed'])
+const valueOriginSchema = z.enum(['ai', 'user', 'computed'])
 export const generationMethodSchema = z.enum(['abstractive', 'extractive'])
 
 const provenanceShape = {
@@ -35,7 +35,7 @@ const topicItemShape = { ...textItemShape, agendaItemId: z.string().optional() }
 
 export const attendanceStatusSchema = z.enum(['present', 'remote', 'excused', 'absent', 'guest'])
 
-export const attendeeSchema = defineExtensibleObject({
+const attendeeSchema = defineExtensibleObject({
   ...itemShape,
   name: z.string(),
   role: z.string().optional(),
@@ -50,26 +50,26 @@ export const attendeeSchema = defineExtensibleObject({
   proxyName: z.string().optional(),
 })
 
-export const textItemSchema = defineExtensibleObject(textItemShape)
+const textItemSchema = defineExtensibleObject(textItemShape)
 
-export const agendaItemSchema = defineExtensibleObject({
+const agendaItemSchema = defineExtensibleObject({
   ...textItemShape,
   isOtherBusiness: z.boolean().optional(),
 })
 
-export const discussionSchema = defineExtensibleObject(topicItemShape)
+const discussionSchema = defineExtensibleObject(topicItemShape)
 
 export const outcomeSchema = z.enum(['approved', 'rejected', 'deferred', 'referred', 'noted'])
 export const voteResultSchema = z.enum(['unanimous', 'majority', 'casting_vote'])
 
-export const voteSchema = defineExtensibleObject({
+const voteSchema = defineExtensibleObject({
   result: voteResultSchema.optional(),
   forCount: z.int().nonnegative().optional(),
   againstCount: z.int().nonnegative().optional(),
   abstainCount: z.int().nonnegative().optional(),
 })
 
-export const decisionSchema = defineExtensibleObject({
+const decisionSchema = defineExtensibleObject({
   ...topicItemShape,
   /** Set on approval. In a draft the number derives from the decision's index. */
   frozenNumber: z.string().optional(),
@@ -79,7 +79,7 @@ export const decisionSchema = defineExtensibleObject({
   referredTo: z.string().optional(),
 })
 
-export const actionSchema = defineExtensibleObject({
+const actionSchema = defineExtensibleObject({
   ...topicItemShape,
   owner: z.string().optional(),
   due: calendarDateSchema.optional(),
@@ -90,16 +90,16 @@ export const actionSchema = defineExtensibleObject({
 })
 
 /** `value` is in the canonical form of its column's type; see `ColumnType`. */
-export const fieldValueSchema = defineExtensibleObject({ ...provenanceShape, value: z.string() })
+const fieldValueSchema = defineExtensibleObject({ ...provenanceShape, value: z.string() })
 
 /** `cells` holds canonical values by column key. An empty cell has no entry. */
-export const tableRowSchema = defineExtensibleObject({
+const tableRowSchema = defineExtensibleObject({
   ...itemShape,
   cells: z.record(z.string(), z.string()),
 })
 
 /** The content of one template-specific section. The section's kind selects the property in use. */
-export const sectionContentSchema = defineExtensibleObject({
+const sectionContentSchema = defineExtensibleObject({
   /** `list`: one per item. `paragraph`: printed in order as running text. */
   items: z.array(textItemSchema).optional(),
   /** `fields`: by column key. */
@@ -113,7 +113,7 @@ export const sectionContentSchema = defineExtensibleObject({
 })
 
 /** An item that the user deleted. A re-run drops whatever matches it. */
-export const deletedItemSchema = defineExtensibleObject({
+const deletedItemSchema = defineExtensibleObject({
   id: z.string(),
   /** A `CoreCollection`, or the id of a template-specific section. */
   collection: z.string(),
@@ -189,5 +189,4 @@ export type Action = z.infer<typeof actionSchema>
 export type FieldValue = z.infer<typeof fieldValueSchema>
 export type TableRow = z.infer<typeof tableRowSchema>
 export type SectionContent = z.infer<typeof sectionContentSchema>
-export type DeletedItem = z.infer<typeof deletedItemSchema>
 export type Minutes = z.infer<typeof minutesSchema>

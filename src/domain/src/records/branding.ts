@@ -4,14 +4,14 @@ import { defineExtensibleObject, instantSchema } from '../primitives.ts'
 export const BRANDING_ID = 'branding'
 
 /** Stored inside the record, already scaled down, so that backup and export need no other file. */
-export const logoSchema = defineExtensibleObject({
+const logoSchema = defineExtensibleObject({
   mediaType: z.enum(['image/png', 'image/jpeg']),
   base64: z.base64(),
   width: z.int().positive(),
   height: z.int().positive(),
 })
 
-export const signatureRowSchema = defineExtensibleObject({ name: z.string(), role: z.string() })
+const signatureRowSchema = defineExtensibleObject({ name: z.string(), role: z.string() })
 
 export const brandingSchema = defineExtensibleObject({
   id: z.literal(BRANDING_ID),

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { detectedLanguageSchema, languageHintSchema, languageSchema } from '../language.ts'
 import { defineExtensibleObject, instantSchema, timeZoneSchema, uuidSchema } from '../primitives.ts'
 
-export const recordingStatusSchema = z.enum(['recorded', 'processing', 'ready', 'failed'])
+const recordingStatusSchema = z.enum(['recorded', 'processing', 'ready', 'failed'])
 
 /** The fields that every device shares. `audioPath` and `backupState` exist only on a device. */
 export const recordingSchema = defineExtensibleObject({

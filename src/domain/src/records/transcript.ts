@@ -22,7 +22,6 @@ export const transcriptSchema = defineExtensibleObject({
 })
 
 export type Segment = z.infer<typeof segmentSchema>
-export type Transcript = z.infer<typeof transcriptSchema>
 
 /** `speakerNumber` starts at 1. */
 export function createSpeakerLabel(speakerNumber: number): string {

@@ -107,14 +107,14 @@ export const DECISION_NOUN_LABELS: Record<
   },
 }
 
-export const CLASSIFICATION_LABELS: Labels<Classification> = {
+const CLASSIFICATION_LABELS: Labels<Classification> = {
   public: { ar: 'عام', en: 'Public' },
   restricted: { ar: 'مقيَّد', en: 'Restricted' },
   secret: { ar: 'سري', en: 'Secret' },
   top_secret: { ar: 'سري للغاية', en: 'Top secret' },
 }
 
-export const QUORUM_RULE_LABELS: Labels<QuorumRule> = {
+const QUORUM_RULE_LABELS: Labels<QuorumRule> = {
   two_thirds: { ar: 'ثلثا الأعضاء على الأقل', en: 'At least two thirds of the members' },
   half: { ar: 'نصف الأعضاء على الأقل', en: 'At least half of the members' },
   majority: { ar: 'أغلبية الأعضاء', en: 'More than half of the members' },

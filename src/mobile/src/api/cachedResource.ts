@@ -3,8 +3,6 @@ import type { z } from 'zod'
 import type { KeyValueStore } from '#src/platform/services/storage.ts'
 import type { ApiClient } from './client.ts'
 
-export type CachedResource<Value> = Awaited<ReturnType<typeof loadCachedResource<Value>>>
-
 /** The last answer to `GET path`, kept across launches so that screens never wait for the network. */
 export async function loadCachedResource<Value>(
   api: ApiClient,

@@ -2,7 +2,7 @@ const FIRST_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 60_000
 
 /** Exponential, with jitter so that phones do not return all at once after an outage. */
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return (
     Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1)) *
     (0.75 + Math.random() / 4)

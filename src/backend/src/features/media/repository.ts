@@ -8,7 +8,7 @@ export interface RecordingKey {
   recordingId: string
 }
 
-export function matchMedia({ ownerId, recordingId }: RecordingKey) {
+function matchMedia({ ownerId, recordingId }: RecordingKey) {
   return and(eq(mediaFiles.ownerId, ownerId), eq(mediaFiles.recordingId, recordingId))
 }
 

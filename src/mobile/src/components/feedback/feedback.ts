@@ -27,8 +27,6 @@ interface FeedbackState {
   hostIds: string[]
 }
 
-export type Feedback = ReturnType<typeof createFeedback>
-
 /** Toasts and confirmation dialogs, usable from components and from services. */
 export function createFeedback(i18next: i18n) {
   const store = createStore<FeedbackState>(() => ({ toast: null, confirmations: [], hostIds: [] }))

@@ -7,8 +7,6 @@ import { activateAccount, activateGuest, transferAccountToGuest } from './owners
 /** The server removes every audio file before it answers. */
 const DELETE_TIMEOUT_MS = 120_000
 
-export type AccountService = Awaited<ReturnType<typeof startAccountService>>
-
 /** Keeps the owner of the phone's data in step with the keychain, also after a kill between the two. */
 export async function startAccountService(core: AppCore) {
   const { api, database, entitlement, feedback, i18n, session, settings } = core

@@ -44,8 +44,6 @@ async function abandonUploads(scope: Scope): Promise<void> {
   )
 }
 
-export type BackupService = ReturnType<typeof startBackup>
-
 export function startBackup(core: AppCore) {
   const { database, deviceState, session, settings } = core
   const store = createStore<SyncState>(() => ({ progress: null, error: null }))

@@ -14,8 +14,6 @@ interface PlansState {
   unfinishedPurchase: 'unverified' | 'pending' | null
 }
 
-export type PlansService = ReturnType<typeof startPlans>
-
 /** The store keeps each receipt, so one that the server has not seen is found again after a kill. */
 export function startPlans({
   api,

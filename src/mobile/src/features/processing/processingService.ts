@@ -21,8 +21,6 @@ interface SendState {
   error?: unknown
 }
 
-export type ProcessingService = ReturnType<typeof startProcessing>
-
 /** Drains the job outbox. Each recording has its own loop, so that none waits behind another. */
 export function startProcessing(core: AppCore) {
   const { database, settings, deviceState, session, entitlement } = core

@@ -15,7 +15,7 @@ interface Entry {
 
 export type ValueForm = ReturnType<typeof useValueForm>
 
-export function isNumeric({ type }: ItemColumn): boolean {
+function isNumeric({ type }: ItemColumn): boolean {
   return type === 'number' || type === 'percent' || type === 'money'
 }
 
