@@ -6,7 +6,7 @@ import { acquireLock, runTransaction, type Database } from './database.ts'
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url))
 
-/** Runs `installQueue` under the same lock, so processes that start together take turns. */
+/** Runs `installQueue` under the same lock, which serialises concurrent start-ups. */
 export async function migrateDatabase(
   database: Database,
   installQueue: () => Promise<void>

@@ -27,7 +27,7 @@ export interface LeasedTask {
   failedAttemptCount: number
 }
 
-/** The worker counts attempts and enforces timeouts, so pg-boss's own limits are out of reach. */
+/** The worker counts attempts and enforces timeouts, so pg-boss's own limits are set too high to trigger. */
 const TASK_OPTIONS = {
   retryLimit: 1000,
   retryBackoff: true,

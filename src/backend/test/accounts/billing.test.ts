@@ -25,7 +25,7 @@ beforeEach(() => {
 afterAll(() => Promise.all([server.close(), stores.close()]))
 
 const verifyReceipt = (client, json) => client.requestJson('POST', '/billing/verify', { json })
-const spendMinute = (client) => client.processAudio(audio)
+const consumeMinute = (client) => client.processAudio(audio)
 
 async function createPurchase(store, fields?) {
   const client = await createBackupClient(server)
@@ -39,7 +39,7 @@ async function createPurchase(store, fields?) {
 async function createSubscriber(store) {
   const purchase = await createPurchase(store)
   await verifyReceipt(purchase.client, purchase.receipt)
-  await spendMinute(purchase.client)
+  await consumeMinute(purchase.client)
   return purchase
 }
 
@@ -111,7 +111,7 @@ describe.each(['app_store', 'google_play'])('%s', (store) => {
     const otherClient = await createBackupClient(server)
     await expect(verifyReceipt(otherClient, receipt)).rejects.toThrow('receipt_in_use')
     await verifyReceipt(client, receipt)
-    await spendMinute(client)
+    await consumeMinute(client)
     await expect(verifyReceipt(otherClient, receipt)).rejects.toThrow('receipt_in_use')
 
     await client.requestJson('DELETE', '/account')

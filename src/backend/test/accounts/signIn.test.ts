@@ -30,9 +30,9 @@ async function requestCode() {
   const email = createEmailAddress()
   await postJson(client, '/auth/code', { email })
   const code = readSignInCode(email)
-  const wrongCode = code === '000000' ? '000001' : '000000'
+  const incorrectCode = code === '000000' ? '000001' : '000000'
   const verifyCode = (value) => postJson(client, '/auth/verify', { email, code: value })
-  return { client, email, code, wrongCode, verifyCode }
+  return { client, email, code, incorrectCode, verifyCode }
 }
 
 describe('sign-in codes', () => {
@@ -47,8 +47,8 @@ describe('sign-in codes', () => {
     [4, 200],
     [5, 401],
   ])('after %i concurrent wrong attempts the right code gets %i', async (attemptCount, status) => {
-    const { code, wrongCode, verifyCode } = await requestCode()
-    await Promise.all(Array.from({ length: attemptCount }, () => verifyCode(wrongCode)))
+    const { code, incorrectCode, verifyCode } = await requestCode()
+    await Promise.all(Array.from({ length: attemptCount }, () => verifyCode(incorrectCode)))
     expect((await verifyCode(code)).status).toBe(status)
   })
 

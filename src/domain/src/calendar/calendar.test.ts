@@ -36,8 +36,8 @@ function formatWallClock(instantMs, timeZone) {
   return new Date(instantMs).toLocaleString('sv-SE', { timeZone })
 }
 
-function listShownDates(event, centreDate, timeZone) {
-  const week = Array.from({ length: 9 }, (_, index) => addCalendarDays(centreDate, index - 4))
+function listShownDates(event, centerDate, timeZone) {
+  const week = Array.from({ length: 9 }, (_, index) => addCalendarDays(centerDate, index - 4))
   const groups = groupEventsByDate([event], week, timeZone)
   return week.filter((_, index) => groups[index].length > 0)
 }

@@ -43,7 +43,7 @@ function listItemLines(context: DocumentContext, section: Section): string[] {
   return items.filter(hasText).map(({ text }) => truncateText(text, 2 * MAX_ITEM_LENGTH))
 }
 
-function summariseSection(context: DocumentContext, section: Section): string {
+function summarizeSection(context: DocumentContext, section: Section): string {
   const lines = listItemLines(context, section)
   if (lines.length === 0) return ''
   const remainder = lines.length > MAX_ITEM_COUNT ? [context.formatWording('emailRemainder')] : []
@@ -70,7 +70,7 @@ export function createEmailText(source: DocumentSource): { subject: string; body
     formatWording('emailIntroduction', { title: nameParts.join(formatWording('comma')) }),
     options.hasDraftMark && formatWording('emailDraftNote'),
     ...(isCoverNote ? [] : listExportedSections(context)).map((section) =>
-      summariseSection(context, section)
+      summarizeSection(context, section)
     ),
     formatWording('emailClosing'),
   ]

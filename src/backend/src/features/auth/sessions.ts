@@ -69,7 +69,7 @@ export async function issueTokens(
   return { accessToken, refreshToken }
 }
 
-/** Repeating the call returns the same pair until that pair is used, so a lost reply does no harm. */
+/** Repeating the call returns the same pair until that pair is used, so it is safe to retry. */
 export async function rotateTokens(
   { database, getCurrentTime }: ServerContext,
   deviceHash: string,

@@ -21,7 +21,7 @@ export interface StoreSubscription {
   isActive: boolean
   /** The subscription that a plan change replaced with this one. */
   replacedId?: string
-  /** Present while the store waits to hear that the purchase was delivered. */
+  /** Present while the purchase is unacknowledged. */
   acknowledgePurchase?: () => Promise<void>
 }
 
@@ -33,7 +33,7 @@ export function createReceiptError(reason: string, cause?: unknown): ApiError {
   return new ApiError(422, 'invalid_receipt', `receipt is not valid: ${reason}`, { cause })
 }
 
-/** `refusalStatuses` blame the receipt. Any other failure is the store's or the configuration's. */
+/** `refusalStatuses` indicate an invalid receipt. Any other failure is a store or configuration error. */
 export async function requestStore<Body>(
   url: string,
   init: RequestInit,

@@ -73,7 +73,7 @@ function loadGooglePlayVerifier(environment: NodeJS.ProcessEnv): StoreVerifier {
   })
 }
 
-/** A store with none of its settings sells nothing. One with any of them needs them all. */
+/** A store is disabled when all its settings are unset. Setting any makes all of them required. */
 export function loadStoreVerifiers(environment: NodeJS.ProcessEnv = process.env): StoreVerifiers {
   const hasSettings = (prefix: string) =>
     Object.entries(environment).some(([name, value]) => name.startsWith(prefix) && value?.trim())

@@ -5,7 +5,7 @@ import type { QueryExecutor } from '#src/db/database.ts'
 import type { Caller } from '#src/http/caller.ts'
 import { accountPlans, allowanceGrants, ledgerEntries, type AccountPlan } from './tables.ts'
 
-/** Entries count by device and by account, so that signing out or in refills nothing. */
+/** Entries count by device and by account, so that signing out or in does not reset usage. */
 export function matchCountedEntries({ deviceHash, accountId }: Caller) {
   return and(
     ne(ledgerEntries.state, 'released'),

@@ -9,7 +9,7 @@ export const ledgerEntries = pgTable(
     deviceHash: text('device_hash').notNull(),
     cycleStart: createTimestampColumn('cycle_start').notNull(),
     chargeMin: integer('charge_min').notNull(),
-    /** A released entry counts for nothing. */
+    /** A released entry is excluded from usage. */
     state: text('state', { enum: ['reserved', 'charged', 'released'] }).notNull(),
     /** Deleting an account erases this and the following columns. */
     accountId: text('account_id'),

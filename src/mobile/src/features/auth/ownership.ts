@@ -5,7 +5,7 @@ import { and, eq, ne } from 'drizzle-orm'
 import { GUEST_OWNER_ID, type Scope } from '#src/db/database.ts'
 import { matchRecord, RECORD_TABLES, type TableKind } from '#src/db/records.ts'
 import * as schema from '#src/db/schema.ts'
-import { keepLostText } from '#src/features/backup/conflicts.ts'
+import { storeConflict } from '#src/features/backup/conflicts.ts'
 import { findLocalVersion, matchChange, TABLE_KINDS } from '#src/features/backup/localRecords.ts'
 import { resetBackup, saveExchangedVersions } from '#src/features/backup/repository.ts'
 import { listActiveJobs, queueJobCancellation } from '#src/features/processing/jobOutbox.ts'
@@ -29,7 +29,7 @@ async function listIds({ orm, ownerId }: Scope, kind: TableKind): Promise<string
   return rows.map((row) => row.id)
 }
 
-/** Both owners have the record, as they may have the branding, so one version has to go. */
+/** Resolves a record id that exists under both owners, such as the branding. */
 async function removeLosingVersion(
   source: Scope,
   target: Scope,
@@ -44,7 +44,7 @@ async function removeLosingVersion(
       ? [target, targetVersion, sourceVersion]
       : [source, sourceVersion, targetVersion]
   if (losingVersion.record)
-    await keepLostText(scope, kind, losingVersion.record, winningVersion.record)
+    await storeConflict(scope, kind, losingVersion.record, winningVersion.record)
   await scope.orm.delete(RECORD_TABLES[kind]).where(matchRecord(scope, RECORD_TABLES[kind], id))
   await scope.orm
     .delete(schema.tombstones)

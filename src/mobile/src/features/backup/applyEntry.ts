@@ -18,7 +18,7 @@ import {
 } from '#src/db/records.ts'
 import { queueJobCancellation } from '#src/features/processing/jobOutbox.ts'
 import { getRecordingDirectory } from '#src/features/recordings/audioStorage.ts'
-import { keepLostText, keepSurvivingFields } from './conflicts.ts'
+import { storeConflict, mergeSurvivingFields } from './conflicts.ts'
 import { unlinkRecordingItems } from './deletedRecordings.ts'
 import { findLocalVersion, getUnknownFields, isTableKind } from './localRecords.ts'
 import { checkChangePending, dequeueChange } from './repository.ts'
@@ -44,7 +44,8 @@ async function removeRecordingContent(
   for (const { kind, id } of ownedKeys) {
     const record = (await findLocalVersion(scope, kind, id))?.record
     if (!record) continue
-    if (await checkChangePending(scope, { kind, id })) await keepLostText(scope, kind, record, null)
+    if (await checkChangePending(scope, { kind, id }))
+      await storeConflict(scope, kind, record, null)
     await dequeueChange(scope, { kind, id, updatedAt: record.updatedAt })
     await removeRecordRow(scope, kind, id, deletion.updatedAt)
   }
@@ -65,9 +66,9 @@ async function applyTableEntry(
   if (record === undefined) return 'unreadable'
   const local = await findLocalVersion(scope, kind, id)
   if (local && getConflictWinner(kind, local, getVersionStamp(entry)) === 'device') {
-    if (record) await keepSurvivingFields(scope, record, local.record)
+    if (record) await mergeSurvivingFields(scope, record, local.record)
     // A new phone's first letterhead must not erase the only copy of the old phone's.
-    if (record && kind === 'branding') await keepLostText(scope, kind, record, local.record)
+    if (record && kind === 'branding') await storeConflict(scope, kind, record, local.record)
     return 'superseded'
   }
   const recordingId = record && getRecordingId(entry)
@@ -86,11 +87,11 @@ async function applyTableEntry(
     entry.overwrittenVersions.includes(local.updatedAt) || (await checkChangePending(scope, entry))
   await dequeueChange(scope, { kind, id, updatedAt: local.updatedAt })
   if (hasLost && local.record) {
-    await keepLostText(
+    await storeConflict(
       scope,
       kind,
       local.record,
-      await keepSurvivingFields(scope, local.record, record)
+      await mergeSurvivingFields(scope, local.record, record)
     )
   }
   return 'applied'

@@ -17,7 +17,7 @@ import { findLocalVersion, findRecordTitle } from './localRecords.ts'
 export type Conflict = typeof backupConflicts.$inferSelect
 
 /** Keeps `losingVersion` on this phone when it has typed text that `winningVersion` lacks. */
-export async function keepLostText(
+export async function storeConflict(
   scope: Scope,
   kind: TableKind,
   losingVersion: RecordOfKind<TableKind>,
@@ -32,7 +32,7 @@ export async function keepLostText(
 }
 
 /** `winningVersion` must be the stored version. Returns it with the losing version's surviving fields. */
-export async function keepSurvivingFields(
+export async function mergeSurvivingFields(
   scope: Scope,
   losingVersion: RecordOfKind<TableKind>,
   winningVersion: RecordOfKind<TableKind> | null
@@ -74,7 +74,7 @@ export async function reinstateVersion(scope: Scope, conflict: Conflict): Promis
   const { kind, record } = conflict
   if (await findReinstateBlocker(scope, conflict)) return
   const current = await findLocalVersion(scope, kind, record.id)
-  if (current?.record) await keepLostText(scope, kind, current.record, record)
+  if (current?.record) await storeConflict(scope, kind, current.record, record)
   if ('isTitleEdited' in record) {
     // The recording's other fields describe processing, which may have run since.
     const { title, isTitleEdited, vocabulary } = record

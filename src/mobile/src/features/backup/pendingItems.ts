@@ -11,7 +11,7 @@ const ITEM_KINDS = ['audio', ...TABLE_KINDS, 'setting'] as const
 
 type ItemKey = Omit<Refusal, 'errorCode'>
 
-/** `errorCode` is set when the server has refused the item for good. */
+/** `errorCode` is set when the server rejected the item permanently. */
 export type PendingItem<Key extends ItemKey = ItemKey> = Key & { errorCode?: string }
 
 function formatVersionKey({ kind, id, updatedAt }: ItemKey): string {

@@ -68,7 +68,7 @@ export async function pullChanges(
     const page = await api.requestJson({ path, timeoutMs: TRANSFER_TIMEOUT_MS }, snapshotPageSchema)
     if (page.cursor === cursor) return
     if (page.cursor < cursor) {
-      // The server's database went back to an older copy, so everything is exchanged again.
+      // The server's database was restored from an older backup, which requires a full resync.
       await database.write(resetBackup)
       return pullChanges(context, onProgress)
     }

@@ -100,7 +100,7 @@ async function sendBatch(context: SyncContext, changes: OutgoingChange[]): Promi
       await database.write((scope) => saveRefusal(scope, { ...firstChange, errorCode: error.code }))
       return false
     }
-    // Halving finds the refused change, so that it blocks no other.
+    // Bisection isolates the rejected change, so that it blocks no other.
     const middleIndex = Math.ceil(changes.length / 2)
     const hasLostChange = await sendBatch(context, changes.slice(0, middleIndex))
     return (await sendBatch(context, changes.slice(middleIndex))) || hasLostChange

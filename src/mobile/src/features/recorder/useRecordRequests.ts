@@ -8,12 +8,12 @@ export function useRecordRequests(): void {
   const { platform, recorder, feedback } = useApp()
 
   useEffect(() => {
-    async function answerRecordRequest() {
+    async function handleRecordRequest() {
       if (!(await platform.links.consumeRecordRequest())) return
       navigation.navigate('Recorder', undefined, { pop: true })
       await recorder.startRecording()
     }
-    const checkForRequest = () => void answerRecordRequest().catch(feedback.showError)
+    const checkForRequest = () => void handleRecordRequest().catch(feedback.showError)
 
     checkForRequest()
     const subscriptions = [

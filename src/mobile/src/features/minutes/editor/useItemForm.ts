@@ -27,10 +27,10 @@ export interface ItemTarget {
 
 /** Leaves out what cannot apply, such as the proxy of someone who is present. */
 function isRelevant({ key }: ItemColumn, item: Item, { template, minutes }: MinutesView): boolean {
-  const isAway = item.status === 'excused' || item.status === 'absent'
+  const isAbsent = item.status === 'excused' || item.status === 'absent'
   const relevanceByKey: Record<string, boolean> = {
-    absenceReason: isAway,
-    proxyName: isAway,
+    absenceReason: isAbsent,
+    proxyName: isAbsent,
     isFeminine: minutes.language === 'ar',
     isNonMember: Boolean(template.quorum ?? minutes.identity.quorumRule),
     agendaItemId: minutes.agenda.length > 0,
