@@ -8,6 +8,7 @@ import { NEXT_MEETING_SECTION_ID, SUMMARY_SECTION_ID } from '#src/ai/analysis/fi
 import type { StepContext } from '../analysisTypes.ts'
 import type { Verified, VerifiedCandidates } from '../evidence/verifyCandidates.ts'
 import { createProvenance, createTextItem, findAgendaItemId, removeDuplicateIds } from '../items.ts'
+import { readSessionIdentity } from '../sessionIdentity.ts'
 
 const SUMMARY_SENTENCE_COUNT = 3
 
@@ -30,7 +31,9 @@ function composeSummary(
   decisions: readonly Decision[]
 ): TextItem[] {
   const keyPoints = points.filter((point) => point.isKey)
-  return [...decisions.slice(0, SUMMARY_SENTENCE_COUNT - 1), ...keyPoints]
+  // A short discussion is its own summary, and would print twice.
+  const summaryPoints = points.length > SUMMARY_SENTENCE_COUNT ? keyPoints : []
+  return [...decisions.slice(0, SUMMARY_SENTENCE_COUNT - 1), ...summaryPoints]
     .slice(0, SUMMARY_SENTENCE_COUNT)
     .flatMap(({ text, sourceRange, needsReview }) =>
       sourceRange
@@ -112,7 +115,11 @@ export function buildMinutes({ input, analyzer, getOutput, endedAt }: StepContex
   return {
     ...emptyMinutes,
     generationMethod: analyzer.generationMethod,
-    identity: { ...emptyMinutes.identity, ...identity },
+    identity: {
+      ...emptyMinutes.identity,
+      ...readSessionIdentity(getOutput('summarise').titles),
+      ...identity,
+    },
     attendees,
     agenda,
     discussions,

@@ -244,6 +244,18 @@ describe('attendance and identity', () => {
     ])
   })
 
+  it.each([
+    ['نفتتح الجلسة الخامسة لمجلس قسم الفيزياء.', 'مجلس قسم الفيزياء', '5'],
+    ['Welcome to the third meeting of the audit committee.', 'Audit committee', '3'],
+    ['نفتتح الجلسة الطارئة لمجلس الكلية.', undefined, undefined],
+  ])('reads the body and session number of "%s"', async (line, bodyName, sessionNumber) => {
+    const { identity } = await extractMinutes([line])
+    expect([identity.bodyName?.value, identity.sessionNumber?.value]).toEqual([
+      bodyName,
+      sessionNumber,
+    ])
+  })
+
   it('finds the venue, chair, secretary, agenda and next meeting', async () => {
     const { minutes, events } = await runExtractive([
       'نجتمع اليوم في قاعة المؤتمرات.',
@@ -279,6 +291,13 @@ describe("a template's own sections", () => {
       rows: [],
       suggestions: [{ text: 'في التقييم الفني أخذت مدار الإتقان 86.' }],
     })
+  })
+
+  it('does not repeat a short discussion as its summary', async () => {
+    const { discussions, sections } = await extractMinutes(['The remote control looks bulky.'], {
+      templateId: 'team-meeting',
+    })
+    expect([discussions.length, sections.summary]).toEqual([1, undefined])
   })
 
   it('takes the longest choice that is not negated', async () => {
