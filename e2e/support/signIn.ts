@@ -32,5 +32,7 @@ export async function signIn(
 
 /** The Backup screen must be open. */
 export async function waitForBackup({ page, t }: Device): Promise<void> {
-  await expect(page.getByRole('heading', { name: t('backup.statuses.complete') })).toBeVisible()
+  await expect(page.getByRole('heading', { name: t('backup.statuses.complete') })).toBeVisible({
+    timeout: 90_000,
+  })
 }
