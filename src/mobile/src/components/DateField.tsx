@@ -27,7 +27,7 @@ export function DateField(props: PickerFieldProps) {
   const [isOpen, setIsOpen] = useState(false)
   const dates = value && {
     date: formatCalendarDate(value, language),
-    hijriDate: formatHijriDate(value, language),
+    hijriDate: formatHijriDate(value, language).replace(/ /g, '\u00A0'),
   }
   return (
     <>

@@ -4,7 +4,7 @@ import { createStylesHook } from '#src/theme/theme.ts'
 import { DISABLED_OPACITY, SPACING } from '#src/theme/tokens.ts'
 import { AppText } from './AppText.tsx'
 import { Icon, type IconName } from './Icon.tsx'
-import { Column } from './Stack.tsx'
+import { Column, Row } from './Stack.tsx'
 import { useAsyncAction } from './useAsyncAction.ts'
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
@@ -37,19 +37,21 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
-      <Column isFlexible>
-        <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
+      <Row isFlexible canWrap style={styles.texts}>
+        <Column style={styles.text}>
+          <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {value ? (
+          <AppText variant="label" color="textMuted" style={styles.text}>
+            {value}
           </AppText>
         ) : null}
-      </Column>
-      {value ? (
-        <AppText variant="label" color="textMuted" align="end" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      </Row>
       {trailing}
       {onPress && trailing === undefined && (
         <Icon name="chevron-right" size={18} color="textMuted" />
@@ -83,7 +85,9 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves below it, so neither breaks inside a word.
+  texts: { justifyContent: 'space-between', rowGap: 0 },
+  text: { maxWidth: '100%' },
   pressed: { backgroundColor: colors.surfacePressed },
   disabled: { opacity: DISABLED_OPACITY },
 }))

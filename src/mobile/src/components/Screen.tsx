@@ -7,6 +7,7 @@ import { createStylesHook } from '#src/theme/theme.ts'
 import { MAX_CONTENT_WIDTH, SPACING } from '#src/theme/tokens.ts'
 import { AppText } from './AppText.tsx'
 import { IconButton } from './Button.tsx'
+import { useMaxBarFontScale } from './useMaxBarFontScale.ts'
 
 interface ScreenProps {
   title: string
@@ -35,6 +36,7 @@ export function Screen({
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const styles = useStyles()
+  const maxFontScale = useMaxBarFontScale()
   const insetStyle = {
     paddingTop: insets.top,
     paddingBottom: isTab ? 0 : insets.bottom,
@@ -53,7 +55,7 @@ export function Screen({
               role="heading"
               variant={isTab ? 'title' : 'heading'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {title}
             </AppText>
@@ -62,7 +64,7 @@ export function Screen({
                 variant="caption"
                 color="textMuted"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {subtitle}
               </AppText>

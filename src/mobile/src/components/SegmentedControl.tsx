@@ -4,6 +4,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '#src/theme/tokens.ts'
 import { AppText } from './AppText.tsx'
 import type { SelectOption } from './Select.tsx'
 import { useAsyncAction } from './useAsyncAction.ts'
+import { useMaxBarFontScale } from './useMaxBarFontScale.ts'
 
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   columnCount,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles()
+  const maxFontScale = useMaxBarFontScale()
   const { runAction } = useAsyncAction(onChange)
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -48,7 +50,7 @@ export function SegmentedControl<Value extends string>({
               variant="label"
               color={isSelected ? 'primary' : 'textMuted'}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {option.label}
             </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { useApp } from '#src/app/AppContext.ts'
 import { Button } from '#src/components/Button.tsx'
 import { Row } from '#src/components/Stack.tsx'
-import { RADII } from '#src/theme/tokens.ts'
+import { RADII, SPACING } from '#src/theme/tokens.ts'
 import { useRecorderState } from './useRecorderState.ts'
 
 export function RecorderControls() {
@@ -15,7 +15,7 @@ export function RecorderControls() {
     style: styles.button,
   }
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.row}>
       {phase === 'idle' && (
         <Button
           {...buttonProps}
@@ -56,4 +56,7 @@ export function RecorderControls() {
   )
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, minHeight: 56, borderRadius: RADII.lg } })
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: { flex: 1, minHeight: 56, paddingHorizontal: SPACING.sm, borderRadius: RADII.lg },
+})

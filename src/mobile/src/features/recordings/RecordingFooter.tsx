@@ -24,7 +24,7 @@ export function RecordingFooter({ recording, tab }: { recording: LocalRecording;
   if (recording.status !== 'ready' && !showsManualMinutes)
     return <ProcessButton recording={recording} />
   return (
-    <Row canWrap>
+    <Row style={styles.row}>
       <Button
         size="compact"
         icon="mail"
@@ -52,6 +52,7 @@ export function RecordingFooter({ recording, tab }: { recording: LocalRecording;
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: 48, paddingHorizontal: SPACING.sm },
-  iconButton: { width: 48, height: 48, borderRadius: RADII.md },
+  row: { alignItems: 'stretch' },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: 48, paddingHorizontal: SPACING.sm },
+  iconButton: { width: 48, height: 'auto', borderRadius: RADII.md },
 })
