@@ -9,6 +9,7 @@ import {
 } from './support/documents.ts'
 import { readMailDraft } from './support/files.ts'
 import { expect, test } from './support/fixtures.ts'
+import { createSampleRecords } from './support/minutes.ts'
 import { createMeetingRecords, createRecording } from './support/records.ts'
 import { getButton, getVisibleText } from './support/steps.ts'
 
@@ -122,4 +123,31 @@ test('a recording without minutes leads back to the recording', async ({ device,
   await expect(getVisibleText(page, t('export.noMinutesTitle'))).toBeVisible()
   await getButton(page, t('export.openRecording')).click()
   await expect(getButton(page, t('processing.process'))).toBeVisible()
+})
+
+test('Email draft asks before it attaches unchecked items', async ({ device, page, t }) => {
+  const { records, minutes } = createSampleRecords('team-meeting', 'en')
+  minutes.attendees[0].needsReview = true
+  await device.seedRecords(records, `/recordings/${minutes.recordingId}?tab=minutes`)
+
+  await getButton(page, t('detail.emailDraft')).click()
+  await expect(page.getByRole('dialog')).toContainText(t('export.needsReview'))
+  const draft = await readMailDraft(page, () => getButton(page, t('export.continueAnyway')).click())
+
+  expect(draft.attachments).toMatchObject([{ mediaType: 'application/pdf' }])
+})
+
+test('Branding opened from an export suggests the roles of its template', async ({
+  device,
+  page,
+  t,
+}) => {
+  const { records, minutes } = createSampleRecords('department-council', 'en')
+  await device.seedRecords(records, `/recordings/${minutes.recordingId}/export`)
+
+  await getButton(page, t('export.addLetterhead')).click()
+
+  await expect(
+    getVisibleText(page, t('branding.addRoles', { template: 'Department council' }))
+  ).toBeVisible()
 })

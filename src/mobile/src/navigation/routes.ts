@@ -20,7 +20,8 @@ export type StackParams = {
   /** Without `recordingId` the picker sets the default template. */
   TemplatePicker: { recordingId?: string } | undefined
   Export: { recordingId: string }
-  Branding: undefined
+  /** The preview and the suggested roles follow `templateId`, or else the default template. */
+  Branding: { templateId?: string } | undefined
   /** Without `taskId` the screen creates a task, linked to `recordingId` when that is given. */
   TaskEditor: { taskId?: string; recordingId?: string } | undefined
   EventDetail: { eventId: string }

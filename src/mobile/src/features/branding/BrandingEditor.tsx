@@ -23,7 +23,12 @@ import { SignatureFields } from './SignatureFields.tsx'
 
 const PREVIEW_OPTIONS = { hasDraftMark: false }
 
-export function BrandingEditor({ storedBranding }: { storedBranding: Branding }) {
+interface BrandingEditorProps {
+  storedBranding: Branding
+  templateId?: string
+}
+
+export function BrandingEditor({ storedBranding, templateId }: BrandingEditorProps) {
   const { t } = useTranslation()
   const app = useApp()
   const styles = useStyles()
@@ -44,15 +49,16 @@ export function BrandingEditor({ storedBranding }: { storedBranding: Branding })
   const language = nameDirection
     ? ({ rtl: 'ar', ltr: 'en' } as const)[nameDirection]
     : interfaceLanguage
-  const defaultTemplate = getTemplate(useSetting('defaultTemplateId'))
+  const defaultTemplateId = useSetting('defaultTemplateId')
+  const template = getTemplate(templateId ?? defaultTemplateId)
   const sample = useMemo(() => {
     // Hiding the sections brings the letterhead and the signatures into one view.
-    const sections = defaultTemplate.sections.map((section) => ({ ...section, isHidden: true }))
+    const sections = template.sections.map((section) => ({ ...section, isHidden: true }))
     return {
-      template: { ...defaultTemplate, sections },
-      minutes: createSampleMinutes(defaultTemplate.id, language),
+      template: { ...template, sections },
+      minutes: createSampleMinutes(template.id, language),
     }
-  }, [defaultTemplate, language])
+  }, [template, language])
 
   return (
     <>
@@ -74,11 +80,7 @@ export function BrandingEditor({ storedBranding }: { storedBranding: Branding })
       <ScrollContent style={styles.form} contentContainerStyle={styles.formContent}>
         <LogoCard {...fieldProps} />
         <LetterheadFields {...fieldProps} />
-        <SignatureFields
-          {...fieldProps}
-          defaultTemplate={defaultTemplate}
-          documentLanguage={language}
-        />
+        <SignatureFields {...fieldProps} template={template} documentLanguage={language} />
         <ConventionRows {...fieldProps} />
       </ScrollContent>
     </>

@@ -18,21 +18,21 @@ import { SPACING } from '#src/theme/tokens.ts'
 import type { BrandingFieldsProps } from './brandingDraft.ts'
 
 interface SignatureFieldsProps extends BrandingFieldsProps {
-  defaultTemplate: Template
+  template: Template
   documentLanguage: Language
 }
 
 export function SignatureFields({
   branding,
   draft,
-  defaultTemplate,
+  template,
   documentLanguage,
 }: SignatureFieldsProps) {
   const { t } = useTranslation()
   const { feedback } = useApp()
   const language = useLanguage()
   const rows = branding.signatureRows
-  const missingRoleRows = listMissingRoleRows(defaultTemplate, rows, documentLanguage)
+  const missingRoleRows = listMissingRoleRows(template, rows, documentLanguage)
   const isFull = rows.length >= MAX_SIGNATURE_ROWS
 
   function appendRows(newRows: SignatureRow[]) {
@@ -119,7 +119,7 @@ export function SignatureFields({
         {missingRoleRows.length > 0 && !isFull && (
           <ListRow
             icon="list-plus"
-            title={t('branding.addRoles', { template: defaultTemplate.name[language] })}
+            title={t('branding.addRoles', { template: template.name[language] })}
             subtitle={missingRoleRows.map(({ role }) => role).join(' · ')}
             trailing={null}
             onPress={() => appendRows(missingRoleRows)}

@@ -82,7 +82,7 @@ export function ExportForm({ storedSource }: { storedSource: DocumentSource }) {
             variant="tinted"
             icon="image-plus"
             label={t('export.addLetterhead')}
-            onPress={() => navigation.navigate('Branding')}
+            onPress={() => navigation.navigate('Branding', { templateId: source.template.id })}
           />
         )}
         <MinutesPreview {...source} />

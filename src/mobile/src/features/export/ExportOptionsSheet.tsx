@@ -83,7 +83,7 @@ export function ExportOptionsSheet({ source, onChange, onClose }: ExportOptionsS
         subtitle={t('export.brandingHint')}
         onPress={() => {
           onClose()
-          navigation.navigate('Branding')
+          navigation.navigate('Branding', { templateId: source.template.id })
         }}
       />
     </Sheet>
