@@ -4,7 +4,7 @@ import { formatValue } from '../minutes/values.ts'
 import { calendarDateSchema } from '../primitives.ts'
 import { IDENTITY_COLUMNS } from '../templates/labels.ts'
 import type { Template } from '../templates/types.ts'
-import { normalizeText } from '../text/normalize.ts'
+import { normalizeDigits, normalizeText } from '../text/normalize.ts'
 import { formatCalendarDate, formatHijriDate } from '../time/format.ts'
 import { fillFormula, WORDING } from './wording.ts'
 
@@ -72,4 +72,12 @@ export function getDocumentTitle(template: Template, minutes: Minutes, meetingTi
         name:
           meetingTitle.trim().replace(/^(محضر|minutes( of|:)?) /i, '') || template.name[language],
       })
+}
+
+/** The body and its session number, or '' unless both are known. */
+export function getSessionName({ identity, language }: Minutes): string {
+  const bodyName = identity.bodyName?.value.trim()
+  const sessionNumber = normalizeDigits(identity.sessionNumber?.value.trim() ?? '')
+  if (!bodyName || !sessionNumber) return ''
+  return `${bodyName} – ${fillFormula(WORDING.shortSession[language], { sessionNumber })}`
 }

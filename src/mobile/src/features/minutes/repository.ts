@@ -1,3 +1,4 @@
+import { getSessionName } from '@tadween/domain/document/meetingText.ts'
 import { getMinutesId } from '@tadween/domain/ids.ts'
 import { getOtherLanguage, type Language } from '@tadween/domain/language.ts'
 import { createEmptyMinutes } from '@tadween/domain/minutes/createEmptyMinutes.ts'
@@ -65,6 +66,16 @@ export async function setMinutesLanguage(
   await syncTasks(scope, recordingId)
 }
 
+/** The body and session number replace a suggested title, never a typed one. Resolves the title. */
+export async function applySessionName(scope: Scope, recordingId: string): Promise<string> {
+  const recording = await findRecord(scope, 'recording', recordingId)
+  if (!recording) return ''
+  const minutes = recording.isTitleEdited ? null : await findCurrentMinutes(scope, recordingId)
+  const title = (minutes && getSessionName(minutes)) || recording.title
+  if (title !== recording.title) await saveRecord(scope, 'recording', { ...recording, title })
+  return title
+}
+
 /**
  * Saves `after` over the stored `before`, and marks what changed in the other language's version.
  * `isTranslation` says that the change only brings this version level with the other.
@@ -80,6 +91,8 @@ export async function saveMinutesChange(
   const other = isTranslation ? null : await findOtherVersion(scope, after)
   const markedOther = other && markOutOfDate(other, before, after)
   if (markedOther && markedOther !== other) await saveRecord(scope, 'minutes', markedOther)
+  if (getSessionName(after) !== getSessionName(before))
+    await applySessionName(scope, after.recordingId)
   if (after.actions === before.actions) return
   const previousIds = new Set(before.actions.map((action) => action.id))
   await syncTasks(

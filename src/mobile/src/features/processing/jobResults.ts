@@ -3,7 +3,11 @@ import { createEmptyMinutes } from '@tadween/domain/minutes/createEmptyMinutes.t
 import type { Scope } from '#src/db/database.ts'
 import { findRecord, saveRecord, updateRecord } from '#src/db/records.ts'
 import { storeGeneratedEvents } from '#src/features/calendar/repository.ts'
-import { storeGeneratedMinutes, storeTranslatedMinutes } from '#src/features/minutes/repository.ts'
+import {
+  applySessionName,
+  storeGeneratedMinutes,
+  storeTranslatedMinutes,
+} from '#src/features/minutes/repository.ts'
 import type { OutboxRow } from './jobOutbox.ts'
 
 /** A result is stamped with the time of its request, so that it loses to a later edit on another phone. */
@@ -71,12 +75,13 @@ async function storeAnalysis(scope: Scope, row: OutboxRow, result: JobResult): P
     ...result.minutes,
     identity: { ...result.minutes.identity, ...identity },
   })
+  const meetingTitle = await applySessionName(scope, recordingId)
   await storeGeneratedEvents(
     resultScope,
     recordingId,
     result.events.map((event) =>
       event.kind === 'meeting'
-        ? { ...event, title: title || event.title, start: createdAt, end }
+        ? { ...event, title: meetingTitle || event.title, start: createdAt, end }
         : event
     )
   )
