@@ -93,7 +93,7 @@ async function runRemainingSteps(attempt: TaskAttempt) {
   return { ...buildAnalysisResult(outputs), durationSec, transcript: { segments } }
 }
 
-export async function analyseMeeting(attempt: TaskAttempt): Promise<JobUpdate> {
+export async function runAnalysisTask(attempt: TaskAttempt): Promise<JobUpdate> {
   const { minutes } = attempt.job.request
   const result = await (minutes ? runTranslation(attempt, minutes) : runRemainingSteps(attempt))
   return (transaction) => completeJob(attempt.context, transaction, attempt.job, result)

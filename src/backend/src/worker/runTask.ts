@@ -6,7 +6,7 @@ import { failJob, lockJob } from '#src/features/jobs/lifecycle.ts'
 import { jobs } from '#src/features/jobs/tables.ts'
 import { PipelineError } from '#src/pipeline/PipelineError.ts'
 import type { LeasedTask, QueueName } from '#src/queue/TaskQueue.ts'
-import { analyseMeeting } from './analysisTask.ts'
+import { runAnalysisTask } from './analysisTask.ts'
 import type { JobUpdate, TaskAttempt, TaskHandler, WorkerContext } from './context.ts'
 import { labelSpeakers, planTranscription, transcribeChunk } from './transcriptionTasks.ts'
 
@@ -16,7 +16,7 @@ const TASK_HANDLERS: Record<QueueName, TaskHandler> = {
   plan: planTranscription,
   transcribe: transcribeChunk,
   label_speakers: labelSpeakers,
-  analyse: analyseMeeting,
+  analyse: runAnalysisTask,
 }
 
 /** The worker is stopping, the job has ended or the lease is lost. It is not a failed attempt. */
@@ -70,8 +70,8 @@ async function runAttempt(
   try {
     const { payload, queueName } = task
     const attempt = { context, job, payload, signal, restartStallTimeout, saveCheckpoint }
-    const abortion = once(signal, 'abort').then(() => Promise.reject(signal.reason))
-    return await Promise.race([TASK_HANDLERS[queueName](attempt), abortion])
+    const abortRejection = once(signal, 'abort').then(() => Promise.reject(signal.reason))
+    return await Promise.race([TASK_HANDLERS[queueName](attempt), abortRejection])
   } catch (error) {
     throw signal.aborted ? signal.reason : error
   } finally {

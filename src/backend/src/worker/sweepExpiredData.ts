@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { and, isNotNull, lt } from 'drizzle-orm'
 import type { SharedContext } from '#src/dependencies.ts'
 import { deleteExpiredCredentials } from '#src/features/auth/sessions.ts'
@@ -8,11 +9,10 @@ import { deleteExpiredCounters } from '#src/features/rateLimits/service.ts'
 
 export const SWEEP_INTERVAL_MS = 10 * 60_000
 
-const DAY_MS = 24 * 60 * 60_000
 /** Shortened so that content is gone within 7 days wherever the sweeps fall. */
-const CONTENT_RETENTION_MS = 7 * DAY_MS - 2 * SWEEP_INTERVAL_MS
+const CONTENT_RETENTION_MS = 7 * millisecondsInDay - 2 * SWEEP_INTERVAL_MS
 /** An ended job has no content. Its row tells a phone that was long offline what happened. */
-const JOB_RETENTION_MS = 365 * DAY_MS
+const JOB_RETENTION_MS = 365 * millisecondsInDay
 
 export async function sweepExpiredData(context: SharedContext): Promise<void> {
   const { database } = context

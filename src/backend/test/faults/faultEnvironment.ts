@@ -1,7 +1,6 @@
-import { once } from 'node:events'
-import type { AddressInfo } from 'node:net'
 import { SMTPServer } from 'smtp-server'
 import type { WorkerOptions } from '#src/worker/context.ts'
+import { listenOnFreePort } from '../listenOnFreePort.ts'
 import { createCluster } from './cluster.ts'
 import type { ProcessOptions } from './serverProcess.ts'
 import { startDatabaseProxy, startTcpProxy } from './tcpProxy.ts'
@@ -19,8 +18,8 @@ export async function startFaultEnvironment() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
   })
-  await once(smtpServer.on('error', () => {}).listen(0, '127.0.0.1'), 'listening')
-  const { port: smtpPort } = smtpServer.server.address() as AddressInfo
+  smtpServer.on('error', () => {})
+  const smtpPort = await listenOnFreePort(smtpServer.server)
   const smtpProxy = await startTcpProxy(() => ({ host: '127.0.0.1', port: smtpPort }))
 
   function startProcess(role: ProcessOptions['role'], overrides?: Partial<ProcessOptions>) {

@@ -11,7 +11,7 @@ export const MODEL_CALLS = [
 ] as const
 
 /** Every process runs under this cap, so a handler that buffers its input ends the process. */
-export const MAX_HEAP_MB = 192
+const MAX_HEAP_MB = 192
 
 export type FaultPoint = (typeof MODEL_CALLS)[number] | AnalysisStep
 

@@ -1,8 +1,6 @@
-import { once } from 'node:events'
-import { connect, createServer, type AddressInfo, type NetConnectOpts, type Socket } from 'node:net'
+import { connect, createServer, type NetConnectOpts, type Socket } from 'node:net'
 import pg from 'pg'
-
-export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>
+import { listenOnFreePort } from '../listenOnFreePort.ts'
 
 /** A loopback proxy that can cut its connections or lose the target's replies. */
 export async function startTcpProxy(getTarget: () => NetConnectOpts) {
@@ -25,7 +23,7 @@ export async function startTcpProxy(getTarget: () => NetConnectOpts) {
       .on('error', () => {})
       .on('close', () => clientSocket.destroySoon())
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const port = await listenOnFreePort(server)
 
   function setOffline(value: boolean): void {
     isOffline = value
@@ -33,7 +31,7 @@ export async function startTcpProxy(getTarget: () => NetConnectOpts) {
   }
 
   return {
-    port: (server.address() as AddressInfo).port,
+    port,
     setOffline,
     dropRepliesWhen(predicate: () => boolean) {
       shouldDropReply = predicate
