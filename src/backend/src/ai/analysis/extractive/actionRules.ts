@@ -121,11 +121,11 @@ function readUnownedTask({
     )
       return undefined
   }
-  const isWordedHere =
+  const containsTaskText =
     unowned ??
     countWordsOutside(utterance, cues.RECORD_TASK_CUES, cues.OBLIGATION_CUES) >=
       (obligation ? 1 : 2)
-  const source = isWordedHere ? utterance : preceding[0]
+  const source = containsTaskText ? utterance : preceding[0]
   if (!source) return undefined
   const startIndex = unowned?.endIndex
   const endsAtRecord =

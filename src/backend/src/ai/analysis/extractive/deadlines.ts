@@ -19,7 +19,7 @@ export interface Deadline {
   cutIndex?: number
 }
 
-function weighDate({ isBareWeekday, isSpecific }: SpokenDate, isToday: boolean): number {
+function scoreDate({ isBareWeekday, isSpecific }: SpokenDate, isToday: boolean): number {
   if (isToday) return 0
   return isSpecific && !isBareWeekday ? 1.5 : 0.5
 }
@@ -43,7 +43,7 @@ function readDeadline(utterance: Utterance, meetingDate: string): Deadline | und
         spokenDate: text.slice(date.start, date.end),
         isResolved: resolvedDate !== undefined,
         isToday: resolvedDate === meetingDate,
-        weight: isLimit ? 2 : weighDate(date, resolvedDate === meetingDate),
+        weight: isLimit ? 2 : scoreDate(date, resolvedDate === meetingDate),
         cutIndex:
           resolvedDate && isLast
             ? findTrailingIndex(slicePhrase(utterance, 0, startIndex), DEADLINE_LEAD_CUES)

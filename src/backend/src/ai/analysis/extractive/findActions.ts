@@ -8,7 +8,7 @@ import {
   REFUSAL_CUES,
 } from './cues/actions.ts'
 import { CONCLUSION_CUES } from './cues/decisions.ts'
-import { HOUSEKEEPING_CUES, RECAP_CUES } from './cues/discourse.ts'
+import { HOUSEKEEPING_CUES, MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
@@ -19,8 +19,6 @@ import type { TaskStatement } from './taskStatement.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 const EXCHANGE_LENGTH = 5
-/** How many earlier tasks a recap may repeat. */
-const RECAP_LENGTH = 20
 /** Verbs whose object takes «ب», as in «يكلف فهد بإعداد الجدول». */
 const PREPOSITIONAL_VERB = /كلف|كليف|تكفل|[يت]قوم|لتزم|عهد|فوض/
 
@@ -129,7 +127,8 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     const isRecap = [utterance, ...preceding].some((recent) => matchesAny(recent, RECAP_CUES))
     const isRepeated = ({ text }: ActionCandidate) =>
       countSharedStems(collectStems(text), utterance.stems) > 0
-    if (isRecap && actions.slice(-RECAP_LENGTH).some(isRepeated)) return void claimed.add(utterance)
+    if (isRecap && actions.slice(-MAX_RECAP_ITEM_COUNT).some(isRepeated))
+      return void claimed.add(utterance)
     const isDated = due?.isResolved && !due.isToday
     if (!isDated && (matchesAny(task.source, HOUSEKEEPING_CUES) || utterance.isRollCall)) return
 

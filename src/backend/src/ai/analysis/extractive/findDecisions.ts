@@ -1,8 +1,8 @@
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { DecisionCandidate } from '../candidates.ts'
 import { OUTCOME_CUES, REVERSAL_CUES, SECOND_THOUGHT_CUES } from './cues/decisions.ts'
-import { RECAP_CUES } from './cues/discourse.ts'
-import { MIN_DECISION_WEIGHT, weighDecision } from './weighDecision.ts'
+import { MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
+import { MIN_DECISION_WEIGHT, scoreDecision } from './scoreDecision.ts'
 import {
   countSubjectWords,
   hasFormula,
@@ -19,8 +19,6 @@ import { listSegmentIndexes, type Utterance } from './utterances.ts'
 /** How many utterances before a decision its vote and a reversal may be. */
 const VOTE_DISTANCE = 5
 const REVERSAL_DISTANCE = 3
-/** How many earlier decisions a recap may repeat. */
-const RECAP_LENGTH = 20
 
 function splitTopics(utterances: readonly Utterance[], openers: ReadonlySet<Utterance>) {
   const topics: Utterance[][] = [[]]
@@ -57,7 +55,7 @@ function isSameExchange(earlier: Deliberation, later: Deliberation): boolean {
 function selectDecisions(deliberations: readonly Deliberation[]): Deliberation[] {
   const selected: (Deliberation & { weight: number })[] = []
   for (const deliberation of deliberations) {
-    const weight = weighDecision(deliberation)
+    const weight = scoreDecision(deliberation)
     if (weight < MIN_DECISION_WEIGHT) continue
     const previous = selected.at(-1)
     if (previous && isSameExchange(previous, deliberation)) {
@@ -108,7 +106,7 @@ export function findDecisions(
     const isRecap =
       listRecent(deliberation).some((recent) => matchesAny(recent, RECAP_CUES)) &&
       decisions
-        .slice(-RECAP_LENGTH)
+        .slice(-MAX_RECAP_ITEM_COUNT)
         .some(({ text }) => countSharedStems(collectStems(text), deliberation.statement.stems) >= 2)
     if (isRecap) continue
     // The vote and the reversal of one decision say nothing of the next.

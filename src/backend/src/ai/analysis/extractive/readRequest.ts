@@ -37,7 +37,7 @@ function isOtherSpeechAct({ utterance, following: [next] }: Exchange): boolean {
   )
 }
 
-function handsOnLastTask(exchange: Exchange): boolean {
+function isTaskHandover(exchange: Exchange): boolean {
   const { utterance, sinceLastTask } = exchange
   if (!sinceLastTask) return false
   return (
@@ -86,7 +86,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   )
   const deadline = findDeadline(source, meetingDate)
   const isDated = hasDeadline(source, meetingDate)
-  const isHandedOn = names.length > 0 && handsOnLastTask(exchange)
+  const isHandover = names.length > 0 && isTaskHandover(exchange)
   const weight =
     (acceptance?.weight ?? 0) +
     sumWeights(
@@ -95,12 +95,12 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
       [mentionsWork(source), 1],
       [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
-      [isHandedOn, 2]
+      [isHandover, 2]
     )
   // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
   const isAboutWork =
     isDated ||
-    isHandedOn ||
+    isHandover ||
     mentionsWork(source) ||
     (acceptance?.weight === 2 &&
       (isRequested || countContentWords(source) >= 2) &&

@@ -13,7 +13,7 @@ const CLITICS = ['', 'و', 'ل', 'ب']
 const MAX_NAME_WORD_COUNT = 5
 const CONTEXT_WORD_COUNT = 4
 
-function learnName(name: string, { givenKeys, familyKeys }: KnownNames): void {
+function registerName(name: string, { givenKeys, familyKeys }: KnownNames): void {
   const [givenKey, ...otherKeys] = listNameKeys(name)
   if (givenKey) givenKeys.add(givenKey)
   for (const key of otherKeys) familyKeys.add(key)
@@ -71,7 +71,7 @@ function tagSentence(sentence: Sentence, knownNames: KnownNames): NameToken[] {
     const [name = '', suffix] = text
       .slice(nameStart, findLastToken(token, index, clitic).end)
       .split(/['’](?=s$|ll$)/)
-    learnName(name, knownNames)
+    registerName(name, knownNames)
 
     let first = token
     while (!clitic && isTitle(tagged.at(-1)?.value ?? '')) first = tagged.pop() ?? first
@@ -93,6 +93,6 @@ export function tagNames(
   suppliedNames: Iterable<string>
 ): Sentence[] {
   const knownNames: KnownNames = { givenKeys: new Set(), familyKeys: new Set() }
-  for (const name of suppliedNames) learnName(name, knownNames)
+  for (const name of suppliedNames) registerName(name, knownNames)
   return sentences.map((sentence) => ({ ...sentence, tokens: tagSentence(sentence, knownNames) }))
 }

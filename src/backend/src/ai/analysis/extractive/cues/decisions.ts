@@ -14,11 +14,11 @@ const RULES =
   '(decide|agree|resolve|approve|adopt|endorse|ratify|ratifie|accept|reject|decline|defer|recommend|authorise|authorize|appoint|award|confirm)[s]'
 const ADVERB = '[all|now|also|hereby|therefore|formally|unanimously|just|both]'
 const EVERYONE = '(الكل|كلنا|الجميع|كلهم|كله|كلكم|كلشي|كلياتنا)'
-const GOOD = `${defineChoice(`
+const POSITIVE_ADJECTIVE = `${defineChoice(`
   تمام, حلو, ممتاز, عظيم, زين, وجيه, سديد, معقول, مناسب, سليم, كويس, منيح, مزيان, باهي, سمح, طيب, جيد, صح, مظبوط, منطقي, عدل, عال
 `)}[ة]`
-const THUS = '(كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا)'
-const THIS = '(هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي)'
+const MANNER_ADVERB = '(كذا|كده|كدا|هيك|جذي|هيج|هكا|هكذا)'
+const DEMONSTRATIVE = '(هذا|هاد|هادا|ده|دا|هيدا|هذي|هاي)'
 
 const OBJECTION_CALL = defineChoice(`
   (حد|حدا|أحد|في|فيه|أكو|زول|فما|كاين|هل (من|هناك)) [عنده|عندو|أي|شي] (معترض|اعتراض|مانع), (حد|حدا|أحد|زول) عنده (كلام|رأي)
@@ -41,8 +41,8 @@ export const RULING_CUES = compileCues(`
 
 /** Cues that follow or stand for the thing decided, or that have other senses in long speech. */
 export const CLOSURE_CUES = compileCues(`
-  ${THIS} [هو] (المعتمد|قرار[نا|ي] [${BODY}]$|القرار النهائي|[ال]نهائي|آخر كلام|رأي ${BODY}), (قرار|كلام) نهائي, (صار|صدر|اتخذ|اتاخد) [ال]قرار$, ^... (معتمد|معتمدة)$, ^معتمد, موافق عليه[ا], ^(أقر|اعتمد|أجيز) [المقترح|الاقتراح]$, (اعتمد|أقر|أجيز|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
-  اعتمدو(ا|ه|ها), ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|<ب*>|مع) {${THUS}}, (ي|ت)عتمد {على|عليه|عليها|ذلك|هذا}
+  ${DEMONSTRATIVE} [هو] (المعتمد|قرار[نا|ي] [${BODY}]$|القرار النهائي|[ال]نهائي|آخر كلام|رأي ${BODY}), (قرار|كلام) نهائي, (صار|صدر|اتخذ|اتاخد) [ال]قرار$, ^... (معتمد|معتمدة)$, ^معتمد, موافق عليه[ا], ^(أقر|اعتمد|أجيز) [المقترح|الاقتراح]$, (اعتمد|أقر|أجيز|قبل|رفض|مقبول|مرفوض|موافقة)[ت|ة] ... (بالإجماع|بالأغلبية)
+  اعتمدو(ا|ه|ها), ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], ${WE}مشي[و|وا] (على|<ب*>|مع) {${MANNER_ADVERB}}, (ي|ت)عتمد {على|عليه|عليها|ذلك|هذا}
   (is|are|that's|it's|stand[s]) ${ADVERB} (approved|adopted|carried|ratified|agreed|decided|settled|rejected|refused|granted|deferred|endorsed|defeated|elected), that's (final|a decision|the decision|our decision)
   (motion|resolution|amendment|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, consider (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried)$, ^(carried|approved|resolved|decided|settled), so (ordered|resolved), decision (made|taken)
   (we're|we are) (going (with|ahead|for)|approving|rejecting|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|proceed with|move (forward|ahead) with|stick with|settle on|approve|adopt) {that|it}
@@ -51,7 +51,7 @@ export const CLOSURE_CUES = compileCues(`
 /** Formulas with which a meeting adopts what was just said. */
 export const ADOPTION_CUES = compileCues(`
   ${NO_OBJECTION}, ${OBJECTION_CALL} ${NONE}, توكل(نا|ي|وا) على الله, على (بركة|خيرة) الله, هو كذلك, ليكن [ذلك|كذلك]$, مشي الحال, (محل|موضع) (اتفاق|إجماع)
-  ${EVERYONE} (موافق|مت[ا]فق|متفاهم|مع|ويا|راضي|يؤيد|أوكي)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(مشي|سوي|عمل|دير)[و|وا|ها|ه] [على] ${THUS}, ${WE}مشي[و|وا] (عليه|فيه|بيه)[ا]
+  ${EVERYONE} (موافق|مت[ا]فق|متفاهم|مع|ويا|راضي|يؤيد|أوكي)*, ${WE}(أخذ|اخد) (ب[ا]قتراح*|برأي*|بكلام*|فيه|بيه|به), ${WE}(مشي|سوي|عمل|دير)[و|وا|ها|ه] [على] ${MANNER_ADVERB}, ${WE}مشي[و|وا] (عليه|فيه|بيه)[ا]
   so be it, nod(s|ding), (let's|we'll|we will) (do|go with|run with|proceed with) (that|it|this), that's (the plan|what we'll do), (that|which) settles (it|that), (lock|locking) (it|that) in
   (everyone|everybody|all)['s] [is|are] (happy|on board|in favour|in favor|agree[s|d]|fine|aligned), ^{what|how|as|so|that's|yeah|yes|well|i|and|but|if|there|here|no|maybe} * [*] it is [then]$
 `)
@@ -65,13 +65,13 @@ export const DECISION_WORD_CUES = compileCues(`
 
 /** A speaker's own agreement. */
 export const ASSENT_CUES = compileCues(`
-  (موافق|مت[ا]فق|متفاهم)[ة|ين|ون], (أ|ن)(وافق|ؤيد)ك*, (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام*) ${GOOD}, خوش *, ماشي الحال, داكور[دو], نعم الرأي, عين العقل
+  (موافق|مت[ا]فق|متفاهم)[ة|ين|ون], (أ|ن)(وافق|ؤيد)ك*, (أنا|إحنا) (معك|معاك|وياك)*, (فكرة|اقتراح|رأي|كلام*) ${POSITIVE_ADJECTIVE}, خوش *, ماشي الحال, داكور[دو], نعم الرأي, عين العقل
   ^[yes|yeah|okay|fine|good|right] agreed, (good|great) (idea|call|plan|shout), (that|it) works, works for (me|us|everyone), (sounds|makes) (good|sense|sensible|right), fine by (me|us), (fine|good|happy|okay|ok) with (that|it), (i|we) agree$, (i|we) concur, (sold|deal) {with|is|in|to|for|the|out}
 `)
 
 /** Approval that counts only in a short reply. */
 export const PRAISE_CUES = compileCues(`
-  {صح|طيب} ${GOOD}, ماشي, أحسن, تم, أوكي, خلاص, خلص, صافي, واخا, صار
+  {صح|طيب} ${POSITIVE_ADJECTIVE}, ماشي, أحسن, تم, أوكي, خلاص, خلص, صافي, واخا, صار
   perfect, brilliant, excellent, lovely, great, love (it|that), hear hear, fine, sensible, absolutely, definitely, done
 `)
 /** The matter stays open, or is for someone else to decide. */
@@ -111,7 +111,7 @@ const NOT_WE_VERB = `{${defineChoice(`
   من(ه|ها|هم|كم|ذ|يح*|طق*|اسب*|اقش*|افس*|اقص*|تصف|تدب*|ظر*|تج*|صة|هج*), هن(ا*|ي), سن(ة|ين|تين|وات), بن(ت*|د|ك|ات), كن(ا|ت), حنا
 `)}}`
 const WE_VERB = `${NOT_WE_VERB} [س|ب|ه|ح|م|غ|غا]ن___*`
-const CHANGE =
+const CHANGE_VERB =
   '(take|make|give|keep|leave|drop|cancel|close|buy|hire|extend|refuse|postpone|raise|cut|cap|move|switch|stop|offer|hold|grant)'
 const NOT_VERB = '{يعني|يمكن|يعطيك*|يوم*|تمام|ترى|تفضل*|تقريبا|تسلم*|ت(لات|سع|مان|اني|الت)*|ت__ي_*}'
 
@@ -122,7 +122,7 @@ export const JOINT_ACTION_CUES = compileCues(`
 `)
 /** The sentence opens with such a verb, or with an order to the whole meeting. */
 export const DIRECTIVE_CUES = compileCues(`
-  ^[راح|رح|غادي|باش|سوف] ${WE_VERB}, ^ل(ي|ت)كن, ^(خل|شيل|وقف|الغ|أجل|كنسل)وا, ^__*و(ه|ها), ^لا بد, ^(ي|ت)(منع|ؤجل|لغى|ستبعد|منح|خصص|حال|غلق|رفع|مدد), ^(we'll|we will|we're going to), ^we ${CHANGE}, ^${CHANGE} (the|it|them|all)
+  ^[راح|رح|غادي|باش|سوف] ${WE_VERB}, ^ل(ي|ت)كن, ^(خل|شيل|وقف|الغ|أجل|كنسل)وا, ^__*و(ه|ها), ^لا بد, ^(ي|ت)(منع|ؤجل|لغى|ستبعد|منح|خصص|حال|غلق|رفع|مدد), ^(we'll|we will|we're going to), ^we ${CHANGE_VERB}, ^${CHANGE_VERB} (the|it|them|all)
 `)
 /** An impersonal ruling, as in «يُغلق المختبر». */
 export const IMPERSONAL_CUES = compileCues(`^${NOT_VERB} [س](ي|ت)___* {@}`)

@@ -103,6 +103,8 @@ export const GOVERNING_CUES = compileCues(
   '(على|مع|عند|بدل|ل|ب|هو|هي|*ك|شكرا|تسلم*|to|at|for|with|on|in|that|is|as)$'
 )
 
+/** How many earlier decisions or tasks a recap may repeat. */
+export const MAX_RECAP_ITEM_COUNT = 20
 export const RECAP_CUES = compileCues(
   '(أ|ن|ب|من)لخص*, نلم, للتلخيص, للتأكيد, نراجع اللي, recap*, to (sum up|summarise|summarize), just to confirm'
 )

@@ -1,7 +1,7 @@
 import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
 
 const ITEM = '(بند|نقطة|موضوع|محور|فقرة|ملف|مسألة|جند|topic|item|point)'
-const THING = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة|أمر)`
+const GENERIC_NOUN = `(${ITEM}|شي|شيء|إشي|حاجة|شغلة|أمر)`
 const ORDINAL =
   '(أول|أولى|لولى|لول|أولاني|ثاني|ثالث|رابع|خامس|سادس|سابع|ثامن|تاسع|عاشر|أخير|آخر|تالي|موالي|جاي)[ة]'
 const NUMBER =
@@ -22,7 +22,7 @@ const WE_START = `${WE}(بدأ|بدي|بتدي|بلش|ستهل|ختم)[و|وا] 
 
 /** Cues that announce a topic by themselves. The topic follows the cue. */
 export const TOPIC_CUES = compileCues(`
-  (ال|بال|لل|فال|عال)${THING} (ال${ORDINAL}|(اللي |ال)(بعد|عقب|ورا)(ه|و|ها)|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${THING} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
+  (ال|بال|لل|فال|عال)${GENERIC_NOUN} (ال${ORDINAL}|(اللي |ال)(بعد|عقب|ورا)(ه|و|ها)|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${GENERIC_NOUN} ${ARABIC_LINK}, بند [رقم] ${NUMBER}
   ${WE_MOVE} {لو|لما|لأن*|لا|لك*} (إلى|على|في|حق|ل|<ل*|عال*>), ${WE_START} {بسم|باسم|ب[ي]ه[ا]|بس|بعد*|بدري|بكير|بكر*} (في|<ب*>)
   ^(أولا|ثانيا|ثالثا|رابعا|خامسا|أخيرا), ^اللي (بعد|عقب)(ه|و|ها)
   ^${REMAINS} ([${WITH_US}] ${ITEM}|${WITH_US} <ال*>), ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), (خلونا|خلينا) ... (نتكلم|نحكي) (عن|في|<بال*>), ^(فيما|في ما) يستجد [من أعمال], [ل|س|ب|ه|ح|م]نناقش
@@ -32,7 +32,7 @@ export const TOPIC_CUES = compileCues(`
 /** Cues that announce a topic only at a break in the meeting. The topic follows the cue. */
 export const TRANSITION_CUES = compileCues(`
   ^[*] [*] ${NOW}, ^${REMAINS} [${WITH_US}], (خلونا|خلينا) في, نستمع [أولا|الآن] إلى, (فين|وين|أين) وصلنا [في], يبق إلا, ^أما, ^(عندنا|أمامنا) ... ${ITEM}, ^بعد (ذلك|داك|ده|كده|هيك) [${WITH_US}], ^(بعدين|بعدها|وراها|عقبها|في الآخر|ختاما) [${WITH_US}]
-  ^[*] [*] [*] [*] [ل|ب](موضوع|مسألة|سالفة|حكاية|قصة|ملف|بند) {ثاني|آخر}, ${THING} (ثاني|ثانية|آخر|أخرى|أخير|أخيرة), ^[ال]${ORDINAL}, ^[ب|م]ن(شوف|بص|سير|مشي|رجع|حكي|تكلم|اخذ)[و] ${ADVERB} [على|في|لي|عن]
+  ^[*] [*] [*] [*] [ل|ب](موضوع|مسألة|سالفة|حكاية|قصة|ملف|بند) {ثاني|آخر}, ${GENERIC_NOUN} (ثاني|ثانية|آخر|أخرى|أخير|أخيرة), ^[ال]${ORDINAL}, ^[ب|م]ن(شوف|بص|سير|مشي|رجع|حكي|تكلم|اخذ)[و] ${ADVERB} [على|في|لي|عن]
   (عطينا|عطنا|احكيلنا|احكي لنا|حدثنا|حدثينا|قول[ي] لنا|قولنا|قوليلنا|خبرنا|خبرينا|طمنا|طمنينا|(أ|ن)سمع [أول]) [عن|على]
   ^[*] [*] [*] [*] [*] now [then|for|to|we have], ^(first|second|third|next|last) {year|time|week|month|quarter|term|*day} [off] [is|was|we'll take], (switching|shifting|changing) (gears|tack), (that|which) [just] leaves, top of the agenda [is], (other|remaining|more|last) (matter|item|thing) [is], (question|matter|subject) of
   (let's|let us) (do|take [up]|get (into|to)|go to|jump to|dive into|look at), where are we (on|with), (tell|take|walk|talk|update) us (about|through|on)
@@ -56,13 +56,13 @@ export const NEXT_MEETING_CUES = compileCues(`
   ^{الأسبوع} ال* ${NEXT} <[يوم] ال(أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)>, date of the next, we're (back|next together), أشوفكم, [ب|م]نرجع (نقعد|نجلس), back here, ^same time, same time (next|on|in), (تعقد|يعقد) (الجلسة|الاجتماع), get [back] together, (connect|speak|talk|convene|gather|sync|catch up) again, next [*] (meeting|session|call|review|sync|check in|catch up|briefing), meet (again|next|on), reconvene, regroup, follow up (meeting|call), see you [all] (on|next)
 `)
 
-const PLACE = defineChoice(`
+const LOCATION = defineChoice(`
   [ال|ب|بال|ف|فال](قاعة|غرفة|مقر|مكتب|مبنى|مسرح|ديوان)
 `)
-const ENGLISH_PLACE =
+const ENGLISH_LOCATION =
   '[the] [*] [*] (room|boardroom|hall|chamber|chambers|office|offices|library|headquarters)'
 export const VENUE_CUES = compileCues(
-  `${PLACE} [رقم] [#|ال*] [ال*], (in|at) ${ENGLISH_PLACE} [#|_ {_*}]`
+  `${LOCATION} [رقم] [#|ال*] [ال*], (in|at) ${ENGLISH_LOCATION} [#|_ {_*}]`
 )
 export const CONVENING_CUES = compileCues(`
   [ال]منعقد[ة], [ن|ي|ت]عقد, [ي|ت]نعقد, نجتمع, مجتمع(ين|ون), اجتماعنا, جلستنا, (نرحب|أرحب|أهلا|مرحبا) (بكم|بيكم|فيكم)

@@ -26,7 +26,7 @@ function isProposal(statement: Utterance): boolean {
   return matchesAny(statement, cues.MOTION_CUES, cues.PROPOSAL_CUES, cues.OBJECTION_CALL_CUES)
 }
 
-function weighWording({ statement, preceding: [previous] }: Deliberation): number {
+function scoreWording({ statement, preceding: [previous] }: Deliberation): number {
   const isAnnounced =
     previous &&
     countSubjectWords(previous) < 2 &&
@@ -54,7 +54,7 @@ function weighWording({ statement, preceding: [previous] }: Deliberation): numbe
   )
 }
 
-function weighReception(deliberation: Deliberation): number {
+function scoreReception(deliberation: Deliberation): number {
   const { statement, preceding, responses, adoption, remainingCount, precedesTask } = deliberation
   const hasOtherReply =
     !adoption &&
@@ -74,7 +74,7 @@ function weighReception(deliberation: Deliberation): number {
   )
 }
 
-function weighDoubts(deliberation: Deliberation): number {
+function scoreCounterEvidence(deliberation: Deliberation): number {
   const { statement, complement, following, adoption, precedesTask } = deliberation
   const isImplicit = !adoption && !hasFormula(statement)
   const isChallenged = following
@@ -125,10 +125,10 @@ function isVoid({ statement, adoption, responses }: Deliberation): boolean {
 }
 
 /** Adds up how the statement is worded and how the meeting received it. */
-export function weighDecision(deliberation: Deliberation): number {
+export function scoreDecision(deliberation: Deliberation): number {
   const { statement } = deliberation
-  const wordingWeight = weighWording(deliberation)
-  const receptionWeight = weighReception(deliberation)
+  const wordingWeight = scoreWording(deliberation)
+  const receptionWeight = scoreReception(deliberation)
   const isSupported =
     hasFormula(statement) ||
     Math.min(wordingWeight, receptionWeight) > 0 ||
@@ -136,5 +136,5 @@ export function weighDecision(deliberation: Deliberation): number {
   if (!isSupported || isVoid(deliberation)) return 0
   const leadInWeight =
     statement.bodyIndex > 0 && !/^(يعني|والله|بصراحه|بس|تري) /.test(statement.folded) ? 1 : 0
-  return wordingWeight + leadInWeight + receptionWeight - weighDoubts(deliberation)
+  return wordingWeight + leadInWeight + receptionWeight - scoreCounterEvidence(deliberation)
 }
