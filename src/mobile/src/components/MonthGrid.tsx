@@ -22,7 +22,7 @@ const WEEK_LENGTH = 7
 const WEEK_COUNT = 6
 const MAX_FONT_SCALE = 1.3
 /** Arabic does not abbreviate weekdays; its short form only drops the article. */
-export const WEEKDAY_PATTERNS = { ar: 'EEEEEE', en: 'EEE' }
+const WEEKDAY_PATTERNS = { ar: 'EEEEEE', en: 'EEE' }
 
 function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`

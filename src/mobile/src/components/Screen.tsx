@@ -79,7 +79,7 @@ export function Screen({
   )
 }
 
-export function ScreenFooter({ children }: { children: ReactNode }) {
+function ScreenFooter({ children }: { children: ReactNode }) {
   return <View style={useStyles().footer}>{children}</View>
 }
 

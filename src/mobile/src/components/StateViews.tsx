@@ -37,7 +37,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   )
 }
 
-export function LoadingState() {
+function LoadingState() {
   const { t } = useTranslation()
   return (
     <View style={useStyles().container}>

@@ -13,7 +13,7 @@ import { Row } from './Stack.tsx'
 type InputProps = TextInputProps & { ref?: Ref<TextInput> }
 
 /** An unframed input whose direction follows what is typed. */
-export function AppTextInput({ style, ...inputProps }: InputProps) {
+function AppTextInput({ style, ...inputProps }: InputProps) {
   const colors = useColors()
   const styles = useStyles()
   const layoutDirection = useDirection()
