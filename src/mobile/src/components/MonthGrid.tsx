@@ -18,7 +18,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '#src/theme/tokens.ts'
 import { AppText } from './AppText.tsx'
 
 const WEEK_LENGTH = 7
-/** Always six, so that the buttons around the grid stay in place from month to month. */
+/** A picker always draws six, so that the buttons around it stay in place from month to month. */
 const WEEK_COUNT = 6
 const MAX_FONT_SCALE = 1.3
 /** Arabic does not abbreviate weekdays; its short form only drops the article. */
@@ -139,14 +139,13 @@ function DayGrid({ firstDate, weekCount, isShown, ...props }: DayGridProps) {
           </AppText>
         ))}
       </View>
-      {weeks.map((dates, index) => (
-        <View
-          key={index}
-          style={[styles.week, renderMarker && dates.some(isShown) && styles.ruledWeek]}
-        >
-          {dates.map(renderDay)}
-        </View>
-      ))}
+      {weeks
+        .filter((dates) => !renderMarker || dates.some(isShown))
+        .map((dates, index) => (
+          <View key={index} style={[styles.week, renderMarker && styles.ruledWeek]}>
+            {dates.map(renderDay)}
+          </View>
+        ))}
     </View>
   )
 }
