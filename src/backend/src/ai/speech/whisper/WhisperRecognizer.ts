@@ -141,7 +141,7 @@ export async function loadWhisperRecognizer(
       enableMemPattern: false,
       // A decoder step is hundreds of small operations, so threads spin briefly between them.
       // Unbounded spinning is slower when other processes need the cores.
-      extra: { session: { intra_op: { spin_duration_us: '150' }, set_denormal_as_zero: '1' } },
+      extra: { session: { intra_op: { spin_duration_us: '100' }, set_denormal_as_zero: '1' } },
     })
   const batch = new DecoderBatch(
     await createSession('decoder.onnx'),
