@@ -42,7 +42,7 @@ export function packWindows(spans: SourceRange[], maxWindowMs: number): SourceRa
   // packings[n] is the cheapest packing of the first n spans, with the start of its last window.
   const packings = [{ cost: 0, startIndex: 0 }]
   for (let endIndex = 1; endIndex <= spans.length; endIndex++) {
-    let best = { cost: Infinity, startIndex: endIndex - 1 }
+    let bestPacking = { cost: Infinity, startIndex: endIndex - 1 }
     let windowMs = 0
     for (let startIndex = endIndex - 1; startIndex >= 0; startIndex--) {
       windowMs += getDurationMs(paddedSpans[startIndex]!)
@@ -51,9 +51,9 @@ export function packWindows(spans: SourceRange[], maxWindowMs: number): SourceRa
         packings[startIndex]!.cost +
         getWindowCost(windowMs / maxWindowMs) +
         getCutCost(getPauseBeforeMs(startIndex))
-      if (cost < best.cost) best = { cost, startIndex }
+      if (cost < bestPacking.cost) bestPacking = { cost, startIndex }
     }
-    packings.push(best)
+    packings.push(bestPacking)
   }
 
   const windows: SourceRange[][] = []

@@ -31,14 +31,14 @@ test('a looping window is decoded again or marked unclear, and spoken repetition
   const texts = ['نبدأ الاجتماع', LOOP, 'نعم، نعم، نعم', 'البند الأول هو الخطة', `ثم ${LOOP}`]
   expect(
     await recognizeSentences(
-      [3, 20, 3],
+      [3, 10, 3],
       texts.map((text) => createRecognition(text))
     )
   ).toEqual([
     [{ startMs: 0, endMs: 800, text: 'نبدأ الاجتماع' }],
     [
       { startMs: 0, endMs: 1600, text: 'البند الأول هو الخطة' },
-      { startMs: 10_000, endMs: 20_000, text: 'ثم', isUnclear: true },
+      { startMs: 5000, endMs: 10_000, text: 'ثم', isUnclear: true },
     ],
     [{ startMs: 0, endMs: 1200, text: 'نعم، نعم، نعم' }],
   ])
@@ -50,10 +50,10 @@ test.each([
   ['nearly empty', createRecognition('one')],
 ])('a %s window is replaced by its halves', async (_name, recognition) => {
   const halves = [createRecognition('The first half.'), createRecognition('The second half.')]
-  expect(await recognizeSentences([20], [recognition, ...halves])).toMatchObject([
+  expect(await recognizeSentences([10], [recognition, ...halves])).toMatchObject([
     [
       { startMs: 0, text: 'The first half.' },
-      { startMs: 10_000, text: 'The second half.' },
+      { startMs: 5000, text: 'The second half.' },
     ],
   ])
 })
@@ -68,6 +68,14 @@ test.each([
   )
   const [sentences] = await recognizeSentences([7], [recognition, createRecognition(gapText)])
   expect(sentences.map(({ text }) => text)).toEqual(expected)
+})
+
+test('speech that is skipped a second time is marked unclear', async () => {
+  const recognitions = ['دعا الرئيس إلى تقديم الشكوى.', 'ختام الموجز إلى اللقاء.'].map((text) =>
+    createRecognition(text)
+  )
+  const [sentences] = await recognizeSentences([15], recognitions)
+  expect(sentences.at(-1)).toEqual({ startMs: 3600, endMs: 15_000, text: '', isUnclear: true })
 })
 
 test('a window without speech gives nothing and is not decoded again', async () => {

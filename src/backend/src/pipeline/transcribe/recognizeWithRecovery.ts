@@ -18,6 +18,7 @@ const MIN_GAP_MS = 4500
 const MIN_GAP_WORD_COUNT = 4
 
 function findGaps(fragments: Segment[], windowEndMs: number): SourceRange[] {
+  if (fragments.length === 0) return []
   return [0, ...fragments.map(({ endMs }) => endMs)]
     .map((startMs, index) => ({
       startMs,
@@ -26,12 +27,17 @@ function findGaps(fragments: Segment[], windowEndMs: number): SourceRange[] {
     .filter((gap) => getDurationMs(gap) >= MIN_GAP_MS)
 }
 
+function markGapsUnclear(fragments: Segment[], durationMs: number): Segment[] {
+  const gaps = findGaps(fragments, durationMs)
+  return [...fragments, ...gaps.map((gap) => ({ ...gap, text: '', isUnclear: true }))]
+}
+
 function planRetries(samples: Float32Array, fragments: Segment[]) {
   const range = getFullRange(samples)
   if (fragments[0]?.isUnclear && range.endMs >= MIN_SPLIT_MS) {
     return { keptFragments: [], ranges: splitAtPause(samples, range) }
   }
-  const ranges = fragments.length > 0 ? findGaps(fragments, range.endMs) : []
+  const ranges = findGaps(fragments, range.endMs)
   return { keptFragments: fragments, ranges }
 }
 
@@ -59,7 +65,9 @@ export async function recognizeWithRecovery(
   )
   return plans.map(({ keptFragments, ranges }) => {
     const newFragments = ranges.flatMap((range) => {
-      const fragments = retryResults.shift()!.map((fragment) => shiftRange(fragment, range.startMs))
+      const fragments = markGapsUnclear(retryResults.shift()!, getDurationMs(range)).map(
+        (fragment) => shiftRange(fragment, range.startMs)
+      )
       const wordCount = fragments.flatMap(({ text }) => tokenizeText(text)).length
       const isShortGap = keptFragments.length > 0 && getDurationMs(range) < MIN_SPLIT_MS
       return isShortGap && wordCount < MIN_GAP_WORD_COUNT ? [] : fragments

@@ -6,6 +6,8 @@ import type { Prediction } from './prediction.ts'
 import { END_TOKEN, LANGUAGE_TOKENS, type WhisperTokenizer } from './WhisperTokenizer.ts'
 
 const MIN_LOOP_TOKEN_COUNT = 32
+/** A word stretched over skipped speech would hide the gap from recovery. */
+const MAX_WORD_MS = 1200
 const MIN_MEAN_LOG_PROBABILITY = -0.9
 /** The model's no-speech probability is unreliable alone, so it only rejects very little text. */
 const MIN_DISTINCT_TOKEN_COUNT = 14
@@ -83,7 +85,8 @@ export class Hypothesis {
       // Punctuation aligns with the pause after the word.
       const spokenCount = Math.max(1, wordTokens.length - (/\p{P}$/u.test(text) ? 1 : 0))
       const { endMs } = tokenRanges[startIndex + spokenCount - 1]!
-      return { startMs: tokenRanges[startIndex]!.startMs, endMs, text }
+      const { startMs } = tokenRanges[startIndex]!
+      return { startMs, endMs: Math.min(endMs, startMs + MAX_WORD_MS), text }
     })
   }
 }

@@ -17,7 +17,7 @@ export interface LanguageRun extends SourceRange {
  * Decoding as Arabic keeps English phrases, while decoding as English drops or translates Arabic.
  * Evidence of Arabic therefore counts more.
  */
-function weighEvidence(arabicLogOdds: number): number {
+function scoreEvidence(arabicLogOdds: number): number {
   const evidence = arabicLogOdds + 1
   return evidence > 0 ? 2 * evidence : evidence
 }
@@ -30,10 +30,10 @@ function selectLanguages(arabicLogOdds: number[]): Language[] {
     const extendBestPath = (language: Language, gain: number) => {
       const other = paths[getOtherLanguage(language)]
       const switched = { ...other, score: other.score - SWITCH_COST }
-      const best = switched.score > paths[language].score ? switched : paths[language]
-      return { score: best.score + gain, languages: [...best.languages, language] }
+      const bestPath = switched.score > paths[language].score ? switched : paths[language]
+      return { score: bestPath.score + gain, languages: [...bestPath.languages, language] }
     }
-    paths = { ar: extendBestPath('ar', weighEvidence(logOdds)), en: extendBestPath('en', 0) }
+    paths = { ar: extendBestPath('ar', scoreEvidence(logOdds)), en: extendBestPath('en', 0) }
   }
   return (paths.ar.score > paths.en.score ? paths.ar : paths.en).languages
 }
