@@ -139,9 +139,16 @@ export async function loadWhisperRecognizer(
       intraOpNumThreads: threadCount,
       graphOptimizationLevel: 'basic',
       enableMemPattern: false,
-      // A decoder step is hundreds of small operations, so threads spin briefly between them.
-      // Unbounded spinning is slower when other processes need the cores.
-      extra: { session: { intra_op: { spin_duration_us: '100' }, set_denormal_as_zero: '1' } },
+      extra: {
+        session: {
+          // A decoder step is hundreds of small operations, so threads spin briefly between them.
+          // Unbounded spinning is slower when other processes need the cores.
+          intra_op: { spin_duration_us: '100' },
+          // Smaller work blocks let the other threads cover for one that wakes late.
+          dynamic_block_base: '4',
+          set_denormal_as_zero: '1',
+        },
+      },
     })
   const batch = new DecoderBatch(
     await createSession('decoder.onnx'),
