@@ -63,3 +63,8 @@ test.each([
   expect(chunks.map((chunk) => chunk.windows.length)).toEqual(expectedSizes)
   expect(chunks.flatMap((chunk) => chunk.windows)).toEqual(windows)
 })
+
+test('does not join speech across a silence of more than a minute', () => {
+  const spans = [0, 30_000, 100_000].map((startMs) => ({ startMs, endMs: startMs + 4000 }))
+  expect(packWindows(spans, 29_000).map((window) => window.length)).toEqual([2, 1])
+})

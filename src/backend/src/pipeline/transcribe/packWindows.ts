@@ -4,6 +4,8 @@ import type { TranscriptionChunk } from '../Transcriber.ts'
 
 /** Detectors clip soft onsets and endings, and a recogniser needs pauses to end its sentences. */
 const PADDING_MS = 300
+/** Speech further apart shares no context, and a model skips a sentence that seems to repeat. */
+const MAX_JOINED_PAUSE_MS = 60_000
 const WINDOWS_PER_CHUNK = 10
 
 /** Convex, so that windows come out of similar length, at about 80% of the limit. */
@@ -52,6 +54,7 @@ export function packWindows(spans: SourceRange[], maxWindowMs: number): SourceRa
         getWindowCost(windowMs / maxWindowMs) +
         getCutCost(getPauseBeforeMs(startIndex))
       if (cost < bestPacking.cost) bestPacking = { cost, startIndex }
+      if (getPauseBeforeMs(startIndex) > MAX_JOINED_PAUSE_MS) break
     }
     packings.push(bestPacking)
   }
