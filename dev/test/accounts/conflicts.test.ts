@@ -1,6 +1,10 @@
+import { getMinutesId, getTaskId } from '@tadween/domain/ids.ts'
+import { createHeardItem } from '@tadween/domain/test/minutes.ts'
+import { listRecords } from '@tadween/mobile/db/records.ts'
 import { reinstateVersion } from '@tadween/mobile/features/backup/conflicts.ts'
 import { deleteRecordingWithAudio } from '@tadween/mobile/features/recordings/audioStorage.ts'
 import { expect, test } from 'vitest'
+import { runJob } from './jobResults.ts'
 import {
   addMeeting,
   editRecord,
@@ -100,6 +104,32 @@ test.each([
     }
   }
 )
+
+test("a job's late result loses to edits made on another phone after its request", async () => {
+  const { phone, laterPhone, recordingId } = await shareMeeting()
+  const createContent = (text) => ({
+    actions: [createHeardItem('plan', 1, { text, priority: 'low' })],
+    followUps: [{ title: text, date: '2027-02-01', segmentIndex: 2 }],
+  })
+  await runJob(phone, recordingId, createContent('First result'))
+  await syncPhones(phone, laterPhone)
+  const [event] = await phone.database.read((scope) => listRecords(scope, 'event'))
+  const edits = [
+    ['summary', recordingId, { insights: ['Typed'] }],
+    ['minutes', getMinutesId(recordingId, 'en'), { actions: createContent('Typed').actions }],
+    ['task', getTaskId(recordingId, 'plan'), { title: 'Typed' }],
+    ['event', event.id, { title: 'Typed' }],
+  ]
+
+  const delayMs = 2 * laterPhone.conditions.clockSkewMs
+  await runJob(phone, recordingId, createContent('Late result'), delayMs)
+  for (const [kind, id, changes] of edits) await editRecord(laterPhone, kind, id, changes)
+  await syncPhones(laterPhone, phone, laterPhone)
+  for (const device of [phone, laterPhone]) {
+    for (const [kind, id, changes] of edits)
+      expect.soft(await readRecord(device, kind, id), kind).toMatchObject(changes)
+  }
+})
 
 test('deleting a recording whose transcript has a later edit leaves nothing pending', async () => {
   const { phone, laterPhone, recordingId } = await shareMeeting()
