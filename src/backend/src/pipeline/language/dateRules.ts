@@ -97,6 +97,7 @@ function resolveWeekday(match: DateMatch) {
 
 function resolveDuration(match: DateMatch) {
   const [count = 1] = listNumbers(match, 'NUMBER', 'DAYS', 'WEEKS', 'MONTHS')
+  if (count === 0) return undefined
   if (hasSymbol(match, 'MONTHS')) return match.today.add({ months: count })
   return match.today.add({ days: hasSymbol(match, 'WEEKS') ? count * 7 : count })
 }
@@ -117,10 +118,34 @@ function resolveOffset(match: DateMatch) {
   return match.today.add({ days: listNumbers(match, 'OFFSET')[0] ?? 0 })
 }
 
+/** The number is a day of the month when that day has the weekday, and otherwise an hour. */
+function resolveNumberedWeekday(match: DateMatch) {
+  const date = resolveBareDay(match)
+  const isDay = date && getDayOfWeek(date, 'en-US') === listNumbers(match, 'WEEKDAY')[0]
+  return isDay || (listNumbers(match, 'NUMBER')[0] ?? 0) > 12 ? date : resolveWeekday(match)
+}
+
+/** "Two weeks on Monday", "Friday week", "a week tomorrow". */
+function resolveWeeksFromDay(match: DateMatch) {
+  const [weeks = 1] = listNumbers(match, 'NUMBER', 'WEEKS')
+  return (hasSymbol(match, 'WEEKDAY') ? resolveWeekday(match) : resolveOffset(match))?.add({
+    weeks,
+  })
+}
+
+const ANY_DATE = '(WEEKDAY|OFFSET|TODAY|MONTH|HIJRI|WEEKS|DAYS|ORDINAL|EVERY)'
 const DURATION = `(NUMBER |a )?${LINK}?(DAYS |WEEKS |MONTHS )`
 
 /** In order of precedence: an earlier rule claims its words. */
 export const DATE_RULES: readonly DateRule[] = [
+  // Habits, ranges and days counted from another day contain a date that is not the one meant.
+  { pattern: `(EVERY |following )WEEKDAY ` },
+  { pattern: `WEEKS ORDINAL ${LINK}+(MONTHS (NEXT |NUMBER |MONTH |HIJRI )?|MONTH |HIJRI )` },
+  { pattern: `${LINK}?ORDINAL WEEKDAY ${LINKS}(NEXT )?(MONTH |MONTHS )` },
+  {
+    pattern: `WITHIN ${DURATION}((or |او |ولا )(NUMBER |DAYS |WEEKS |MONTHS |so )|ونصف? |MIDDLE |and a half |NUMBER $)`,
+  },
+  { pattern: `(قبل |WITHIN )(DAYS )?WEEKDAY (NEXT )?(NUMBER )?(DAYS |WEEKS )(?!NUMBER |NEXT )` },
   { pattern: `${WEEKDAY}(\\d+/\\d+(/\\d+)?|\\d+-\\d+-\\d+) `, resolve: resolveDigits },
   {
     pattern: `${WEEKDAY}${DAY}${LINK}*(MONTHS )?(MONTH |HIJRI )((YEARS )?YEAR )?`,
@@ -141,10 +166,11 @@ export const DATE_RULES: readonly DateRule[] = [
     resolve: resolvePeriodEnd,
   },
   {
-    pattern: `(WEEKDAY |WEEKS )(after |before |اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |${LINK}|that )?(?!lunch |noon |NUMBER |we |close )`,
+    pattern: `(WEEKDAY ${LINKS}WEEKS |WEEKDAY |WEEKS )(after |before |WITHIN (?=NEXT )|اللي (WITHIN |بعد\\S* |قبل\\S* ))(NEXT |${LINK}|that )?(?!lunch |noon |NUMBER |we |close )`,
   },
-  { pattern: `${WEEKDAY}NUMBER THIS_MONTH `, resolve: resolveBareDay },
+  { pattern: `${WEEKDAY}${DAY}THIS_MONTH `, resolve: resolveBareDay },
   { pattern: `WEEKDAY NUMBER (?=الساعه |at )`, resolve: resolveBareDay },
+  { pattern: `(?<!NEXT )WEEKDAY NUMBER $`, resolve: resolveNumberedWeekday },
   { pattern: `WITHIN (NUMBER |a )?WEEKS (DAYS )?WEEKDAY `, resolve: resolveDuration },
   { pattern: `WITHIN NUMBER HOURS `, resolve: resolveHours },
   { pattern: `(MONTHS END |MONTH_END )`, resolve: resolvePeriodEnd },
@@ -156,14 +182,14 @@ export const DATE_RULES: readonly DateRule[] = [
   },
   // «أسبوعين وتكون جاهزة» answers "how long do you need?".
   { pattern: `^${DURATION}وب?[يتان](كون|خلص|جهز|سلم)\\S* `, resolve: resolveDuration },
-  { pattern: `(NUMBER |a )WEEKS TODAY `, resolve: resolveDuration },
   {
-    pattern: `a WEEKS (on |from )WEEKDAY `,
-    resolve: (match) => resolveWeekday(match)?.add({ weeks: 1 }),
+    pattern: `((NUMBER |a |^)WEEKS ((on |from )WEEKDAY |(from )?OFFSET |TODAY )|(?<=by |for )WEEKDAY WEEKS $)`,
+    resolve: resolveWeeksFromDay,
   },
   {
     pattern: `(WITHIN ${DURATION}|(NUMBER |a )(DAYS |WEEKS ))(OF |from |after |before |on |قبل )(?!most |latest )\\S+ `,
   },
+  { pattern: `WITHIN THE (WEEKS |MONTHS )` },
   {
     pattern: `WITHIN (${LINK}NEXT (?=NUMBER ))?${DURATION}(?!NEXT |MONTH |HIJRI |WEEKDAY )`,
     resolve: resolveDuration,
@@ -174,7 +200,7 @@ export const DATE_RULES: readonly DateRule[] = [
   },
   { pattern: `WEEKDAY (${LINK}${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
   {
-    pattern: `(?<=^|(by|on|before|until|till|for|due|than|deadline|say|that|that's) )${LINK}ORDINAL (?!(?!at |please |then |and |so )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
+    pattern: `((?<=^|(by|on|before|until|till|for|due|than|deadline|say|that|that's|is|it) )${LINK}|(?<=(by|before|till) ))ORDINAL (?!(?!(at|please|then|and|so|if|latest|itself|okay|ok|yeah|but|sir|madam|thanks|i|i'll|we|we'll|you|to|for|with|without|works|suits|would|should) )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
     resolve: resolveBareDay,
   },
   { pattern: `(?<!NUMBER )(DAYS |ب?تاريخ )NUMBER (MONTHS (NEXT )?)?`, resolve: resolveBareDay },
@@ -184,6 +210,7 @@ export const DATE_RULES: readonly DateRule[] = [
   { pattern: `(?<!TODAY )(NEXT )?WEEKDAY (NEXT )?`, resolve: resolveWeekday },
   { pattern: `TODAY (on )?WEEKDAY `, resolve: resolveWeekday },
   { pattern: `TODAY (?!OFFSET |ORDINAL )`, resolve: resolveOffset },
+  { pattern: `SAME_DAY (?<!${ANY_DATE}.*)(?!.*${ANY_DATE})`, resolve: resolveOffset },
   { pattern: `(END ${LINKS})?(NEXT (WEEKS |MONTHS )|(WEEKS |MONTHS )NEXT )` },
   { pattern: `(END ${LINKS}|${LINK})WEEKS ` },
 ]

@@ -23,33 +23,44 @@ const HIJRI_MONTHS = [
   'جماد[ى] [ال]أول[ى]', 'جماد[ى] [ال](آخر|ثاني)[ة]', 'رجب, rajab', 'شعبان, shaban',
   'رمضان, ramadan', 'شوال, shawwal', '[ذو|ذي] القعدة', '[ذو|ذي] الحجة',
 ]
+const ARTICLE = '(ال|لل|بال|هال|عال)'
+/** «الثلاث» and «الأربع» are also numerals, so they are weekdays only beside other words of time. */
+const defineNumeralWeekday = (word: string) =>
+  `[ل](يوم|نهار) ال${word}, (قبل|لحد|لغاية|آخرك) ال${word}$, لل${word}$, ${ARTICLE}${word} <ال(جاي|ياي|صبح|عصر|ظهر)|اللي جاي|بالكثير|بالليل|[ب|ه|ح](ي|ت)(كون|بقى) (عند|جاهز)*>`
 /** «أحد» is Sunday only with the article: «أحد الأعضاء» is "one of the members". */
 const WEEKDAYS = [
-  'sunday, (ال|لل)أحد, [ل](يوم|نهار) (الحد|لحد), الحد {الأدنى|الأقصى|الأعلى|من|المسموح|المالي|الائتماني}',
-  'monday, (ال|لل)[ا]ثنين, (يوم|نهار) [ا|ل]ثنين {وعشرين|من}',
-  'tuesday, (ال|لل)ثلاثاء, [ل](يوم|نهار) الثلاث, الثلوث',
-  'wednesday, (ال|لل)أربعاء, [ل](يوم|نهار) (الأربع|الأربعة|لاربع), لاربعاء, الربوع',
-  'thursday, (ال|لل|ل)خميس',
-  'friday, (ال|لل)جمعة',
-  'saturday, (ال|لل)سبت',
+  `sunday, ${ARTICLE}أحد, [ل](يوم|نهار) (الحد|لحد), (ال|لل)حد {الأدنى|الأقصى|الأعلى|من|المسموح|المالي|الائتماني|اليومي|الشهري|السنوي|النظامي|القانوني|ده}`,
+  'monday, (ال|لل|هال|عال)[ا]ثنين, (يوم|نهار) [ا|ل]ثنين {وعشرين|من}',
+  `tuesday, ${ARTICLE}(ثلاثاء|ثلوث), ${defineNumeralWeekday('ثلاث[ة]')}`,
+  `wednesday, ${ARTICLE}(أربعاء|ربوع), [ل](يوم|نهار) لاربع, لاربعاء, ${defineNumeralWeekday('أربع[ة]')}`,
+  `thursday, (${ARTICLE}|ل)خميس, خميس <الأسبوع>`,
+  'friday, (ال|لل|عال)جمعة',
+  `saturday, ${ARTICLE}سبت`,
 ]
+/** Dialects join the numbers 3 to 10 to «أيام», as in «خمستيام». */
+const DAY_COUNT_STEMS = ['ثل[ا][ث]', '[أ]ربع', 'خمس', 'س[ت]', 'سبع', 'ثم[ا]ن', 'تسع', 'عشر']
+
+const TOMORROW = '(الغد|غدا|غدوة|غدوا|بكرة|بكرا|باكر|باجر)'
 
 /** The first entry that matches at a position wins. */
 const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
-  [
-    'OFFSET',
-    '[the] day after tomorrow, [ل](بعد|عقب|ورا|غير) (غد|الغد|غدا|غدوة|بكرة|بكرا|باكر|باجر), عكب باجر',
-    2,
-  ],
-  ['OFFSET', 'tomorrow, [ل](غدا|غدوة|بكرة|بكرا|باكر|باجر), الغد, يوم غد', 1],
+  ['BOTH', '(أنتو|أنتم|أنتوا|أنتما|إحنا|نحن|هما|بين) ال[ا]ثنين'],
+  ['EVERY', 'every, each, كل [يوم|نهار]'],
+  ['OFFSET', `بعد بعد ${TOMORROW}`, 3],
+  ['OFFSET', `[the] day after tomorrow, [ل](بعد|عقب|عكب|ورا|غير) (غد|${TOMORROW})`, 2],
+  ['OFFSET', `tomorrow, [ل]${TOMORROW}, (يوم|صباح|مساء|ظهر) غد`, 1],
   [
     'FROM_NOW',
     'from (today|now), من (اليوم|الآن|الحين|النهاردة|دلوقتي|هلأ|هلق|هسة|هسا|دابا|توا|تاريخه)',
   ],
   [
     'TODAY',
-    'today, tonight, this (afternoon|evening), end of [the] day, (نهاية|آخر) الدوام, اليوم, الليلة, النهاردة, النهاردا',
+    'today, tonight, this (afternoon|arvo|evening), end of [the] day, (نهاية|آخر) (الدوام|النهار), اليوم, [ه]الليلة, النهاردة, النهاردا, (هذا|هاد|هذه) (المساء|العشية), هالمسا',
     0,
+  ],
+  [
+    'SAME_DAY',
+    'eod, cob, close of (play|business), (by|before) (noon|midday|lunch|lunchtime), within (the|an) hour, قبل (الظهر|العصر|المغرب|العشاء), (خلال|غضون) (ساعة|ساعتين)',
   ],
   ...WEEKDAYS.map((cueList, index): [string, string, number] => ['WEEKDAY', cueList, index]),
   ...MONTHS.map((cueList, index): [string, string, number] => ['MONTH', cueList, index + 1]),
@@ -58,23 +69,31 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ['MONTH_END', "month's (out|end), month is out"],
   ['HOURS', 'hours, ساعة'],
   ['MIDDLE', '[ل|ب](منتصف|نص|نصف)', 15],
+  ...DAY_COUNT_STEMS.map((stem, index): [string, string, number] => [
+    'DAYS',
+    `${stem}ت[أ]يام`,
+    index + 3,
+  ]),
   ['DAYS', '[ب]يومين, يومان, نهارين', 2],
   ['WEEKS', '[ب][أ]سبوعين, أسبوعان, جمعتين, سيمانتين, fortnight', 2],
   ['MONTHS', '[ب]شهرين, شهران', 2],
   ['DAYS', 'day[s], [ل|ب]يوم, يوما, [ت]أيام, تيام, نهار'],
-  ['WEEKS', "week[s|'s], [ال|بال|هال|لل|ب]أسبوع, أسابيع, جمعة, سمانة, [ال]سيمان(ة|ات)"],
-  ['THIS_MONTH', '(بال|فال)شهر {ال(قادم|مقبل|جاي|ياي|ماضي)}'],
-  ['MONTHS', 'month[s], [ال|بال|هال|لل|ب|فال]شهر, أشهر, [ت]شهور'],
+  // With the article, the word names a calendar period and has no length.
+  ['WEEKS', `${ARTICLE}أسبوع`, 0],
+  ['WEEKS', "week[s|'s], [ب]أسبوع, أسابيع, جمعة, سمانة, [ال]سيمان(ة|ات)"],
+  ['THIS_MONTH', '(بال|فال)شهر {ال(قادم|مقبل|جاي|ياي|ماضي)}, [من] الجاري'],
+  ['MONTHS', `${ARTICLE}شهر`, 0],
+  ['MONTHS', 'month[s], [ب]شهر, أشهر, [ت]شهور'],
   ['YEARS', 'year, [ال|هال]سنة, [ال|ل]عام'],
   ['NEXT', 'next, coming {*day}, ال(قادم|مقبل|جاي|ياي|ماجي)[ة], (اللي|الي) (جاي|ياي)[ة]'],
   ['END', 'end, last day, [ل|ب]آخر [يوم], [ل|ب]نهاية, متم, انقضاء'],
-  ['PAST', 'last, ago, ال(ماضي|فائت|سابق|منصرم)[ة], (اللي|الي) (فات|راح|طاف|داز)[ت]'],
+  ['PAST', 'last, ago, since, منذ, ال(ماضي|فائت|سابق|منصرم)[ة], (اللي|الي) (فات|راح|طاف|داز)[ت]'],
   [
     'WITHIN',
-    'within, in, خلال, غضون, [ب]ظرف, بعد, عقب, ورا, كمان, مهلة, لا (ي|ت)تجاوز, أقصاها, (مع|معا|عند|قدام|أمام)(ك|كي|كم|ه|ها), (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
+    'within, in, خلال, غضون, [ب]ظرف, في (بحر|أجل|حدود|مدة|ظرف), في <يومين|أسبوعين|شهرين>, (ب|ف)(أجل|حدود|مدة), بعد, عقب, ورا, كمان, مهلة, لا (ي|ت)تجاوز, أقصاها, (مع|معا|عند|قدام|أمام)(ك|كي|كم|ه|ها), (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
   ],
   ['OF', 'of, من'],
-  ['THE', 'the, this, في, ديال, د, هذا, هذه, هاد, ده, دي, الجاري, الحالي, الموافق, ال'],
+  ['THE', 'the, this, في, ديال, د, هذا, هذه, هاد, ده, دي, الحالي, الموافق, ال'],
 ]
 
 const SYMBOL_CUES = DATE_WORDS.map(([symbol, cueList, number]) => ({

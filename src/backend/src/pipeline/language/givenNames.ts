@@ -14,11 +14,21 @@ const GIVEN_NAMES = createWordSet(`
   نرمين شيرين نادية سميرة نجوى حنان إيمان إيناس هالة هبة نهى مروة ماجدة منيرة لطيفة موزة شيخة العنود
   الجوهرة مشاعل أروى خلود بشرى رغد روان رزان ديما تالا هديل أسيل زهراء رقية حليمة نعيمة كوثر سهام ابتسام
   معن أمجد أكرم أنور بشير جلال خليل زكي ساجد سرمد شادي صفوت ضياء طه عزام عمران غازي غانم فارس فواز
-  لقمان محسن مصعب مطلق ممدوح منذر مهاب ناجي نجيب نديم وسيم وديع وضاح يسري بسيم بكري حامد زاهر سهيل
+  لقمان محسن مصعب مطلق ممدوح منذر مهاب ناجي نديم وسيم وديع وضاح يسري بسيم بكري حامد زاهر سهيل
   نوف ميثا ميثاء هيلة بدرية جواهر غدير لولوة عهود أفنان أماني إسراء بسمة تهاني جمانة داليا رشيدة رولا زينة
   سلمى سمية سها سهى سوسن شذى صابرين عفاف فدوى فريدة كريمة لارا لمياء مايا ميرا ميساء ميسون نبيلة ندى نهاد هاجر هيام وداد يارا
   جود هلال هتان سهاد ريتا مينا ماري كارلا نادين ميرنا بيتر فراس قتيبة كنان مرزوق مسعود مهيار نوري همام يامن
   إنعام أميرة بثينة بتول جيهان حفصة خولة رباب رهف سندس شروق عفراء لجين مرام منار نغم نهلة
+  آدم أدهم إسحاق أوس باقر تميم ثائر جبران حسني حمادة خلدون دريد درويش رشاد رشدي
+  رؤوف زهران زايد سطام سعدون شعلان شفيق شهاب صبحي صفوان ضاري ظافر عاصم عايض عقيل عمير عياد غيث فالح
+  فريال فضيل مجتبى مزمل معاوية مفلح ناهض نصري نعمان نوح نوفل وهيب جواد أنطوان جوزيف نقولا بطرس جرجس مرقس
+  كيرلس مايكل ماجدولين بلقاسم بوعلام لخضر لحسن لسعد الأسعد المهدي المختار البشير الصديق التجاني
+  مهدية آسيا أريج أشواق أميمة بسنت بشاير بلقيس تسنيم ثريا جنان جوري حورية دارين راما راوية رانية رغدة
+  رفيف رندة رنيم رهام ريهام رويدا رضوى ريناد ساجدة سجى سلسبيل سماهر سميحة سهير سهيلة سوزان سيرين شادية
+  شمسة صفية عايدة عبلة عواطف غزلان غيداء فاتن فادية فتحية فتيحة فوزية فيروز كاميليا ليان ليندا
+  مادلين مارلين ماريا ماريان مديحة مروى مزنة ميادة ميرفت ناريمان ناهد نجود نزهة نسيمة نشوى نضيرة نهال
+  نورهان نيفين هنادي هنادا هويدا وجدان وضحى وئام يسرا ليال لميس رلى عنود نانسي كريستين جويل جومانا هدير أبرار
+  تمارا ريان شفيقة صونيا مليكة نائلة
 
   aaron adam ahmed aisha alan alex alice alison amanda amir amit amy ana andrea andrew andy angela anil anita ann
   anna anne anthony arjun ashley barbara ben beth brenda brian carl carla carlos carol caroline catherine charles
@@ -46,6 +56,31 @@ const GIVEN_NAMES = createWordSet(`
   geoff gordon harish holly hugh jackie jo joan joel jon jordan joyce judith karthik kiran larry leah lynn malcolm manish
   marie marta meg mia molly nikhil nisha pradeep prakash preeti rita ron rosa ross russell sheila shreya sneha stacy tanya
   terry tess toby val vanessa varun venkat vijay vivek walter wayne zach
+  abigail adele adeola aidan aileen ailsa aimee alana albert alberto alejandro alexander alexandra alexis
+  alfred ali alicia allison alyssa amara amelie anders andre andreas andres anika anja anneke annette anton
+  aoife archana arnold aruna astrid ayesha babatunde bala barb beatrice belinda benjamin bernadette bethan
+  beverly bilal blake bonnie brandon brendan brent brett brittany bronwyn brooke bryan caitlin calvin camila
+  camille candice cara carly carolyn cecilia celia chad chidi chinedu chioma christina christopher ciara
+  ciaran clara cody colleen colm connie conor corey cormac courtney curtis cynthia daisy damian damien
+  danielle danny darnell darryl deb declan deepika denis derrick devon dianne dmitri dolores donald dorothy
+  douglas dwayne eamon eddie edith eduardo elias elise ella ellie elsa emeka emmanuel eoin erik ewan fatma
+  felicity femi fergus fernando francesca francis francisco fraser freya funke gabriel gabriela gayatri geeta
+  geraldine gerry giulia glenn gopal graeme grainne gregory gwyneth hamish hana hanna hans harpreet heidi
+  helena henrik hiroshi hugo iain ifeoma ines ingrid isabella isla isobel jacqueline janelle janice janine
+  jasper jeanette jeffrey jenna jesse joanne joao jodie johan johnny josie joshua juanita jules julian juliet
+  kaitlyn kara kasia katherine kathryn katrin katrina kayla keira kemi kenji kenneth kerry kieran kimberly
+  kirsten kofi kristen kristin kurt kwame lachlan lars latoya laurie lawrence leanne leonard lesley leslie
+  lindiwe lindsay lindsey lloyd logan lorna lucas lucia lukas lynda lynne madeleine madison mairead
+  mandy manuel marc marcia margot mariam mariana marianne marilyn mario marisol marjorie marlene martha
+  martina mateo matteo meena meghan mei melanie melinda meredith mick miriam mitch mohamed monique morag
+  morgan muhammad natalia natasha ngozi niall niamh nicholas nikki noel nuala oksana olga ollie olu orla oscar
+  pablo paddy pamela paolo pedro peggy penelope philippa phoebe phyllis pierre piotr pippa poppy pranav prasad
+  praveen priyanka rafael rajiv ralph ramon randy rashid rashmi reena renata reuben rhiannon rhona rhonda
+  roberto robyn rodney rohini roisin ronald ronan rosie roy ruairi sabine sabrina saeed salma sanjeev saoirse
+  seamus sebastian selina sergio shane shauna shelley sherry shona shruti siddharth silvia sinead siobhan
+  sipho sonya stacey stan stanley stefan steph stewart suzanne sven sylvia tamara tammy terrence thabo thandi
+  theresa timothy tomas tomasz toni tracey tricia trish tunde tyrone ursula usha vera vicky vincent vivian
+  wanda warren wesley yasmin yolanda yuki zainab zanele
 `)
 
 export function isGivenName(word: string): boolean {

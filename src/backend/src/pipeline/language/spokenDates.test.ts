@@ -45,6 +45,20 @@ describe('resolveSpokenDate', () => {
     ['November 16th, 2027', '2027-11-16'],
     ['in a fortnight', '2026-11-16'],
     ['by the end of February', '2027-02-28'],
+    ['خلال خمستيام', '2026-11-07'],
+    ['الأربع الجاي', '2026-11-04'],
+    ['هالخميس', '2026-11-05'],
+    ['الخميس ١٢', '2026-11-12'],
+    ['الخميس عشرة', '2026-11-05'],
+    ['الخامس عشر من الجاري', '2026-11-15'],
+    ['في أجل خمسة عشر يومًا', '2026-11-17'],
+    ['بعد بعد بكرة', '2026-11-05'],
+    ['by close of play', '2026-11-02'],
+    ['by close of play on Friday', '2026-11-06'],
+    ['by 20th', '2026-11-20'],
+    ['by Friday week', '2026-11-13'],
+    ['a week tomorrow', '2026-11-10'],
+    ['two weeks from Friday', '2026-11-20'],
   ])('reads "%s"', (text, expected) => {
     expect(resolveSpokenDate(text, MONDAY)).toBe(expected)
   })
@@ -65,6 +79,20 @@ describe('resolveSpokenDate', () => {
     'the 31st of November',
     'two weeks after the audit',
     'we may need two',
+    'الفروع الثلاث',
+    'أنتو الاتنين',
+    'خلال هالأسبوع',
+    'خلال أسبوع ونص',
+    'خلال يوم أو يومين',
+    'قبل الخميس بيومين',
+    'الخميس بعد القادم',
+    'الأسبوع الثاني من ديسمبر',
+    'every Friday',
+    'since Tuesday',
+    'within the month',
+    'in a week or two',
+    'the first Monday in December',
+    'Monday the week after next',
   ])('leaves "%s" empty', (text) => {
     expect(resolveSpokenDate(text, MONDAY)).toBeUndefined()
   })

@@ -28,5 +28,6 @@ export const NON_NAME_WORDS = createWordSet(`
 /** Given names that are also ordinary words. They are names only after a title or in a roll call. */
 export const AMBIGUOUS_NAMES = createWordSet(`
   علي منى عمر حسن سالم سليم سعيد صالح عادل كريم جمال كمال صلاح جميل أمين أمينة أمل نور هدى فرح رجاء دعاء آية أسماء مبارك يحيى عامر توفيق طاهر صادق وسام هناء بهاء مالك كامل ربيع آلاء باسم شهد زيد عوض جاد وجدي رحاب رائد رفيق لينا حسناء علياء حصة فاضل رياض عدي سامية مي جهاد حبيب زينة عزة ألفة حميد مختار فريد نادر حكيم مجيد ماهر هادي آمنة رحمة نجاة فهمي إخلاص الطيب الفاتح الهادي المنصف الحبيب الصادق الطاهر المصطفى الحسين الحسن
-  will mark bill grace frank sue pat rose joy dawn ray rob jack nick faith hope jean penny
+  نجيب أسعد طلعت عزت رأفت بهجت عصمت وجيه أزهار تغريد ختام العربي مطر وحيد مؤمن غالب فايز فايزة زهرة إسلام انتصار سماح جميلة رضا عزيز عزيزة رؤى ضحى فرحان شاكر صابر مأمون منتصر مجاهد محجوب تحسين تيسير خيري شكري ستار يمنى يسرى أحلام إلهام خضر مثنى حسان نجاح حياة ولاء ملاك منة
+  will mark bill grace frank sue pat rose joy dawn ray rob jack nick faith hope jean penny amber robin georgia casey finn sandy iris don max jan grant dean drew
 `)
