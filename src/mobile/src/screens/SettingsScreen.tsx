@@ -15,6 +15,7 @@ import { listLeadTimeOptions } from '#src/features/reminders/leadTime.ts'
 import { ReminderPermissionBanner } from '#src/features/reminders/ReminderPermissionBanner.tsx'
 import { SettingRow } from '#src/features/settings/SettingRow.tsx'
 import { useSetting } from '#src/features/settings/useSetting.ts'
+import { listLanguageOptions } from '#src/i18n/languageOptions.ts'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
 
 const { colorScheme, outputMode } = settingsSchema.shape
@@ -51,10 +52,7 @@ export function SettingsScreen() {
           <SettingRow
             name="uiLanguage"
             icon="globe"
-            options={languageSchema.options.map((value) => ({
-              value,
-              label: t(`common.languages.${value}`, { lng: value }),
-            }))}
+            options={listLanguageOptions(languageSchema.options, t, { hasNativeLabels: true })}
           />
           <SettingRow
             name="colorScheme"
@@ -92,10 +90,7 @@ export function SettingsScreen() {
           <SettingRow
             name="preferredOutput"
             icon="languages"
-            options={languageSchema.options.map((value) => ({
-              value,
-              label: t(`common.languages.${value}`),
-            }))}
+            options={listLanguageOptions(languageSchema.options, t)}
           />
         </RowGroup>
         <RowGroup title={t('reminders.title')} footnote={t('settings.reminderNote')}>

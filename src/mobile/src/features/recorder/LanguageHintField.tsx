@@ -2,6 +2,7 @@ import { languageHintSchema, type LanguageHint } from '@tadween/domain/language.
 import { useTranslation } from 'react-i18next'
 import { Field } from '#src/components/Field.tsx'
 import { SegmentedControl } from '#src/components/SegmentedControl.tsx'
+import { listLanguageOptions } from '#src/i18n/languageOptions.ts'
 
 export function LanguageHintField(props: {
   value: LanguageHint
@@ -9,10 +10,7 @@ export function LanguageHintField(props: {
 }) {
   const { t } = useTranslation()
   const label = t('recorder.languageLabel')
-  const options = languageHintSchema.options.map((value) => ({
-    value,
-    label: t(`common.languages.${value}`),
-  }))
+  const options = listLanguageOptions(languageHintSchema.options, t)
   return (
     <Field label={label}>
       <SegmentedControl label={label} options={options} {...props} />

@@ -15,6 +15,7 @@ import { Sheet } from '#src/components/Sheet.tsx'
 import { Column } from '#src/components/Stack.tsx'
 import { QueryView } from '#src/components/StateViews.tsx'
 import { MinutesPreview } from '#src/features/export/MinutesPreview.tsx'
+import { listLanguageOptions } from '#src/i18n/languageOptions.ts'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { SPACING } from '#src/theme/tokens.ts'
 
@@ -117,10 +118,7 @@ export function TemplateSheet({
           label={t('templates.view')}
           value={tab}
           options={[
-            ...languageSchema.options.map((value) => ({
-              value,
-              label: t(`common.languages.${value}`),
-            })),
+            ...listLanguageOptions(languageSchema.options, t),
             { value: 'sections' as const, label: t('templates.sections') },
           ]}
           onChange={setTab}

@@ -9,6 +9,7 @@ import { ChipButton } from '#src/components/Chip.tsx'
 import { OptionSheet } from '#src/components/Select.tsx'
 import { Column, Row } from '#src/components/Stack.tsx'
 import { useJobStatus } from '#src/features/processing/useJobStatus.ts'
+import { listLanguageOptions } from '#src/i18n/languageOptions.ts'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
 import { SPACING } from '#src/theme/tokens.ts'
 import type { MinutesView } from '../useMinutesView.ts'
@@ -64,10 +65,9 @@ export function EditorHeader({ view: { template, minutes, otherVersion } }: { vi
         <OptionSheet
           label={t('minutes.language.title')}
           value={language}
-          options={languageSchema.options.map((value) => ({
-            value,
-            label: t(`common.languages.${value}`),
-            description: value === language ? undefined : otherDescription,
+          options={listLanguageOptions(languageSchema.options, t).map((option) => ({
+            ...option,
+            description: option.value === language ? undefined : otherDescription,
           }))}
           onChange={(value) =>
             value !== language && (otherState || jobKind !== 'translation') && switchLanguage()
