@@ -6,16 +6,12 @@ import {
 } from '@internationalized/date'
 import { languageSchema } from '../language.ts'
 import { normalizeText } from '../text/normalize.ts'
-import { formatCalendarDate, getHijriMonthName } from '../time/format.ts'
+import { formatCalendarDate, getHijriMonthName, padTwoDigits } from '../time/format.ts'
 import { rejectInput, type ParseResult } from './parseResult.ts'
 
 const DATE_PATTERN = /^(\d{1,4})[ ./-]+(\d{1,2}|\D+?)[ ,./-]+(\d{1,4}) ?(?:م|ه|ah)?$/
 const MONTH_NAME_FIRST = /^([a-z]+)\.? (\d{1,2})\b/
 const TIME_PATTERN = /^(\d{1,2})(?:[:.](\d{2}))? ?(?:(ص|صباحا|a\.?m\.?)|(م|مساءا?|ظهرا|p\.?m\.?))?$/
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0')
-}
 
 /** `name` may be abbreviated. Returns 0 when no month or more than one matches. */
 function findMonthNumber(name: string, isHijri: boolean): number {

@@ -16,6 +16,10 @@ const HIJRI_MONTH_NAMES: Record<Language, string[]> = {
     'Rajab', 'Shaban', 'Ramadan', 'Shawwal', 'Dhu al-Qadah', 'Dhu al-Hijjah'],
 }
 
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0')
+}
+
 /** `pattern` is a date-fns format string. */
 export function formatCalendarDate(
   calendarDate: string,

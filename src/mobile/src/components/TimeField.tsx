@@ -1,4 +1,4 @@
-import { formatClockTime } from '@tadween/domain/time/format.ts'
+import { formatClockTime, padTwoDigits } from '@tadween/domain/time/format.ts'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
@@ -10,10 +10,6 @@ const DEFAULT_TIME = '09:00'
 const HOURS_PER_PERIOD = 12
 const MINUTE_STEP = 5
 const COLUMN_COUNT = 6
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0')
-}
 
 function TimePicker({ draft, setDraft }: PickerState) {
   const { t } = useTranslation()

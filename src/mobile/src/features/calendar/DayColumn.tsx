@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { getMinuteOfDay, layOutEvents } from '@tadween/domain/calendar/calendarDays.ts'
+import { padTwoDigits } from '@tadween/domain/time/format.ts'
 import { toInstant } from '@tadween/domain/time/zonedTime.ts'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -42,11 +43,7 @@ export function DayColumn({
   const pressedHourRef = useRef(0)
 
   function createEvent() {
-    const start = toInstant(
-      day.date,
-      `${String(pressedHourRef.current).padStart(2, '0')}:00`,
-      timeZone
-    )
+    const start = toInstant(day.date, `${padTwoDigits(pressedHourRef.current)}:00`, timeZone)
     navigation.navigate('EventEditor', { start: start.toISOString() })
   }
 

@@ -1,4 +1,4 @@
-import { formatClockTime } from '@tadween/domain/time/format.ts'
+import { formatClockTime, padTwoDigits } from '@tadween/domain/time/format.ts'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
@@ -15,7 +15,7 @@ import { useCalendarDays } from './useCalendarDays.ts'
 
 const GUTTER_WIDTH = 44
 const FIRST_VISIBLE_HOUR = 8
-const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`)
+const HOURS = Array.from({ length: 24 }, (_, hour) => `${padTwoDigits(hour)}:00`)
 
 interface TimeGridViewProps {
   selectedDate: string
