@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native'
 import { formatDuration } from '@tadween/domain/time/format.ts'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import { AppText } from '#src/components/AppText.tsx'
 import { Chip } from '#src/components/Chip.tsx'
 import { Icon, type IconName } from '#src/components/Icon.tsx'
 import { Column, Row } from '#src/components/Stack.tsx'
+import { TileRow } from '#src/components/TileRow.tsx'
 import { createSearchMatcher } from '#src/db/searchIndex.ts'
 import { useDisplayStatus, type DisplayStatus } from '#src/features/processing/useJobStatus.ts'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
-import { createStylesHook, useColors } from '#src/theme/theme.ts'
-import { RADII, SPACING, TONES, type Tone } from '#src/theme/tokens.ts'
+import { TONES, type Tone } from '#src/theme/tokens.ts'
 import { formatRecordingStart, getRecordingTitle } from './recordingText.ts'
 import type { LocalRecording } from './repository.ts'
 
@@ -33,8 +33,6 @@ export const RecordingRow = memo(function RecordingRow({
   const { t } = useTranslation()
   const navigation = useNavigation()
   const language = useLanguage()
-  const colors = useColors()
-  const styles = useStyles()
   const status = useDisplayStatus(recording)
   const { icon, tone } = STATUS_APPEARANCES[status]
   const spokenLanguage = recording.detectedLanguage ?? recording.languageHint
@@ -52,14 +50,7 @@ export const RecordingRow = memo(function RecordingRow({
   }
 
   return (
-    <Pressable
-      role="button"
-      onPress={openRecording}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      <View style={[styles.iconBackground, { backgroundColor: colors[TONES[tone].background] }]}>
-        <Icon name={icon} size={22} color={TONES[tone].foreground} />
-      </View>
+    <TileRow icon={icon} tileColors={TONES[tone]} onPress={openRecording}>
       <Column isFlexible gap="xxs">
         <AppText variant="rowTitle" numberOfLines={2}>
           {getRecordingTitle(recording, t)}
@@ -79,18 +70,6 @@ export const RecordingRow = memo(function RecordingRow({
           )}
         </Row>
       </Column>
-    </Pressable>
+    </TileRow>
   )
 })
-
-const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  pressed: { backgroundColor: colors.surface },
-  iconBackground: { marginTop: SPACING.xxs, padding: 11, borderRadius: RADII.md },
-}))

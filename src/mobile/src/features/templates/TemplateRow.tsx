@@ -1,13 +1,15 @@
 import type { Template } from '@tadween/domain/templates/types.ts'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '#src/components/AppText.tsx'
 import { Chip } from '#src/components/Chip.tsx'
-import { Icon, type IconName } from '#src/components/Icon.tsx'
+import type { IconName } from '#src/components/Icon.tsx'
 import { Column, layoutStyles, Row } from '#src/components/Stack.tsx'
+import { TileRow } from '#src/components/TileRow.tsx'
 import { useLanguage } from '#src/i18n/useLanguage.ts'
-import { createStylesHook } from '#src/theme/theme.ts'
-import { RADII, SPACING } from '#src/theme/tokens.ts'
+import { TONES } from '#src/theme/tokens.ts'
+
+const CURRENT_TILE_COLORS = { foreground: 'onPrimary', background: 'primary' } as const
 
 /** By template id. A template without an entry gets a page icon. */
 const TEMPLATE_ICONS: Record<string, IconName> = {
@@ -46,20 +48,12 @@ interface TemplateRowProps {
 export function TemplateRow({ template, isCurrent, onPress }: TemplateRowProps) {
   const { t } = useTranslation()
   const language = useLanguage()
-  const styles = useStyles()
   return (
-    <Pressable
-      role="button"
+    <TileRow
+      icon={TEMPLATE_ICONS[template.id] ?? 'file-text'}
+      tileColors={isCurrent ? CURRENT_TILE_COLORS : TONES.primary}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={[styles.tile, isCurrent && styles.currentTile]}>
-        <Icon
-          name={TEMPLATE_ICONS[template.id] ?? 'file-text'}
-          size={22}
-          color={isCurrent ? 'onPrimary' : 'primary'}
-        />
-      </View>
       <Column isFlexible>
         <Row canWrap style={styles.nameRow}>
           <AppText variant="rowTitle" style={layoutStyles.shrinkable}>
@@ -71,25 +65,8 @@ export function TemplateRow({ template, isCurrent, onPress }: TemplateRowProps) 
           {template.description[language]}
         </AppText>
       </Column>
-    </Pressable>
+    </TileRow>
   )
 }
 
-const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  pressed: { backgroundColor: colors.surfacePressed },
-  tile: {
-    marginTop: SPACING.xxs,
-    padding: SPACING.md,
-    borderRadius: RADII.md,
-    backgroundColor: colors.primaryTint,
-  },
-  currentTile: { backgroundColor: colors.primary },
-  nameRow: { rowGap: 0 },
-}))
+const styles = StyleSheet.create({ nameRow: { rowGap: 0 } })
