@@ -40,7 +40,7 @@ export async function retryWhileLocked<Result>(operation: () => Promise<Result>)
 }
 
 /** `path` is relative to the documents directory, here and below. */
-export async function resolvePath(path: string, options?: { create: boolean }) {
+async function resolvePath(path: string, options?: { create: boolean }) {
   const directoryNames = [DOCUMENTS_DIRECTORY, ...path.split('/').filter(Boolean)]
   const name = directoryNames.pop() ?? ''
   let directory = await navigator.storage.getDirectory()
