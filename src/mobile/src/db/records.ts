@@ -178,8 +178,11 @@ export async function updateRecord<Kind extends TableKind>(
   return record && saveRecord(scope, kind, { ...record, ...changes, id })
 }
 
-export async function deleteRecord(scope: Scope, kind: TableKind, id: string): Promise<void> {
-  await removeRecordRow(scope, kind, id, await queueBackup(scope, kind, id))
+/** Returns the `updatedAt` of the tombstone. */
+export async function deleteRecord(scope: Scope, kind: TableKind, id: string): Promise<string> {
+  const deletedAt = await queueBackup(scope, kind, id)
+  await removeRecordRow(scope, kind, id, deletedAt)
+  return deletedAt
 }
 
 /** Device fields are not backed up, so `updatedAt` does not change. */

@@ -197,7 +197,7 @@ function defineChangeTable(name: string) {
   )
 }
 
-/** Deleted records. They never expire, so that neither a re-run nor a sync brings one back. */
+/** Deleted records. They never expire, so that neither a re-run nor a sync reverts a user's deletion. */
 export const tombstones = defineChangeTable('tombstones')
 
 /** Records that changed or were deleted since the server last accepted them. */

@@ -42,15 +42,11 @@ export async function findCurrentMinutes(
   )
 }
 
-async function syncTasks(
-  scope: Scope,
-  recordingId: string,
-  addedActions?: Minutes['actions']
-): Promise<void> {
+async function syncTasks(scope: Scope, recordingId: string): Promise<void> {
   const current = await findCurrentMinutes(scope, recordingId)
   if (!current) return
   const actions = listLatestActions(current, await findOtherVersion(scope, current))
-  await syncTasksWithActions(scope, recordingId, actions, addedActions)
+  await syncTasksWithActions(scope, recordingId, actions)
 }
 
 /** Selects the version that the screens show. The tasks take their wording from it. */
@@ -93,13 +89,7 @@ export async function saveMinutesChange(
   if (markedOther && markedOther !== other) await saveRecord(scope, 'minutes', markedOther)
   if (getSessionName(after) !== getSessionName(before))
     await applySessionName(scope, after.recordingId)
-  if (after.actions === before.actions) return
-  const previousIds = new Set(before.actions.map((action) => action.id))
-  await syncTasks(
-    scope,
-    after.recordingId,
-    after.actions.filter((action) => !previousIds.has(action.id))
-  )
+  if (after.actions !== before.actions) await syncTasks(scope, after.recordingId)
 }
 
 /** Returns `minutes` with what it inherits from the recording `previousRecordingId`, or from none. */

@@ -16,9 +16,9 @@ const ACTION = {
 let database
 let task
 
-function syncTasks(actions, addedActions) {
+function syncTasks(actions) {
   return database.write(async (scope) => {
-    await syncTasksWithActions(scope, RECORDING_ID, actions, addedActions)
+    await syncTasksWithActions(scope, RECORDING_ID, actions)
     return listRecords(scope, 'task')
   })
 }
@@ -42,7 +42,7 @@ it('passes a correction on, except to a field that was changed on the task', asy
 
 it('removes an untouched task with its action, and restores it on undo', async () => {
   expect(await syncTasks([])).toEqual([])
-  expect(await syncTasks([ACTION], [ACTION])).toMatchObject([{ id: task.id }])
+  expect(await syncTasks([ACTION])).toMatchObject([{ id: task.id }])
 })
 
 it('keeps a started task when its action is deleted', async () => {

@@ -9,14 +9,9 @@ import {
 } from '@tadween/domain/rules/taskFromAction.ts'
 import { addCalendarDays } from '@tadween/domain/time/zonedTime.ts'
 import { and, between, desc, eq, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm'
+import { deleteRecordAutomatically, isDeletedByUser } from '#src/db/automaticDeletions.ts'
 import type { Scope } from '#src/db/database.ts'
-import {
-  deleteRecord,
-  findDeletionTime,
-  findRecord,
-  listRecords,
-  saveRecord,
-} from '#src/db/records.ts'
+import { findRecord, listRecords, saveRecord } from '#src/db/records.ts'
 import { recordings, tasks } from '#src/db/schema.ts'
 
 export const DUE_FILTERS = ['overdue', 'today', 'week', 'none'] as const
@@ -111,15 +106,11 @@ export async function saveTaskChanges(
   )
 }
 
-/**
- * Brings a recording's tasks level with its actions. A deleted task stays deleted, unless its action
- * is among `addedActions`, as it is when the action's own deletion is undone.
- */
+/** Syncs a recording's tasks with `actions`, except the tasks that the user deleted. */
 export async function syncTasksWithActions(
   scope: Scope,
   recordingId: string,
-  actions: Action[],
-  addedActions: Action[] = []
+  actions: Action[]
 ): Promise<void> {
   const storedTasks = await listRecords(scope, 'task', eq(tasks.recordingId, recordingId))
   const unmatchedTasks = new Map(
@@ -135,14 +126,11 @@ export async function syncTasksWithActions(
     if (storedTask) {
       const updatedTask = updateTaskFromAction(storedTask, actionTask)
       if (updatedTask !== storedTask) await saveRecord(scope, 'task', updatedTask)
-    } else if (
-      addedActions.some(({ id }) => id === action.id) ||
-      !(await findDeletionTime(scope, 'task', actionTask.id))
-    ) {
+    } else if (!(await isDeletedByUser(scope, 'task', actionTask.id))) {
       await saveRecord(scope, 'task', actionTask)
     }
   }
   for (const task of unmatchedTasks.values()) {
-    if (isTaskUntouched(task)) await deleteRecord(scope, 'task', task.id)
+    if (isTaskUntouched(task)) await deleteRecordAutomatically(scope, 'task', task.id)
   }
 }
