@@ -10,7 +10,7 @@ import { storeJobResult } from '@tadween/mobile/features/processing/jobResults.t
 const UPDATED_AT = '2027-01-14T08:00:00.000Z'
 
 /** Follow-up ids derive from the index in `followUps`, as they do on the server. */
-function createJobResult(recordingId, { actions = [], followUps = [] }) {
+export function createJobResult(recordingId, { actions = [], followUps = [] }) {
   return {
     durationSec: 5,
     minutesCharged: 1,

@@ -9,13 +9,14 @@ import { RowGroup } from '#src/components/Card.tsx'
 import { ListRow } from '#src/components/ListRow.tsx'
 import { RecordGate } from '#src/components/RecordGate.tsx'
 import { Screen, ScrollContent } from '#src/components/Screen.tsx'
-import { deleteRecord, saveRecord, updateDeviceFields, type LocalRecord } from '#src/db/records.ts'
+import { saveRecord, updateDeviceFields, type LocalRecord } from '#src/db/records.ts'
 import {
   formatEventDates,
   formatEventTimes,
   formatFullDate,
 } from '#src/features/calendar/calendarText.ts'
 import { DeviceCalendarButton } from '#src/features/calendar/DeviceCalendarButton.tsx'
+import { deleteEvent } from '#src/features/calendar/generatedEvents.ts'
 import { RecordingLinkRow } from '#src/features/recordings/RecordingLinkRow.tsx'
 import { formatLeadTime } from '#src/features/reminders/leadTime.ts'
 import { ReminderPermissionBanner } from '#src/features/reminders/ReminderPermissionBanner.tsx'
@@ -33,8 +34,8 @@ function EventDetail({ event }: { event: LocalRecord<'event'> }) {
   const hasReminder = event.kind !== 'meeting'
   const isInOtherZone = !event.isAllDay && event.timeZone !== timeZone
 
-  async function deleteEvent() {
-    await database.write((scope) => deleteRecord(scope, 'event', event.id))
+  async function deleteEventWithUndo() {
+    await database.write((scope) => deleteEvent(scope, event))
     navigation.goBack()
     feedback.showUndoToast(t('calendar.deleted'), () =>
       database.write(async (scope) => {
@@ -59,7 +60,7 @@ function EventDetail({ event }: { event: LocalRecord<'event'> }) {
             variant="muted"
             icon="trash-2"
             label={t('calendar.delete')}
-            onPress={deleteEvent}
+            onPress={deleteEventWithUndo}
           />
         </>
       }

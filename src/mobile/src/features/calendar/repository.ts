@@ -4,7 +4,7 @@ import type { Task } from '@tadween/domain/records/task.ts'
 import { addCalendarDays } from '@tadween/domain/time/zonedTime.ts'
 import { and, count, eq, gt, inArray, lt } from 'drizzle-orm'
 import type { Scope } from '#src/db/database.ts'
-import { deleteRecord, findDeletionTime, listRecords, saveRecord } from '#src/db/records.ts'
+import { listRecords } from '#src/db/records.ts'
 import { events, tasks } from '#src/db/schema.ts'
 
 export interface CalendarDay {
@@ -68,24 +68,4 @@ export async function countCalendarItems(scope: Scope, dates: string[], timeZone
       },
     ])
   )
-}
-
-/** Replaces a recording's events, except those that the user edited or deleted. */
-export async function storeGeneratedEvents(
-  scope: Scope,
-  recordingId: string,
-  generatedEvents: CalendarEvent[]
-): Promise<void> {
-  const storedEvents = await listRecords(scope, 'event', eq(events.recordingId, recordingId))
-  for (const event of generatedEvents) {
-    const isEdited = storedEvents.some(
-      (storedEvent) => storedEvent.id === event.id && storedEvent.isEdited
-    )
-    if (!isEdited && !(await findDeletionTime(scope, 'event', event.id)))
-      await saveRecord(scope, 'event', event)
-  }
-  for (const { id, isEdited } of storedEvents) {
-    if (!isEdited && !generatedEvents.some((event) => event.id === id))
-      await deleteRecord(scope, 'event', id)
-  }
 }

@@ -2,7 +2,7 @@ import { jobResultSchema, type JobResult } from '@tadween/domain/api/jobs.ts'
 import { createEmptyMinutes } from '@tadween/domain/minutes/createEmptyMinutes.ts'
 import type { Scope } from '#src/db/database.ts'
 import { findRecord, saveRecord, updateRecord } from '#src/db/records.ts'
-import { storeGeneratedEvents } from '#src/features/calendar/repository.ts'
+import { storeGeneratedEvents } from '#src/features/calendar/generatedEvents.ts'
 import {
   applySessionName,
   storeGeneratedMinutes,
