@@ -1,4 +1,4 @@
-import { approveMinutes } from '@tadween/domain/minutes/edits.ts'
+import { approveMinutes, editItem } from '@tadween/domain/minutes/edits.ts'
 import { createWordReplacer } from '@tadween/domain/minutes/replaceAll.ts'
 import { copyForTranslation } from '@tadween/domain/minutes/translation.ts'
 import {
@@ -136,4 +136,19 @@ it('undoes a replacement without losing a later edit', async () => {
     agenda: [{ text: 'Budget' }],
     actions: [{ text: 'Call Omar' }],
   })
+})
+
+it.each([
+  ['the action is confirmed', (minutes) => editItem(minutes, 'actions', action)],
+  ['the minutes are approved', (minutes) => approveMinutes(minutes, 'gregorian')],
+])("keeps a case conference's action text out of its task until %s", async (_, review) => {
+  const templateId = 'student-case-conference'
+  const [recording] = await readRecords('recording')
+  await database.write((scope) => saveRecord(scope, 'recording', { ...recording, templateId }))
+  await storeResult({ ...generated, templateId, actions: [{ ...action, needsReview: true }] })
+  expect(await readRecords('task')).toMatchObject([
+    { title: 'Task awaiting review in the minutes', owner: 'Omar' },
+  ])
+  await saveEdit(review)
+  expect(await readRecords('task')).toMatchObject([{ title: 'Call Omar', owner: 'Omar' }])
 })

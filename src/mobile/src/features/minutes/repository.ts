@@ -14,6 +14,7 @@ import {
   markOutOfDate,
   mergeTranslation,
 } from '@tadween/domain/minutes/translation.ts'
+import { maskUnreviewedActions } from '@tadween/domain/rules/unreviewedActions.ts'
 import { inArray } from 'drizzle-orm'
 import type { Scope } from '#src/db/database.ts'
 import { findRecord, listRecords, saveRecord } from '#src/db/records.ts'
@@ -46,7 +47,7 @@ async function syncTasks(scope: Scope, recordingId: string): Promise<void> {
   const current = await findCurrentMinutes(scope, recordingId)
   if (!current) return
   const actions = listLatestActions(current, await findOtherVersion(scope, current))
-  await syncTasksWithActions(scope, recordingId, actions)
+  await syncTasksWithActions(scope, recordingId, maskUnreviewedActions(current, actions))
 }
 
 /** Selects the version that the screens show. The tasks take their wording from it. */
@@ -89,7 +90,9 @@ export async function saveMinutesChange(
   if (markedOther && markedOther !== other) await saveRecord(scope, 'minutes', markedOther)
   if (getSessionName(after) !== getSessionName(before))
     await applySessionName(scope, after.recordingId)
-  if (after.actions !== before.actions) await syncTasks(scope, after.recordingId)
+  const taskInputKeys = ['actions', 'approvalStatus', 'templateId'] as const
+  if (taskInputKeys.some((key) => after[key] !== before[key]))
+    await syncTasks(scope, after.recordingId)
 }
 
 /** Returns `minutes` with what it inherits from the recording `previousRecordingId`, or from none. */

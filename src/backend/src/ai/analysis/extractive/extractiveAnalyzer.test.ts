@@ -313,7 +313,9 @@ describe("a template's own sections", () => {
       ['Present are Helen and Tom.', "Helen will write Oliver's support plan."],
       { templateId: 'student-case-conference' }
     )
-    expect(result.tasks).toMatchObject([{ title: "Write […]'s support plan", owner: 'Helen' }])
+    expect(result.minutes.actions).toMatchObject([
+      { text: "Write […]'s support plan", owner: 'Helen' },
+    ])
     expect(JSON.stringify(result)).not.toContain('Oliver')
   })
 
