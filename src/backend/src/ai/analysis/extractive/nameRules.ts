@@ -7,6 +7,7 @@ import { NUMBER_WORDS } from '#src/pipeline/language/numberWords.ts'
 import { isArabic } from '#src/pipeline/language/phrase.ts'
 import { ATTENDANCE_CUES } from '#src/pipeline/language/procedureCues.ts'
 import {
+  ADDRESS_SLOT_CUES,
   AMBIGUOUS_NAMES,
   NON_NAME_WORDS,
   OWNER_SLOT_CUES,
@@ -19,6 +20,8 @@ import type { Sentence } from './sentences.ts'
 export interface KnownNames {
   givenKeys: Set<string>
   familyKeys: Set<string>
+  /** Words of the roll call that are later used alone, as a given name is. */
+  addressedKeys: ReadonlySet<string>
 }
 
 /** A word that may be part of a name, without its clitic or possessive. */
@@ -62,7 +65,10 @@ function canBeFamilyName(word = ''): boolean {
 }
 
 /** In text that uses capitals, a Latin name has one. */
-function hasNameCase({ spelling, sentence }: NameCandidate): boolean {
+function hasNameCase({
+  spelling,
+  sentence,
+}: Pick<NameCandidate, 'spelling' | 'sentence'>): boolean {
   return !/^\p{Ll}/u.test(spelling) || !/\p{Lu}\p{Ll}/u.test(sentence.text)
 }
 
@@ -95,6 +101,36 @@ function isInNameSlot(candidate: NameCandidate): boolean {
   )
 }
 
+export function collectAddressedKeys(sentences: readonly Sentence[]): Set<string> {
+  const listForms = (word: string) => [word, word.replace(/^و(?=...)/, '')]
+  const rollCallWords = new Set(
+    sentences.flatMap(({ tokens, isRollCall }) =>
+      isRollCall ? tokens.flatMap(({ value }) => listForms(value)) : []
+    )
+  )
+  const keys = new Set<string>()
+  for (const sentence of sentences.filter(({ isRollCall }) => !isRollCall)) {
+    sentence.tokens.forEach(({ value, start, end }, index, tokens) => {
+      const word = listForms(value).find((form) => rollCallWords.has(form))
+      if (!word || !canBeName(word)) return
+      const previous = tokens[index - 1]?.value ?? ''
+      const folded = tokens
+        .map((token, position) => (position === index ? '§' : token.value))
+        .join(' ')
+      const isAddressed =
+        (isArabic(word) && isTitle(previous)) || hasCue({ folded }, ADDRESS_SLOT_CUES)
+      const name = isGivenName(word) || index > 0 ? word : word.replace(/^و/, '')
+      if (
+        isAddressed &&
+        !name.startsWith('ال') &&
+        hasNameCase({ spelling: sentence.text.slice(start, end), sentence })
+      )
+        keys.add(getNameKey(name))
+    })
+  }
+  return keys
+}
+
 export function startsName(
   candidate: NameCandidate,
   { givenKeys, familyKeys }: KnownNames
@@ -103,6 +139,7 @@ export function startsName(
   const previous = precedingWords.at(-1) ?? ''
   if (isGivenName(word)) return word.length > 3 || !/^[بل]$/.test(previous) || givenKeys.has(word)
   if (/^(عبد|ابو)$/.test(word)) return followingWords.length > 0
+  if (/^(ام|بو)$/.test(word)) return isGivenName(followingWords[0] ?? '') && previous !== '@'
 
   const isIntroduced = isTitle(previous) || previous === 'يا'
   const isKnown =
@@ -138,16 +175,21 @@ export function startsName(
 export function continuesName(
   candidate: NameCandidate,
   nameWords: string[],
-  { givenKeys, familyKeys }: KnownNames
+  { givenKeys, familyKeys, addressedKeys }: KnownNames
 ): boolean {
   const { word, spelling, sentence } = candidate
   const previous = nameWords.at(-1) ?? ''
-  if (/^(عبد|ابو|بو|بن|بنت|ال|ولد|al|el|bin|van|de)$/.test(previous)) return true
+  if (/^(عبد|ابو|بو|ام|بن|بنت|ال|ولد|al|el|bin|van|de)$/.test(previous)) return true
   if (isArabic(word) !== isArabic(previous)) return false
   if (familyKeys.has(getNameKey(word))) return !isFunctionWord(word)
 
   const hasFamilyName = nameWords.filter((nameWord) => nameWord !== 'عبد').length > 1
   if (isArabic(word)) {
+    // A person from the roll call gains no new name later, and a full name ends before the next person.
+    const isComplete = sentence.isRollCall
+      ? hasFamilyName && addressedKeys.has(getNameKey(word))
+      : addressedKeys.has(getNameKey(previous))
+    if (isComplete) return false
     if (isGivenName(word) || /^(عبد|بن|بنت|ابو)$/.test(word)) return true
     return sentence.isRollCall && canBeFamilyName(word) && (!hasFamilyName || /^ال.+ي$/.test(word))
   }

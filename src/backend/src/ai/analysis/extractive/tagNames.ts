@@ -1,7 +1,13 @@
 import { isTitle, listNameKeys } from '#src/pipeline/language/names.ts'
 import type { Token } from '#src/pipeline/language/phrase.ts'
 import { NON_NAME_WORDS } from './cues/names.ts'
-import { continuesName, startsName, type KnownNames, type NameCandidate } from './nameRules.ts'
+import {
+  collectAddressedKeys,
+  continuesName,
+  startsName,
+  type KnownNames,
+  type NameCandidate,
+} from './nameRules.ts'
 import type { Sentence } from './sentences.ts'
 
 export interface NameToken extends Token {
@@ -92,7 +98,12 @@ export function tagNames(
   sentences: readonly Sentence[],
   suppliedNames: Iterable<string>
 ): Sentence[] {
-  const knownNames: KnownNames = { givenKeys: new Set(), familyKeys: new Set() }
+  const addressedKeys = collectAddressedKeys(sentences)
+  const knownNames: KnownNames = {
+    givenKeys: new Set(addressedKeys),
+    familyKeys: new Set(),
+    addressedKeys,
+  }
   for (const name of suppliedNames) registerName(name, knownNames)
   return sentences.map((sentence) => ({ ...sentence, tokens: tagSentence(sentence, knownNames) }))
 }

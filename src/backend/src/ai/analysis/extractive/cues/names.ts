@@ -9,9 +9,14 @@ export const OWNER_SLOT_CUES = compileCues(`
   (يكلف|نكلف|تكليف|كلفنا) § ب*, ^[و] § (يتولى|تتولى)
   ^[and] § (can|could|would|will) you, ^[and] § (will|is to) (send|prepare|draft|write|update|review|check|book|call|contact|submit|share|follow|organi*|arrange|negotiate|finali*|set up)
 `)
+/** Too weak alone: the word must also occur in the roll call. */
+export const ADDRESS_SLOT_CUES = compileCues(`
+  (يا|شكرا|مشكور[ة]|تسلم[ي]|[ا]تفضل[ي]) §, ^[و] § (أنت|أنتي|نتا|نتي|حضرتك|ممكن|لو سمحت*|فيك[ي]|راح|رح|غادي|please|[س|ب|ه|ح|غ](ي|ت)___*)
+  (thanks|thank you|over to you|to you) §$, § (can|could|would|will) you, ^[and|so|okay] § (will|you|you're|you'll|please|kindly|is going to|is to|to {the|a} *)
+`)
 export const ROLL_CALL_SLOT_CUES = compileCues(`
   @ (و|and) §, (أنا|آني|معكم|معاكم|محدثكم|معنا|معانا|ويانا|معي|معايا|وياي|حاضر*|حضر*|بحضور|الحضور) § (ال*|و*)
-  (myself|my name is|my name's|apologies from) §
+  (myself|my name is|my name's|apologies from|no sign of) §
 `)
 export const SUBJECT_SLOT_CUES = compileCues('(^|و |and )§')
 
@@ -21,8 +26,8 @@ export const NON_NAME_WORDS = createWordSet(`
   عميد عميدة مشرف مشرفة مناقش مسؤول مسؤولة منسق منسقة مرشد مرشدة موجه موجهة معلم معلمة محاسب مراقب مراجع مدقق استشاري مقاول أخصائي أخصائية خبير
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
-  اخد اخذ شخصي أيا سهلا عبر وجود وزير وفد سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
-  chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
+  حضرتك سعادتك سيادتك اخد اخذ شخصي أيا سهلا عبر وجود وزير وفد سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
+  round around members colleagues engineer chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 
 /** Given names that are also ordinary words. They are names only after a title or in a roll call. */
