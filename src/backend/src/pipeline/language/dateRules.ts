@@ -136,6 +136,8 @@ function resolveWeeksFromDay(match: DateMatch) {
 const ANY_DATE = '(WEEKDAY|OFFSET|TODAY|MONTH|HIJRI|WEEKS|DAYS|ORDINAL|EVERY)'
 const DURATION = `(NUMBER |a )?${LINK}?(DAYS |WEEKS |MONTHS )`
 
+const DURATION_ANSWER_TAIL = `$|و[بهح]?[يتان](?!ل|حنا|نا |نت|ص)\\S|وب[^ا]|بالكتير|[بت]?[يت]كفي|كافي|كفايه|tops|max|at most|should|would do|and (i'll|it|you)`
+
 /** In order of precedence: an earlier rule claims its words. */
 export const DATE_RULES: readonly DateRule[] = [
   // Habits, ranges and days counted from another day contain a date that is not the one meant.
@@ -181,7 +183,7 @@ export const DATE_RULES: readonly DateRule[] = [
     resolve: resolveDuration,
   },
   // «أسبوعين وتكون جاهزة» answers "how long do you need?".
-  { pattern: `^${DURATION}وب?[يتان](كون|خلص|جهز|سلم)\\S* `, resolve: resolveDuration },
+  { pattern: `^${DURATION}(?=${DURATION_ANSWER_TAIL})`, resolve: resolveDuration },
   {
     pattern: `((NUMBER |a |^)WEEKS ((on |from )WEEKDAY |(from )?OFFSET |TODAY )|(?<=by |for )WEEKDAY WEEKS $)`,
     resolve: resolveWeeksFromDay,
@@ -189,7 +191,10 @@ export const DATE_RULES: readonly DateRule[] = [
   {
     pattern: `(WITHIN ${DURATION}|(NUMBER |a )(DAYS |WEEKS ))(OF |from |after |before |on |قبل )(?!most |latest )\\S+ `,
   },
-  { pattern: `WITHIN THE (WEEKS |MONTHS )` },
+  {
+    pattern: `WITHIN THE (WEEKS |MONTHS )`,
+    resolve: (match) => (listNumbers(match, 'WEEKS')[0] ? resolveDuration(match) : undefined),
+  },
   {
     pattern: `WITHIN (${LINK}NEXT (?=NUMBER ))?${DURATION}(?!NEXT |MONTH |HIJRI |WEEKDAY )`,
     resolve: resolveDuration,

@@ -1,9 +1,11 @@
 import type { CueMatch } from '#src/pipeline/language/cues.ts'
-import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
+import { isNamedSpeaker, keepHeardNameWords } from '#src/pipeline/language/names.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/actions.ts'
 import { ASSENT_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES, VOCATIVE_CUES } from './cues/meeting.ts'
+import { TASK_WORDS, WORK_VERB_CUES } from './cues/work.ts'
 import { findDeadline } from './deadlines.ts'
 import { followsPunctuation, listNames, matchCues, matchesAny } from './matching.ts'
 import type { Utterance } from './utterances.ts'
@@ -27,10 +29,10 @@ export interface Acceptance {
 
 const MAX_REPLY_DISTANCE = 2
 const MAX_REPLY_WORD_COUNT = 20
-const TASK_STEMS = collectStems(cues.TASK_WORDS)
+const TASK_STEMS = collectStems(TASK_WORDS)
 
 export function mentionsWork(utterance: Utterance): boolean {
-  return countSharedStems(utterance.stems, TASK_STEMS) > 0
+  return countSharedStems(utterance.stems, TASK_STEMS) > 0 || matchesAny(utterance, WORK_VERB_CUES)
 }
 
 /** "Today" is too common in speech to show that a task is being set. */
@@ -64,7 +66,8 @@ export function followsExcuse({ preceding, sinceLastTask = [] }: Exchange): bool
 
 export function findAcceptance(
   { utterance, following, meetingDate }: Exchange,
-  isExpected: boolean
+  isExpected: boolean,
+  owners: string[]
 ): Acceptance | undefined {
   const replies = following
     .filter((reply) => !reply.speaker || reply.speaker !== utterance.speaker)
@@ -76,6 +79,9 @@ export function findAcceptance(
   let affirmation: Acceptance | undefined
   for (const [position, reply] of replies.entries()) {
     if (reply.tokens.length > MAX_REPLY_WORD_COUNT) break
+    if (matchesAny(reply, cues.NEW_MATTER_CUES)) break
+    const [speaker] = listSpeaker(reply)
+    if (speaker && owners.length > 0 && !keepHeardNameWords(speaker, owners.join(' '))) continue
     if (matchesAny(reply, cues.UNDERTAKING_CUES)) return { reply, weight: 2 }
     const isNewMatter =
       reply.body.tokens[0]?.name !== undefined && reply.body.tokens.length > 3 && position > 0
@@ -85,6 +91,7 @@ export function findAcceptance(
         reply,
         cues.REFUSAL_CUES,
         cues.ASSIGNMENT_CUES,
+        cues.HANDOVER_CUES,
         cues.FUTURE_TASK_CUES,
         TOPIC_CUES,
         NEXT_MEETING_CUES
@@ -94,11 +101,18 @@ export function findAcceptance(
     const isAffirmed = matchesAny(reply, cues.AFFIRMATION_CUES)
     if (!isAffirmed && matchesAny(reply, cues.REQUEST_CUES)) break
     if (reply.isQuestion) continue
-    const isFirstTurn = reply.segmentIndexes[0] === replies[0]?.segmentIndexes[0]
-    const isPromised = matchesAny(reply, cues.ENGLISH_PROMISE_CUES, cues.ARABIC_PROMISE_CUES)
+    const isFirstTurn =
+      reply.segmentIndexes[0] === replies[0]?.segmentIndexes[0] ||
+      matchesAny(replies[position - 1], cues.DEADLINE_QUESTION_CUES)
+    const isPromised = matchesAny(
+      reply,
+      cues.ENGLISH_PROMISE_CUES,
+      cues.ARABIC_PROMISE_CUES,
+      cues.DELIVERY_CUES
+    )
     // Without a yes, a day with an hour may be the next meeting, and replaces no spoken deadline.
     const isDated = isAffirmed
-      ? findDeadline(reply, meetingDate)
+      ? findDeadline(reply, meetingDate)?.spokenDate.startsWith(' at') === false
       : isFirstTurn &&
         hasDeadline(reply, meetingDate) &&
         !findDeadline(reply, meetingDate)?.hasTime &&
@@ -127,6 +141,30 @@ export function listAddressees(utterance: Utterance | undefined, cue?: CueMatch)
     return opensClause || isBesideCue || isSetOff || /^(you|انتي?|نت[اي])$/.test(nextWord)
   })
   if (addressee?.name) return [addressee.name]
-  const [vocative] = matchCues(utterance, VOCATIVE_CUES)
-  return vocative ? listNames(utterance, vocative) : []
+  return listVocatives(utterance)
+}
+
+/** The last name that is certainly spoken to, and is not the subject or object of the sentence. */
+export function listVocatives(utterance?: Utterance): string[] {
+  if (!utterance?.folded.includes('@')) return []
+  const { tokens, bodyIndex, isQuestion } = utterance
+  const calledNames = matchCues(utterance, VOCATIVE_CUES).flatMap((cue) =>
+    listNames(utterance, cue)
+  )
+  const vocative = tokens.findLast(({ name }, index) => {
+    if (!name) return false
+    const isOpen = index <= bodyIndex || followsPunctuation(utterance, index)
+    const isClosed = index === tokens.length - 1 || followsPunctuation(utterance, index + 1)
+    // In English, a name after a complete noun phrase has no other role.
+    const followsObject = /(^| )(a|an|the) \S+( up)?$/.test(
+      slicePhrase(utterance, index - 3, index).folded
+    )
+    return (
+      calledNames.includes(name) ||
+      (isOpen &&
+        (isClosed || isQuestion || /^(you|انتي?$)/.test(tokens[index + 1]?.value ?? ''))) ||
+      (isClosed && followsObject)
+    )
+  })
+  return vocative?.name ? [vocative.name] : []
 }

@@ -3,6 +3,7 @@ import type { ActionCandidate } from '../candidates.ts'
 import { readTask } from './actionRules.ts'
 import {
   CANCELLATION_CUES,
+  DEADLINE_QUESTION_CUES,
   PRIORITY_CUES,
   REASSIGNMENT_CUES,
   REFUSAL_CUES,
@@ -53,7 +54,7 @@ function findDue(
   for (const remark of following.slice(replyPosition + 1, replyPosition + 3)) {
     if (
       remark.folded.includes('@') ||
-      (remark.isQuestion && !reply) ||
+      (remark.isQuestion && !reply && !matchesAny(remark, DEADLINE_QUESTION_CUES)) ||
       matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, REFUSAL_CUES)
     )
       break

@@ -12,6 +12,7 @@ import {
   hasDeadline,
   listAddressees,
   listSpeaker,
+  listVocatives,
   mentionsWork,
   type Exchange,
 } from './exchange.ts'
@@ -32,8 +33,8 @@ function isOtherSpeechAct({ utterance, following: [next] }: Exchange): boolean {
   return (
     leadsToRequest ||
     utterance.isQuestion ||
-    matchesAny(utterance, CONDITION_CUES, RECALL_CUES, REPORT_CUES, RULING_CUES) ||
-    matchesAny(utterance, cues.COMPLETION_CUES, cues.REFUSAL_CUES, cues.PERSONAL_CUES)
+    (matchesAny(utterance, cues.COMPLETION_CUES) && !/^و?[يت]\S+ @/.test(utterance.body.folded)) ||
+    matchesAny(utterance, cues.REFUSAL_CUES, cues.PERSONAL_CUES)
   )
 }
 
@@ -64,7 +65,14 @@ function findTaskStart(source: Utterance, call?: CueMatch, verb?: CueMatch): num
 export function readRequest(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source, preceding, following, meetingDate } = exchange
   const requests = matchCues(source, cues.REQUEST_CUES)
-  const isAsking = source.isQuestion || matchesAny(following[0], cues.VOLUNTEER_CUES)
+  const isAsking =
+    source.isQuestion ||
+    matchesAny(
+      following[0],
+      cues.VOLUNTEER_CUES,
+      cues.ARABIC_PROMISE_CUES,
+      cues.IMPLICIT_PROMISE_CUES
+    )
   const [call] = isAsking ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
   const isRequested = call !== undefined || requests.length > 0
   if (!isRequested && !source.folded.includes('@')) return undefined
@@ -72,7 +80,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
     return undefined
   if (!isRequested && isOtherSpeechAct(exchange)) return undefined
 
-  const verb = findAsserted(source, cues.PRESENT_TASK_CUES)
+  const verb = findAsserted(source, cues.PRESENT_TASK_CUES, cues.IMPERATIVE_CUES)
   const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
   const names = selectOwners(
     holder ? listNames(source, holder) : [],
@@ -82,7 +90,8 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   // A name and a reply alone are an ordinary conversation, unless the reply takes something on.
   const acceptance = findAcceptance(
     exchange,
-    isRequested || verb !== undefined || mentionsWork(source)
+    isRequested || verb !== undefined || mentionsWork(source),
+    names
   )
   const deadline = findDeadline(source, meetingDate)
   const isDated = hasDeadline(source, meetingDate)
@@ -95,7 +104,9 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       [deadline, Math.max(deadline?.weight ?? 0, isDated && (isRequested || holder) ? 1 : 0)],
       [mentionsWork(source), 1],
       [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
-      [isHandover, 2]
+      [isHandover, 2],
+      [!isRequested && matchesAny(source, CONDITION_CUES, RECALL_CUES, RULING_CUES), -1],
+      [!isRequested && matchesAny(source, REPORT_CUES), -3]
     )
   // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
   const isAboutWork =
@@ -110,9 +121,11 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
 
   const reply = acceptance?.reply
+  const afterReply = reply && following[following.indexOf(reply) + 1]
+  const [thanked] = matchCues(afterReply, cues.THANKED_CUES)
   const neighbours = [
-    ...(call ? [] : preceding.slice(0, 2)),
-    reply && following[following.indexOf(reply) + 1],
+    ...following.slice(0, 1).filter(({ stems }) => stems.size === 0 && following[0] !== reply),
+    ...(call ? [] : (exchange.sinceLastTask ?? preceding).slice(0, 2)),
   ]
   return {
     source,
@@ -121,7 +134,8 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       names,
       listSpeaker(reply),
       call ? listNames(reply) : [],
-      ...neighbours.map((neighbour) => listAddressees(neighbour))
+      thanked ? listNames(afterReply, thanked) : [],
+      ...neighbours.map(listVocatives)
     ),
     reply,
   }

@@ -1,5 +1,6 @@
 import type { Priority } from '@tadween/domain/primitives.ts'
 import { compileCues, defineChoice } from '#src/pipeline/language/cues.ts'
+import { ARABIC_WORK_STEM, ARABIC_WORK_VERB, ENGLISH_WORK_VERB, OBJECT_SUFFIX } from './work.ts'
 
 const YOU = '[أنت|أنتي|نتا|نتي|حضرتك]'
 const FUTURE = '(راح|رح|غادي|غادية|باش|سوف|بده|بدو|بدها)'
@@ -17,18 +18,18 @@ const TAKE_ON = '[س|ه|ح|ب|غ|غا|ك](ي|ت)(تولى|تولي|تكفل|تك
 
 /** The task follows the cue, and `@` is its owner. */
 export const ASSIGNMENT_CUES = compileCues(`
-  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
-  @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, ${TAKE_ON} [*] @ [و @]
-  @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] [عن|على], @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
+  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
+  @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, @ (تكفل|تكلف|تعهد|تطوع|التزم)[ت|ي] [لنا|لينا] <ب*>, ${TAKE_ON} [*] @ [و @]
+  @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] (عن|على|<ب*|(ي|ت)___*|عن(ه|ها)>), @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
   @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
-  @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] (owns|own|takes|take the lead [on|على]|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
+  @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] (owns|own|takes|take the lead [on|على]|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
   action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
 `)
 
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
-  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
+  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليتك|مسئوليتك|مهمتك|برقبتك|بعهدتك|بذمتك), [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
   (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
@@ -36,12 +37,12 @@ export const HANDOVER_CUES = compileCues(`
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|مع|يم) @, ^(ي|ت)___* @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
+  "(عند|على|مع|يم) @, ^(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
 )
 
 /** The task starts with the last word of the cue. */
 export const FUTURE_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*)
+  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*|(ع|ش)(ي|ت)${ARABIC_WORK_VERB})
 `)
 export const PRESENT_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي|كمان|بعد|برضو|أيضا] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (can|should) {be|have|know|you|we|i|tell|say|see|confirm|correct|explain} *, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
@@ -53,23 +54,33 @@ export const VERB_FIRST_TASK_CUES = compileCues(
 
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله (يخليك|يعافيك|يسعدك)
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله (يخليك|يعافيك|يسعدك)
   (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|leave), if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
-  (كم|قديش|شحال|شكد) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect)
+  (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect)
+`)
+
+/** An imperative right after the name. The task starts with the last word of the cue. */
+export const IMPERATIVE_CUES = compileCues(`
+  @ ${YOU} [كمان|بعد|برضو] [ا]${ARABIC_WORK_STEM}(ي[${OBJECT_SUFFIX}]|ل(ي|نا|ينا)), @ ${YOU} {[ا](قول|قل|حكي|شرح|سمح|عرض)*|قال*|ذكر*} __* <لي|لنا|لينا>
+  (^|so |and |then |you )@ [you] [just|also] ${ENGLISH_WORK_VERB}[s] <the|a|an|me|us|them|it|that|those|your|out|up|to|all|every*>
 `)
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
-  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] [س|ه|ح|ب|غ]ي__*
+  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
   who (can|will|could|wants to|would like to), who's (going to|gonna|taking), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
 `)
 
 const VOLUNTEERING = defineChoice(`
-  (خل|سيب|اترك|حط|عوف)* (علي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا) (هذي|هاي|دي|أنا), (دي|ده|هذي|هاي) (عليا|شغلتي|شغلي|مهمتي)
+  (خل|سيب|اترك)(ي|و|وا) ... (عليا|عليي), هات* (لي|ليا), (خل|سيب|اترك|حط|عوف)* (علي|عليي|يمي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا|يمي) (هذي|هاي|دي|أنا) {ال*}, (دي|ده|دا|هذي|هذه|هاي|هيدي|هادي) (عليا|عليي|عندي|يمي|شغلتي|شغلي|مهمتي|مسؤوليتي)
   (leave|put) ... (with me|to me|me down), that's mine, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
-export const THANKS_CUES = compileCues(
-  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك, الله (يحفظك|يعطيك|يجزاك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
+const THANKS = defineChoice(
+  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك[ي], الله (يحفظك|يعطيك|يجزاك|يقويك|يبارك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
+)
+export const THANKS_CUES = compileCues(THANKS)
+export const THANKED_CUES = compileCues(
+  `${THANKS} [{و|and|now|so} *] [{و|and|now|so} *] [يا] @ {you|can|could|will|would|أنت*}, ^[*] [*] [*] يا @$`
 )
 
 /** Words with which a person takes on a task. */
@@ -82,7 +93,7 @@ export const AFFIRMATION_CUES = compileCues(`
   ^(yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
-  better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
+  better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, ما نقدروش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي|@) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
   i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
 `)
 
@@ -96,7 +107,24 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
   {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) *
+  ((ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
 `)
+export const IMPLICIT_PROMISE_CUES = compileCues(`
+  (أ|ب|ح)${ARABIC_WORK_STEM}${OBJECT_SUFFIX}, (أ|ب|ح|[ب|م|س|ه|ح]ن)${ARABIC_WORK_VERB} <(ل|لي)(ك|كم|كن)|لحضرتك|لسيادتك|لسعادتك>, [ب|م|س|ه|ح]ن${ARABIC_WORK_STEM}[ل](ك|كم|كن)
+  (we'll|we will) (send|email|get|give|forward) you, (we'll|we will) (revert|get back to you|come back to you)
+`)
+export const DELIVERY_CUES = compileCues(`
+  [س|ب|ه|ح|غ](ي|ت|ب)(كون|بقى)[ون|وا|و] (عند(ك|ج|كم|كن)|عند (حضرتك|سيادتك)|(قدام|أمام)(ك|كم)|أمام (سيادت|سعادت|معالي)*|بين (يدي|أيدي)*|على (مكتب|طاولت|إيميل|بريد)(ك|كم)), [س|ب|ه|ح](ي|ت)[و]صل(ك|كم|كن), [ب|ه|ح](تلقا|تلاقي|تلقون)(ه|ها|هم)
+  you'll (have|get) (it|them|that|the|a), (will|it'll|they'll) be (with you|on your desk|in your inbox*)
+`)
+/** The verb's object is a pronoun. */
+export const ANAPHORA_CUES = compileCues(
+  '^* (it|that|them|those|so) {is|was|we|they}, ^____*(ه|ها|هم)'
+)
+/** The speaker adds a task of their own, and does not answer the previous one. */
+export const NEW_MATTER_CUES = compileCues(
+  "^و(أنا|آني|ال*), من (جهتي|ناحيتي|طرفي|جانبي), ^and (i|i'll), for my part, meanwhile, in the meantime, separately"
+)
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
   ^(send|email|e mail|circulate|draft|prepare|write up|type up|follow up|look into|chase|book|schedule|arrange|organise|organize|contact|reach out|find out|submit|forward|post|set up|file|raise)
@@ -111,7 +139,7 @@ export const UNOWNED_TASK_CUES = compileCues(`
 export const RECORD_TASK_CUES = compileCues(`
   *(سجل|كتب|حط|قيد|ضيف|دون|درج)* ... (مهمة|كمهمة|تكليف[ا]|كتكليف|[بال|فال|ال]مهام|التكليفات|المطلوب|أكشن|action|task)
   (put|add|note|log|record|take|capture|minute|mark|make) ... (an action|action item|action point|(on|to) the [action|to do] (list|log|tracker)|a to do|a task|a job), that's an action, (open|unassigned) action, ^action [item|point]
-  *(ثبت|سجل|كتب|قيد)*ها (بالمحضر|في المحضر|في التكاليف), [ا](ثبت|سجل|كتب|قيد|دون)(وها|يها)$, [على أن] (تسمى|تحدد|يحدد|يسمى) ... لاحقا, [we'll|we will] (find|assign|sort out) (an|the) owner, (بدون|بلا|من غير) (مسؤول|أونر|owner|assignee), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
+  *(ثبت|سجل|كتب|قيد)*ها (بالمحضر|في المحضر|(في|مع|ضمن) التكاليف), [ا](ثبت|سجل|كتب|قيد|دون)(وها|يها)$, [على أن] (تسمى|تحدد|يحدد|يسمى) ... لاحقا, [we'll|we will] (find|assign|sort out) (an|the) owner, (بدون|بلا|من غير) (مسؤول|أونر|owner|assignee), *ن(شوف|حدد)* [بعدين|لاحقا] (مين|من|منو|شكون|المسؤول), whoever (gets|can|has|is), no owner, owner (we will|we'll|to be|tbd|tbc), unassigned
 `)
 export const OBLIGATION_CUES = compileCues(`
   لازم, يجب [أن], ينبغي [أن], يلزم, يتعين, لا بد (من|أن), لابد [من], ضروري, خاص[نا], we (need|have) to, we must
@@ -131,6 +159,10 @@ export const CANCELLATION_CUES = compileCues(`
 export const DEADLINE_LEAD_CUES = compileCues(`
   [في|ب]موعد[ه|ها|ك], الموعد, ميعاد, آخر مهلة, صباح, مساء, من, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, لا يتجاوز, ال, deadline, الديدلاين
   by, before, on, for, until, due, no later than, this, latest, the, close of (business|play), first thing, end of day, eod
+`)
+
+export const DEADLINE_QUESTION_CUES = compileCues(`
+  ^[*] [*] [ل|إلى |لحد |لين ](متى|إمتى|إيمتى|ميتين|وقتاش|شوكت|فوقاش) [*] [*]$, ^[*] (by|for|till|until) when$, ^[*] when [by|for]$, when (do|would) you (need|want|like), what's (the|my) deadline, ^[*] how soon$
 `)
 
 export const DEADLINE_TAIL_CUES = compileCues(
@@ -172,13 +204,3 @@ export const COMPLETION_CUES = compileCues(`
 export const PERSONAL_CUES = compileCues(
   'مسافر[ة], [ب]إجازة, إجازت*, عرس*, زواج*, ميلاد*, [ب]ترقية, يتقاعد, holiday, vacation, birthday, wedding, retir*, leaving, away'
 )
-
-/** Verbs of office work. Their stems also match other forms of the word. */
-export const TASK_WORDS = `
-  تحديث تجهيز إعداد يعد كتابة رفع إرسال يبعث يطرش يدز يصيفط مراجعة مخاطبة مراسلة تواصل حجز يجمع حصر جرد إحصاء تصليح إصلاح ترجمة صياغة
-  متابعة تنسيق تسليم طباعة توزيع تعميم تعديل فحص تصوير تعليق نشر شراء تركيب تغيير استبدال ترتيب تحضير إبلاغ اتصال يتصل تأكد تحقق تدقيق
-  تنظيم تصميم توثيق يسوي تجديد أرشفة مقارنة استكمال يظبط يخلص يكمل ينزل يودي يكلم توفير تأمين تزويد يوافي تنظيف صيانة تجديد تقرير خطاب جدول قائمة كشف مسودة
-  send email circulate draft redraft write rewrite prepare update revise review rework check verify confirm book schedule arrange organise organize
-  order buy fix repair replace renew cancel call contact chase submit share publish post print file collect compile translate notify inform invite
-  finalise finalize investigate sign mail follow escalate upload document report
-`

@@ -1,0 +1,101 @@
+import { hasCue } from '#src/pipeline/language/cues.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import * as cues from './cues/actions.ts'
+import { MOTION_CUES } from './cues/decisions.ts'
+import { NEXT_MEETING_CUES, SELF_INTRODUCTION_CUES } from './cues/meeting.ts'
+import { findDeadline } from './deadlines.ts'
+import { hasFormula } from './deliberation.ts'
+import { hasDeadline, listSpeaker, listVocatives, mentionsWork, type Exchange } from './exchange.ts'
+import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
+import { findAsserted, isConcise } from './modality.ts'
+import { MIN_TASK_WEIGHT, selectOwners, type TaskStatement } from './taskStatement.ts'
+import type { Utterance } from './utterances.ts'
+
+/** The question or remark to a named person, at the end of the previous turn, that the promise answers. */
+function findPrompt({
+  utterance,
+  preceding,
+  sinceLastTask = preceding,
+}: Exchange): Utterance | undefined {
+  const prompt = sinceLastTask.find(
+    (earlier) => earlier.segmentIndexes[0] !== utterance.segmentIndexes[0] || earlier.stems.size > 1
+  )
+  if (!prompt || (prompt.speaker && prompt.speaker === utterance.speaker)) return undefined
+  if (matchesAny(utterance, cues.NEW_MATTER_CUES) || matchesAny(prompt, cues.THANKS_CUES))
+    return undefined
+  const isAnswered =
+    prompt.folded.endsWith('@') ||
+    matchesAny(utterance, cues.AFFIRMATION_CUES, cues.UNDERTAKING_CUES)
+  return prompt.isQuestion || (isAnswered && listVocatives(prompt).length > 0) ? prompt : undefined
+}
+
+/** «الخميس يكون عندكم» and a verb without a future marker promise only with a deadline. */
+function findImplicitPromise({ utterance, meetingDate }: Exchange) {
+  if (utterance.folded.includes('@') || !hasDeadline(utterance, meetingDate)) return undefined
+  if (hasFormula(utterance) || matchesAny(utterance, NEXT_MEETING_CUES)) return undefined
+  return findAsserted(utterance, cues.IMPLICIT_PROMISE_CUES, cues.DELIVERY_CUES)
+}
+
+/** The speaker takes on a task. Without speaker names, the person asked or thanked owns it. */
+export function readPromise(exchange: Exchange): TaskStatement | undefined {
+  const { utterance, following, meetingDate } = exchange
+  const english = findAsserted(utterance, cues.ENGLISH_PROMISE_CUES)
+  const cue = english ?? findAsserted(utterance, cues.ARABIC_PROMISE_CUES)
+  const volunteering = findAsserted(utterance, cues.VOLUNTEER_CUES)
+  if (!(cue ?? volunteering ?? findImplicitPromise(exchange)) || !isConcise(utterance))
+    return undefined
+  const promise = slicePhrase(utterance, cue?.startIndex ?? 0)
+  if (
+    matchesAny(utterance, cues.REFUSAL_CUES, MOTION_CUES) ||
+    hasCue(promise, cues.COMPLETION_CUES)
+  )
+    return undefined
+
+  const verbIndex = cue ? cue.endIndex - (english ? 0 : 1) : 0
+  const prompt = findPrompt(exchange)
+  const [next] = following
+  const thanks =
+    next?.folded.includes('@') &&
+    !next.isQuestion &&
+    (countContentWords(next) <= 2 || matchesAny(next, cues.THANKS_CUES))
+      ? next
+      : undefined
+  const weight = sumWeights(
+    [hasCue(slicePhrase(utterance, verbIndex), cues.FOLLOW_THROUGH_CUES), 3],
+    [hasDeadline(utterance, meetingDate), 1],
+    [findDeadline(utterance, meetingDate), 2],
+    [mentionsWork(utterance), 1],
+    [thanks, matchesAny(thanks, cues.THANKS_CUES) ? 3 : 2],
+    [volunteering, 2]
+  )
+  if (weight < MIN_TASK_WEIGHT || countContentWords(utterance) < 2) return undefined
+
+  const selfNames = matchCues(utterance, SELF_INTRODUCTION_CUES).flatMap((match) =>
+    listNames(utterance, match)
+  )
+  const thankedNames = matchCues(thanks, cues.THANKED_CUES).flatMap((match) =>
+    listNames(thanks, match)
+  )
+  const owners = selectOwners(
+    listSpeaker(utterance),
+    selfNames,
+    listVocatives(prompt),
+    thankedNames.slice(0, 1)
+  )
+  // The object of "I'll send it" was named earlier in the sentence, or in the prompt.
+  const isAnaphoric = hasCue(slicePhrase(utterance, verbIndex), cues.ANAPHORA_CUES)
+  const hasLeadingObject = isAnaphoric && countContentWords(utterance, 0, verbIndex) >= 2
+  if (
+    prompt &&
+    (isAnaphoric || (!cue && !mentionsWork(utterance))) &&
+    !hasLeadingObject &&
+    countContentWords(prompt) >= 2
+  )
+    return { source: prompt, reply: utterance, owners }
+  return {
+    source: utterance,
+    startIndex: hasLeadingObject ? 0 : verbIndex,
+    reply: thanks && countContentWords(thanks) <= 3 ? thanks : undefined,
+    owners,
+  }
+}
