@@ -183,7 +183,10 @@ export const DATE_RULES: readonly DateRule[] = [
     resolve: resolveDuration,
   },
   // «أسبوعين وتكون جاهزة» answers "how long do you need?".
-  { pattern: `^${DURATION}(?=${DURATION_ANSWER_TAIL})`, resolve: resolveDuration },
+  {
+    pattern: `^(NUMBER |a )?(DAYS |WEEKS |MONTHS )(?=${DURATION_ANSWER_TAIL})`,
+    resolve: resolveDuration,
+  },
   {
     pattern: `((NUMBER |a |^)WEEKS ((on |from )WEEKDAY |(from )?OFFSET |TODAY )|(?<=by |for )WEEKDAY WEEKS $)`,
     resolve: resolveWeeksFromDay,

@@ -60,7 +60,7 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ],
   [
     'SAME_DAY',
-    'eod, cob, close of (play|business), (by|before) (noon|midday|lunch|lunchtime), within (the|an) hour, قبل (الظهر|العصر|المغرب|العشاء), (خلال|غضون) (ساعة|ساعتين)',
+    'eod, cob, (by *|later) this morning, close of (play|business), (by|before) (noon|midday|lunch|lunchtime), within (the|an) hour, قبل (الظهر|العصر|المغرب|العشاء), (خلال|غضون) (ساعة|ساعتين)',
   ],
   ...WEEKDAYS.map((cueList, index): [string, string, number] => ['WEEKDAY', cueList, index]),
   ...MONTHS.map((cueList, index): [string, string, number] => ['MONTH', cueList, index + 1]),
@@ -90,7 +90,7 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ['PAST', 'last, ago, since, منذ, ال(ماضي|فائت|سابق|منصرم)[ة], (اللي|الي) (فات|راح|طاف|داز)[ت]'],
   [
     'WITHIN',
-    'within, in, خلال, غضون, [ب]ظرف, في (بحر|أجل|حدود|مدة|ظرف), في <يومين|أسبوعين|شهرين>, (ب|ف)(أجل|حدود|مدة), بعد, عقب, ورا, كمان, مهلة, لا (ي|ت)تجاوز, أقصاها, (مع|معا|عند|قدام|أمام)(ك|كي|كم|ه|ها), (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
+    'within, in, خلال, غضون, [ب]ظرف, في (بحر|أجل|حدود|مدة|ظرف), في <يومين|أسبوعين|شهرين>, (ب|ف)(أجل|حدود|مدة), بعد, عقب, ورا, كمان, [ال]مهل(ة|ته|تها|تك|تكم), (داخل|عندك|عندكم) أجل, لا (ي|ت)تجاوز, أقصاها, (مع|معا|عند|قدام|أمام)(ك|كي|كم|ه|ها), (هنا|دابا|هون) [ل], [أ](عط|عطي|مهل|مهلي|دي|نطي)[و]ني, give (me|us|it)',
   ],
   ['OF', 'of, من'],
   ['THE', 'the, this, في, ديال, د, هذا, هذه, هاد, ده, دي, الحالي, الموافق, ال'],

@@ -18,7 +18,10 @@ import { followsDecision, MIN_TASK_WEIGHT, type TaskStatement } from './taskStat
 /** «يكلف فهد بإعداد الجدول», "Priya will instruct the solicitors". */
 function readAssignment(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source } = exchange
-  if (!/@|clerk|secretary|treasurer/.test(source.folded)) return undefined
+  if (!source.folded.includes('@'))
+    return findAsserted(source, cues.OFFICE_TASK_CUES) && !matchesAny(source, cues.HABIT_CUES)
+      ? { source, owners: [] }
+      : undefined
   const assignment = findAsserted(source, cues.ASSIGNMENT_CUES)
   const handover =
     findAsserted(source, cues.HANDOVER_CUES) ?? findAsserted(source, cues.VERB_FIRST_TASK_CUES)

@@ -3,7 +3,7 @@ import { isNamedSpeaker, keepHeardNameWords } from '#src/pipeline/language/names
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/actions.ts'
-import { ASSENT_CUES } from './cues/decisions.ts'
+import { ASSENT_CUES, CLOSURE_CUES, RULING_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES, VOCATIVE_CUES } from './cues/meeting.ts'
 import { TASK_WORDS, WORK_VERB_CUES } from './cues/work.ts'
 import { findDeadline } from './deadlines.ts'
@@ -69,7 +69,9 @@ export function findAcceptance(
   isExpected: boolean,
   owners: string[]
 ): Acceptance | undefined {
+  const decisionIndex = following.findIndex((next) => matchesAny(next, RULING_CUES, CLOSURE_CUES))
   const replies = following
+    .slice(0, decisionIndex < 0 ? undefined : decisionIndex)
     .filter((reply) => !reply.speaker || reply.speaker !== utterance.speaker)
     .filter(
       (reply) =>

@@ -11,6 +11,7 @@ import {
   AMBIGUOUS_NAMES,
   NON_NAME_WORDS,
   OWNER_SLOT_CUES,
+  RANK_CUES,
   ROLL_CALL_SLOT_CUES,
   SUBJECT_SLOT_CUES,
   TITLE_SLOT_CUES,
@@ -39,12 +40,16 @@ function hasAttendanceCue(words: string[]): boolean {
   return ATTENDANCE_CUES.some(([, cues]) => hasCue({ folded: words.join(' ') }, cues))
 }
 
+export function isTitleOrRank(word = ''): boolean {
+  return isTitle(word) || hasCue({ folded: word }, RANK_CUES)
+}
+
 function canBeName(word = ''): boolean {
   return (
     /^\p{L}{3}|^[a-z]{2}/u.test(word) &&
     !/day$/.test(word) &&
     !isFunctionWord(word) &&
-    !isTitle(word) &&
+    !isTitleOrRank(word) &&
     !NUMBER_WORDS.has(word) &&
     ![word, word.replace(/^[وف]?(ال)?/, '')].some((form) => NON_NAME_WORDS.has(form)) &&
     !hasAttendanceCue([word])
@@ -79,7 +84,9 @@ function isInNameSlot(candidate: NameCandidate): boolean {
   // «يا دكتور» is often the whole address, with no name after it.
   if (precedingWords.at(-2) === 'يا' && !sentence.isRollCall) return false
   if (hasCue(context, TITLE_SLOT_CUES))
-    return sentence.isRollCall ? !/^(ال|و|لل|بال)/.test(word) : isCapitalised || !isInflected(word)
+    return sentence.isRollCall
+      ? !/^(و?ال|لل|بال|و(?!.ي..$))/.test(word)
+      : isCapitalised || !isInflected(word)
   if (isCapitalised ? detectTextDirection(sentence.text) === 'rtl' : isInflected(word)) return false
   if (!sentence.isRollCall)
     return (isCapitalised || isArabic(word)) && hasCue(context, OWNER_SLOT_CUES)
@@ -156,7 +163,7 @@ export function startsName(
       [isSpelledAsName, isIntroduced, isExpected].filter(Boolean).length >= 2
     )
   }
-  if (!hasNameCase(candidate)) return false
+  if (!hasNameCase(candidate) || followingWords[0] === 'الله') return false
   // In a roll call without commas, an unlisted given name was read as the previous person's surname.
   if (!sentence.isRollCall && /^\p{Lu}/u.test(spelling) && familyKeys.has(getNameKey(word)))
     return true

@@ -7,8 +7,13 @@ import { findDeadline } from './deadlines.ts'
 import { hasFormula } from './deliberation.ts'
 import { hasDeadline, listSpeaker, listVocatives, mentionsWork, type Exchange } from './exchange.ts'
 import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
-import { findAsserted, isConcise } from './modality.ts'
-import { MIN_TASK_WEIGHT, selectOwners, type TaskStatement } from './taskStatement.ts'
+import { findAsserted, isConcise, isHesitant } from './modality.ts'
+import {
+  followsDecision,
+  MIN_TASK_WEIGHT,
+  selectOwners,
+  type TaskStatement,
+} from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
 /** The question or remark to a named person, at the end of the previous turn, that the promise answers. */
@@ -31,14 +36,16 @@ function findPrompt({
 
 /** «الخميس يكون عندكم» and a verb without a future marker promise only with a deadline. */
 function findImplicitPromise({ utterance, meetingDate }: Exchange) {
-  if (utterance.folded.includes('@') || !hasDeadline(utterance, meetingDate)) return undefined
+  if (utterance.folded.includes('@')) return undefined
+  if (!hasDeadline(utterance, meetingDate) && findDeadline(utterance, meetingDate)?.weight !== 2)
+    return undefined
   if (hasFormula(utterance) || matchesAny(utterance, NEXT_MEETING_CUES)) return undefined
   return findAsserted(utterance, cues.IMPLICIT_PROMISE_CUES, cues.DELIVERY_CUES)
 }
 
 /** The speaker takes on a task. Without speaker names, the person asked or thanked owns it. */
 export function readPromise(exchange: Exchange): TaskStatement | undefined {
-  const { utterance, following, meetingDate } = exchange
+  const { utterance, preceding, following, sinceLastTask, meetingDate } = exchange
   const english = findAsserted(utterance, cues.ENGLISH_PROMISE_CUES)
   const cue = english ?? findAsserted(utterance, cues.ARABIC_PROMISE_CUES)
   const volunteering = findAsserted(utterance, cues.VOLUNTEER_CUES)
@@ -53,6 +60,9 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
 
   const verbIndex = cue ? cue.endIndex - (english ? 0 : 1) : 0
   const prompt = findPrompt(exchange)
+  const closesTopic =
+    sinceLastTask?.length === 0 ||
+    preceding.slice(0, 2).some((earlier) => followsDecision([earlier]))
   const [next] = following
   const thanks =
     next?.folded.includes('@') &&
@@ -66,7 +76,11 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
     [findDeadline(utterance, meetingDate), 2],
     [mentionsWork(utterance), 1],
     [thanks, matchesAny(thanks, cues.THANKS_CUES) ? 3 : 2],
-    [volunteering, 2]
+    [volunteering, 2],
+    [prompt ?? closesTopic, 1],
+    [matchesAny(utterance, cues.COMMITMENT_CUES) && !isHesitant(utterance), closesTopic ? 1 : 0],
+    [matchesAny(utterance, cues.NEW_MATTER_CUES), closesTopic ? 2 : 0],
+    [matchesAny(utterance, cues.HABIT_CUES), -1.5]
   )
   if (weight < MIN_TASK_WEIGHT || countContentWords(utterance) < 2) return undefined
 
@@ -84,7 +98,8 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
   )
   // The object of "I'll send it" was named earlier in the sentence, or in the prompt.
   const isAnaphoric = hasCue(slicePhrase(utterance, verbIndex), cues.ANAPHORA_CUES)
-  const hasLeadingObject = isAnaphoric && countContentWords(utterance, 0, verbIndex) >= 2
+  const hasLeadingObject =
+    isAnaphoric && countContentWords(utterance, 0, verbIndex) >= (prompt ? 2 : 1)
   if (
     prompt &&
     (isAnaphoric || (!cue && !mentionsWork(utterance))) &&

@@ -1,7 +1,13 @@
-import type { CueMatch } from '#src/pipeline/language/cues.ts'
-import { isArabic } from '#src/pipeline/language/phrase.ts'
+import { hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
+import { isArabic, slicePhrase } from '#src/pipeline/language/phrase.ts'
 import * as cues from './cues/actions.ts'
-import { CONCLUSION_CUES, MOTION_CUES, PROCEDURE_CUES, RULING_CUES } from './cues/decisions.ts'
+import {
+  CONCLUSION_CUES,
+  MOTION_CUES,
+  PROCEDURE_CUES,
+  RULING_CUES,
+  VOTE_CALL_CUES,
+} from './cues/decisions.ts'
 import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
 import { TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
@@ -76,12 +82,16 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
   const [call] = isAsking ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
   const isRequested = call !== undefined || requests.length > 0
   if (!isRequested && !source.folded.includes('@')) return undefined
-  if (!isConcise(source) || matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES))
+  if (
+    !isConcise(source) ||
+    matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES, VOTE_CALL_CUES)
+  )
     return undefined
   if (!isRequested && isOtherSpeechAct(exchange)) return undefined
 
   const verb = findAsserted(source, cues.PRESENT_TASK_CUES, cues.IMPERATIVE_CUES)
-  const holder = verb ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
+  const imperative = findAsserted(source, cues.LEADING_IMPERATIVE_CUES)
+  const holder = verb ?? imperative ?? findAsserted(source, cues.WEAK_HANDOVER_CUES)
   const names = selectOwners(
     holder ? listNames(source, holder) : [],
     listAddressees(source, requests[0])
@@ -108,11 +118,22 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       [!isRequested && matchesAny(source, CONDITION_CUES, RECALL_CUES, RULING_CUES), -1],
       [!isRequested && matchesAny(source, REPORT_CUES), -3]
     )
-  // "Anna, can you go on?" "Yes." runs the meeting and sets no task.
+  const reply = acceptance?.reply
+  const afterReply = reply && following[following.indexOf(reply) + 1]
+  // "Anna, can you go on?" "Yes." runs the meeting: it has no object, and Anna then keeps talking.
+  const isDeferred =
+    requests.some(({ endIndex }) => !hasCue(slicePhrase(source, endIndex), cues.NON_TASK_CUES)) &&
+    names.length > 0 &&
+    countContentWords(source, requests[0]?.endIndex) >= 3 &&
+    reply !== undefined &&
+    countContentWords(reply) <= 3 &&
+    afterReply?.segmentIndexes[0] !== reply.segmentIndexes[0] &&
+    !(reply.speaker && afterReply?.speaker === reply.speaker)
   const isAboutWork =
+    isDeferred ||
     isDated ||
     isHandover ||
-    mentionsWork(source) ||
+    (mentionsWork(source) && (isRequested || holder !== undefined || deadline !== undefined)) ||
     (acceptance?.weight === 2 &&
       (isRequested || countContentWords(source) >= 2) &&
       (names.length > 0 ||
@@ -120,8 +141,6 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
         hasDeadline(acceptance.reply, meetingDate)))
   if (weight < MIN_TASK_WEIGHT || !isAboutWork || countContentWords(source) === 0) return undefined
 
-  const reply = acceptance?.reply
-  const afterReply = reply && following[following.indexOf(reply) + 1]
   const [thanked] = matchCues(afterReply, cues.THANKED_CUES)
   const neighbours = [
     ...following.slice(0, 1).filter(({ stems }) => stems.size === 0 && following[0] !== reply),

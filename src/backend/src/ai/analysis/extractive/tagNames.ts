@@ -1,9 +1,10 @@
-import { isTitle, listNameKeys } from '#src/pipeline/language/names.ts'
+import { listNameKeys } from '#src/pipeline/language/names.ts'
 import type { Token } from '#src/pipeline/language/phrase.ts'
 import { NON_NAME_WORDS } from './cues/names.ts'
 import {
   collectAddressedKeys,
   continuesName,
+  isTitleOrRank,
   startsName,
   type KnownNames,
   type NameCandidate,
@@ -80,7 +81,7 @@ function tagSentence(sentence: Sentence, knownNames: KnownNames): NameToken[] {
     registerName(name, knownNames)
 
     let first = token
-    while (!clitic && isTitle(tagged.at(-1)?.value ?? '')) first = tagged.pop() ?? first
+    while (!clitic && isTitleOrRank(tagged.at(-1)?.value)) first = tagged.pop() ?? first
     const prefix = first === token ? clitic : (/^(و|ب(?=ال)|ل(?=ل))/.exec(first.value)?.[0] ?? '')
     const [start, end] = [skipClitic(first, prefix), nameStart + name.length]
     if (prefix) tagged.push({ value: prefix, start: first.start, end: start })

@@ -16,6 +16,8 @@ const NOT_VERB =
   '{يا|يعني|يوم|يمكن|يلا|يالله|تمام|ترى|تقريبا|تحت|تاني*|تالت*|تلات*|تسع*|تمان*|تقرير*|توه|توها|تبع*}'
 const TAKE_ON = '[س|ه|ح|ب|غ|غا|ك](ي|ت)(تولى|تولي|تكفل|تكلف|ستلم|مسك|قوم|لتزم|تعهد)[ن]'
 
+export const NON_TASK_CUES = compileCues(`^[أن] (${NON_TASK}|${ARABIC_NON_TASK})`)
+
 /** The task follows the cue, and `@` is its owner. */
 export const ASSIGNMENT_CUES = compileCues(`
   [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
@@ -23,13 +25,13 @@ export const ASSIGNMENT_CUES = compileCues(`
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] (عن|على|<ب*|(ي|ت)___*|عن(ه|ها)>), @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
   @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
-  @ (is|'s|you're|you are) (tasked with|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] (owns|own|takes|take the lead [on|على]|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
+  @ (is|'s|you're|you are) [hereby] (tasked (with|to)|(mandated|directed|requested|instructed|delegated|nominated|assigned) to|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] [only] (owns|own|takes|take (up|on|charge of|care of)|take the lead [on|على]|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
   action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
 `)
 
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
-  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليتك|مسئوليتك|مهمتك|برقبتك|بعهدتك|بذمتك), [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
+  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
   (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
@@ -42,20 +44,26 @@ export const WEAK_HANDOVER_CUES = compileCues(
 
 /** The task starts with the last word of the cue. */
 export const FUTURE_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*|(ع|ش)(ي|ت)${ARABIC_WORK_VERB})
+  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*|(ع|ش|با)(ي|ت)${ARABIC_WORK_VERB})
 `)
 export const PRESENT_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي|كمان|بعد|برضو|أيضا] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (can|should) {be|have|know|you|we|i|tell|say|see|confirm|correct|explain} *, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
 `)
 /** In formal Arabic the verb precedes its subject. */
-export const VERB_FIRST_TASK_CUES = compileCues(
-  `{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @, the (clerk|secretary|treasurer) (will|is to) {${NON_TASK}}`
-)
+export const VERB_FIRST_TASK_CUES = compileCues(`{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @`)
+const ARABIC_OFFICE = defineChoice(`
+  [ال](أمين|أمان|مقرر|سكرتير|سكرتاري|إدار|مدير|وكيل|منسق|مشرف|مرشد|محاسب|دائر|وحد|شعب|مصلح)[ة], قسم, مكتب, رئيس[ة] (قسم|وحدة|مصلحة), الشؤون, الموارد
+`)
+/** The owner is an office or a department, which stays in the text. */
+export const OFFICE_TASK_CUES = compileCues(`
+  ^([س|ه|ح|ب](ي|ت|ن)كلف|كلفنا|(نطلب|يطلب|مطلوب) من|(يعهد|نعهد) إلى|[س](ي|ت)تولى) ${ARABIC_OFFICE}, ^على ${ARABIC_OFFICE} ... (أن|إعداد|رفع|تزويد*|موافا*|مخاطبة|تعميم|متابعة), ^${ARABIC_OFFICE} [ال*] [ال*] ${TAKE_ON}
+  ^[the|our] [*] (clerk|secretary|secretariat|treasurer|registrar|bursar|staff|management|officers|finance|legal|hr|procurement) [madam|sir] (will|shall|(is|are) [directed|requested|asked] to) <${ENGLISH_WORK_VERB}>
+`)
 
 export const REQUEST_CUES = compileCues(`
-  [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, تكفى, تكفين, بالله, يعيشك
+  [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, الله يجازيك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله (يخليك|يعافيك|يسعدك)
-  (can|could|would|will) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|leave), if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
   (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect)
 `)
 
@@ -65,18 +73,22 @@ export const IMPERATIVE_CUES = compileCues(`
   (^|so |and |then |you )@ [you] [just|also] ${ENGLISH_WORK_VERB}[s] <the|a|an|me|us|them|it|that|those|your|out|up|to|all|every*>
 `)
 
+export const LEADING_IMPERATIVE_CUES = compileCues(
+  `^[ا]${ARABIC_WORK_VERB} <... يا @>, ^[ا]${ARABIC_WORK_STEM}[ي]ل(ي|نا|ه|ها|هم) <... @>`
+)
+
 export const VOLUNTEER_CALL_CUES = compileCues(`
-  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
+  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] {${ARABIC_NON_TASK}|يؤيد|يعارض|يعترض} [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
   who (can|will|could|wants to|would like to), who's (going to|gonna|taking), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
 `)
 
 const VOLUNTEERING = defineChoice(`
-  (خل|سيب|اترك)(ي|و|وا) ... (عليا|عليي), هات* (لي|ليا), (خل|سيب|اترك|حط|عوف)* (علي|عليي|يمي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا|يمي) (هذي|هاي|دي|أنا) {ال*}, (دي|ده|دا|هذي|هذه|هاي|هيدي|هادي) (عليا|عليي|عندي|يمي|شغلتي|شغلي|مهمتي|مسؤوليتي)
+  (خل|سيب|اترك)(ي|و|وا) ... (عليا|عليي), هات* (لي|ليا), (سيبو|خلو|[ا]تركو)لي, على عاتقي, (برقبتي|بعهدتي|بذمتي)$, (خل|سيب|[ا]ترك|حط|عوف)* (علي|عليي|يمي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا|يمي) (هذي|هاي|دي|أنا) {ال*}, (دي|ده|دا|هذي|هذه|هاي|هيدي|هادي) (عليا|عليي|عندي|يمي|شغلتي|شغلي|مهمتي|مسؤوليتي)
   (leave|put) ... (with me|to me|me down), that's mine, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
 const THANKS = defineChoice(
-  'شكرا, مشكور[ة], تسلم[ي], يسلمو, يعطيك[ي], الله (يحفظك|يعطيك|يجزاك|يقويك|يبارك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
+  'شكرا, مشكور[ة], تسلم[ي], يسلمو[ا], ممنونت*, ممنونك, أشكرك, نشكرك, يزاك, يعطيك[ي], الله (يحفظك|يعطيك|يجزاك|يقويك|يبارك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
 )
 export const THANKS_CUES = compileCues(THANKS)
 export const THANKED_CUES = compileCues(
@@ -85,12 +97,12 @@ export const THANKED_CUES = compileCues(
 
 /** Words with which a person takes on a task. */
 export const UNDERTAKING_CUES = compileCues(`
-  أبشر[ي|وا], ^[سامع*] حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), على (راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, سأ___*(ها|هم), أنا [*] (ب|ه|ح)___*(ها|هم), فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
-  will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, go on then
+  أبشر[ي|وا], ^[سامع*] حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), بخدمتك[م], تأمر[ين], على (الراس|راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, سأ___*(ها|هم), أنا [*] (ب|ه|ح)___*(ها|هم), فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
+  will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, too easy, no (bother|drama|dramas|wahala), go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
-  ^(نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما كاش مشكل|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد|إشطا|قشطة|مريقل|وخا|إي نعم|طيب|ولا يهمك)
-  ^(yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
+  ^(مفهوم|علم|جاهز[ة|ين]|مسجل|نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما كاش مشكل|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد|إشطا|قشطة|مريقل|وخا|إي نعم|طيب|ولا يهمك)
+  ^(aye|no worries|yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
   better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, ما نقدروش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي|@) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
@@ -106,11 +118,14 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
   (i'll|i [myself] will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي] [${FUTURE}] {${ARABIC_NON_TASK}|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) *
-  ((ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
+  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي|بنفسي|شخصيا] [${FUTURE}] {${ARABIC_NON_TASK}|{نبعث*|نثبت*} ن__*ت[ه|ها|هم]|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) <_*>
+  ((ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, (أ|ب|ح|ن)${ARABIC_WORK_VERB} <أنا|آني|بنفسي>, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
 `)
+export const COMMITMENT_CUES = compileCues(
+  `i'll, i (will|shall), (س|ه|ح)أ___*, ${FUTURE} (أ|ن)__*, أنا (ه|ح)___*`
+)
 export const IMPLICIT_PROMISE_CUES = compileCues(`
-  (أ|ب|ح)${ARABIC_WORK_STEM}${OBJECT_SUFFIX}, (أ|ب|ح|[ب|م|س|ه|ح]ن)${ARABIC_WORK_VERB} <(ل|لي)(ك|كم|كن)|لحضرتك|لسيادتك|لسعادتك>, [ب|م|س|ه|ح]ن${ARABIC_WORK_STEM}[ل](ك|كم|كن)
+  (أ|ب|ح)${ARABIC_WORK_STEM}${OBJECT_SUFFIX}, (^|يهمك |أبشر* |حاضر )(أ|ب|ح)${ARABIC_WORK_STEM}, (أ|ب|ح|[ب|م|س|ه|ح]ن)${ARABIC_WORK_VERB} <(ل|لي)(ك|كم|كن)|لحضرتك|لسيادتك|لسعادتك>, [ب|م|س|ه|ح]ن${ARABIC_WORK_STEM}[ل](ك|كم|كن)
   (we'll|we will) (send|email|get|give|forward) you, (we'll|we will) (revert|get back to you|come back to you)
 `)
 export const DELIVERY_CUES = compileCues(`
@@ -119,7 +134,7 @@ export const DELIVERY_CUES = compileCues(`
 `)
 /** The verb's object is a pronoun. */
 export const ANAPHORA_CUES = compileCues(
-  '^* (it|that|them|those|so) {is|was|we|they}, ^____*(ه|ها|هم)'
+  `^[*] * (it|them|those|so|that$|that <by|before|for|to|today|tomorrow|out|off|up>), ^____*(ه|ها|هم), ^* (ب|بي|في)(ه|ها|هم)`
 )
 /** The speaker adds a task of their own, and does not answer the previous one. */
 export const NEW_MATTER_CUES = compileCues(
@@ -127,13 +142,13 @@ export const NEW_MATTER_CUES = compileCues(
 )
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
-  ^(send|email|e mail|circulate|draft|prepare|write up|type up|follow up|look into|chase|book|schedule|arrange|organise|organize|contact|reach out|find out|submit|forward|post|set up|file|raise)
-  ^[س|ب|ه|ح|غ][أ|ن](رسل|بعت|جهز|تابع|تواصل|خاطب|نسق|حجز|تولى|تكفل|طرش|دز|صيفط|زود|وافي|عمم)*
+  ^{share|check|confirm|call|write|sign|review|update (you|us)|brief you} ${ENGLISH_WORK_VERB}, ^(e mail|write (up|to)|raise|(check|confirm) with|(speak|talk) (to|with)|get (in touch|back to|on to|onto))
+  ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|كمل|لخص|حلل|قارن|طلب|طلع|وصل|نزل|حضر|صحح|عمل|جيب|غير|سجل|سلم|قفل|وجد|علق|نقل|خلص|ودي|حسب|جرب|حط)}${ARABIC_WORK_VERB}, ^(أتعهد|ألتزم), ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|لخص|طلع|كمل)*}${ARABIC_WORK_STEM}(${OBJECT_SUFFIX}| (لكم|ليكم))
 `)
 
 export const UNOWNED_TASK_CUES = compileCues(`
   (لازم|فاضل|باقي|نحتاج|نبي|نبغى|بدنا|محتاجين|عايزين|خاص|خاصنا|نريد|يلزم) (أحد|حد|حدا|واحد|شي واحد|شي حد|زول|شخص|من) <[ب]ي__*|من*>, (أحد|حد|حدا) لازم
-  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to) [really], (someone's|somebody's) got to, (need|get) (someone|somebody) to
+  (someone|somebody|one of us) [really|still|also] (needs to|has to|should|must|ought to|will need to|will have to) [really] {really|do something|tell (him|her|them)|invent}, (someone's|somebody's) got to, (need|get) (someone|somebody) to
 `)
 /** An instruction to record the task that was just stated. */
 export const RECORD_TASK_CUES = compileCues(`
@@ -199,6 +214,11 @@ export const COMPLETION_CUES = compileCues(`
   أمس, امبارح, مبارح, البارح[ة], (خلص|أنهي|سلم|أرسل|بعث|رفع|أنجز|جهز|كمل)(ت|نا|وا)[ه|ها|هم], انتهي(ت|نا) من, كان[ت]
   already, yesterday, (has|have|had|'s|i've|we've) (sent|done|finished|completed|submitted), (was|were) {going}
   @ (خلص|أنهى|أنجز|سلم|كمل|انتهى) * و*, @ {[ب|ه|ح|س](ي|ت)*|ليت|ياريت} ___*ت, (@|^i) {need} *ed, (@|^i) sent, (أنا|آني) ات___*ت, (أنا|آني) {[ب|ه|ح]أ*|هبعت|ببعت|أبعت|نبعت} ___*ت
+`)
+
+export const HABIT_CUES = compileCues(`
+  كل (يوم|أسبوع|شهر|سنة|عام|صباح|فصل|مرة|ترم), دايما, دائما, عادة, كالعادة, بالعادة, متعود[ة|ين], يوميا, من (زمان|سنين), أصلا, كده كده
+  always, usually, normally, routinely, anyway, (every|each) (day|morning|week|month|quarter|term|year|*day)
 `)
 
 export const PERSONAL_CUES = compileCues(
