@@ -26,11 +26,11 @@ function readAssignment(exchange: Exchange): TaskStatement | undefined {
   const handover =
     findAsserted(source, cues.HANDOVER_CUES) ?? findAsserted(source, cues.VERB_FIRST_TASK_CUES)
   const future =
-    handover || matchesAny(source, REPORT_CUES, cues.PERSONAL_CUES)
+    handover || matchesAny(source, REPORT_CUES)
       ? undefined
       : findAsserted(source, cues.FUTURE_TASK_CUES)
   const cue = assignment ?? handover ?? future
-  if (!cue) return undefined
+  if (!cue || (matchesAny(source, cues.PERSONAL_CUES) && !mentionsWork(source))) return undefined
   if (isHesitant(source) && !mentionsWork(source) && !/ work/.test(source.folded)) return undefined
   const owners = listNames(source, cue)
   return {

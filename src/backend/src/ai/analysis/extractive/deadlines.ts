@@ -2,7 +2,13 @@ import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { findSpokenDates, type SpokenDate } from '#src/pipeline/language/spokenDates.ts'
 import { findSpokenTimes } from '#src/pipeline/language/spokenTimes.ts'
-import { DEADLINE_LEAD_CUES, DEADLINE_TAIL_CUES, TIME_LIMIT_CUES } from './cues/actions.ts'
+import {
+  DEADLINE_LEAD_CUES,
+  DEADLINE_TAIL_CUES,
+  EVENT_DATE_CUES,
+  EXCLUDED_DATE_CUES,
+  TIME_LIMIT_CUES,
+} from './cues/actions.ts'
 import { countContentWords } from './matching.ts'
 import { findTrailingIndex } from './quote.ts'
 import type { Utterance } from './utterances.ts'
@@ -31,11 +37,13 @@ function readDeadline(utterance: Utterance, meetingDate: string): Deadline | und
   const text = utterance.text.slice(offset, tokens.at(-1)?.end)
   const deadlines = findSpokenDates(text)
     .filter((date) => !date.isPast && (date.resolve(meetingDate) ?? meetingDate) >= meetingDate)
-    .map((date) => {
+    .flatMap((date) => {
       const startIndex = tokens.findIndex((token) => token.end > offset + date.start)
       const endIndex = tokens.findLastIndex((token) => token.start < offset + date.end) + 1
       const resolvedDate = date.resolve(meetingDate)
       const isLimit = hasCue(slicePhrase(utterance, startIndex - 3, endIndex + 2), TIME_LIMIT_CUES)
+      const lead = slicePhrase(utterance, startIndex - 8, startIndex)
+      if (hasCue(lead, EXCLUDED_DATE_CUES) || (!isLimit && hasCue(lead, EVENT_DATE_CUES))) return []
       const isLast =
         countContentWords(utterance, endIndex, findTrailingIndex(utterance, DEADLINE_TAIL_CUES)) ===
         0

@@ -133,7 +133,7 @@ export function listAddressees(utterance: Utterance | undefined, cue?: CueMatch)
   const { tokens, bodyIndex } = utterance
   const addressee = tokens.find(({ name }, index) => {
     const nextWord = tokens[index + 1]?.value ?? ''
-    if (!name || nextWord === "'s") return false
+    if (!name || nextWord === "'s" || (nextWord === '@' && index > 0)) return false
     const isBesideCue = cue && index >= cue.startIndex - 1 && index <= cue.endIndex
     const isSetOff = followsPunctuation(utterance, index) || tokens[index - 1]?.value === 'يا'
     const opensClause =

@@ -1,18 +1,27 @@
+import { hasCue } from '#src/pipeline/language/cues.ts'
+import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { ActionCandidate } from '../candidates.ts'
 import { readTask } from './actionRules.ts'
 import {
   CANCELLATION_CUES,
   DEADLINE_QUESTION_CUES,
+  EXTENSION_CUES,
+  MEETING_STEP_CUES,
   PRIORITY_CUES,
   REASSIGNMENT_CUES,
   REFUSAL_CUES,
+  REQUEST_CUES,
+  STANDING_DUTY_CUES,
+  TRAILING_CONDITION_CUES,
+  WISH_CUES,
 } from './cues/actions.ts'
 import { CONCLUSION_CUES } from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES, MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
-import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import { TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
+import { findDue } from './findDue.ts'
 import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
@@ -44,38 +53,12 @@ function quoteTask(
   return hasPreposition ? removePreposition(quote) : quote
 }
 
-/** The deadline may come with the acceptance, or in a short remark right after the task. */
-function findDue(
-  { utterance, following, meetingDate }: Exchange,
-  { source, reply }: TaskStatement
-) {
-  const replyPosition = reply ? following.indexOf(reply) : -1
-  const remarks: Utterance[] = []
-  for (const remark of following.slice(replyPosition + 1, replyPosition + 3)) {
-    if (
-      remark.folded.includes('@') ||
-      (remark.isQuestion && !reply && !matchesAny(remark, DEADLINE_QUESTION_CUES)) ||
-      matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, REFUSAL_CUES)
-    )
-      break
-    const continuesReply = remark.segmentIndexes[0] === reply?.segmentIndexes.at(-1)
-    const { cutIndex, isToday } = findDeadline(remark, meetingDate) ?? {}
-    const isBareDate =
-      !isToday &&
-      !findDeadline(source, meetingDate) &&
-      cutIndex !== undefined &&
-      countContentWords(remark, 0, cutIndex) <= 1
-    if (continuesReply || isBareDate) remarks.push(remark)
-  }
-  const dues = [reply, source, utterance, ...remarks].flatMap((dueSource) => {
-    const deadline = dueSource && findDeadline(dueSource, meetingDate)
-    return deadline ? [{ ...deadline, source: dueSource }] : []
-  })
-  // A limit that the task sets outranks a "today" in the reply, which may be about a first step.
+/** Habits, steps of the meeting itself and work that waits on a condition have the form of a task. */
+function isOutOfScope({ source, startIndex = 0 }: TaskStatement): boolean {
   return (
-    dues.find((due) => due.isResolved && !due.isToday) ??
-    dues.find((due) => due.isResolved) ??
-    dues[0]
+    source.isRollCall ||
+    matchesAny(source, HOUSEKEEPING_CUES, MEETING_STEP_CUES, WISH_CUES) ||
+    hasCue(slicePhrase(source, startIndex), TRAILING_CONDITION_CUES)
   )
 }
 
@@ -131,7 +114,9 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     if (isRecap && actions.slice(-MAX_RECAP_ITEM_COUNT).some(isRepeated))
       return void claimed.add(utterance)
     const isDated = due?.isResolved && !due.isToday
-    if (!isDated && (matchesAny(task.source, HOUSEKEEPING_CUES) || utterance.isRollCall)) return
+    if (!isDated && isOutOfScope(task)) return
+    if (matchesAny(task.source, STANDING_DUTY_CUES) && !matchesAny(task.source, REQUEST_CUES))
+      return
 
     const sources = [task.source, utterance, task.reply, due?.source].filter((source) => !!source)
     for (const source of sources) claimed.add(source)
@@ -144,7 +129,11 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
         [task.source, remark].some((source) => matchesAny(source, cues))
       )?.[0],
     }
-    const [owner, ...otherOwners] = task.owners
+    const isRefused =
+      !task.reply &&
+      matchesAny(following[0], REFUSAL_CUES) &&
+      !matchesAny(following[0], EXTENSION_CUES)
+    const [owner, ...otherOwners] = isRefused && utterance.folded.includes('@') ? [] : task.owners
     actions.push(
       { ...action, owner, ...readCorrection(exchange, task, actions.at(-1)?.text ?? '') },
       ...otherOwners.map((name) => ({ ...action, owner: name }))

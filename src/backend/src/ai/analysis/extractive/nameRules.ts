@@ -58,7 +58,7 @@ function canBeName(word = ''): boolean {
 
 /** Whether an unlisted word has the form of a verb, or carries an article or a clitic. */
 function isInflected(word: string): boolean {
-  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[هحس]ن...|[بل]....)|..(نا|كم|هم|ها)$|...(ing|ed|ly)$/.test(
+  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[هحس]ن...|[بل]....)|..(نا|كم|هم|ها)$|....ك$|...(ing|ed|ly)$/.test(
     word
   )
 }
@@ -83,7 +83,8 @@ function isInNameSlot(candidate: NameCandidate): boolean {
   const isCapitalised = /^\p{Lu}/u.test(spelling)
   // «يا دكتور» is often the whole address, with no name after it.
   if (precedingWords.at(-2) === 'يا' && !sentence.isRollCall) return false
-  if (hasCue(context, TITLE_SLOT_CUES))
+  const followsComma = sentence.text.includes(`، ${spelling}`)
+  if (!followsComma && hasCue(context, TITLE_SLOT_CUES))
     return sentence.isRollCall
       ? !/^(و?ال|لل|بال|و(?!.ي..$))/.test(word)
       : isCapitalised || !isInflected(word)

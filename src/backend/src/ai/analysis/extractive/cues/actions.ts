@@ -5,11 +5,11 @@ import { ARABIC_WORK_STEM, ARABIC_WORK_VERB, ENGLISH_WORK_VERB, OBJECT_SUFFIX } 
 const YOU = '[أنت|أنتي|نتا|نتي|حضرتك]'
 const FUTURE = '(راح|رح|غادي|غادية|باش|سوف|بده|بدو|بدها)'
 /** Verbs of speaking in the meeting, of perception and of state, which assign no work. */
-const ARABIC_NON_TASK = `[س|ب|ه|ح|غ|ك](ي|ت|أ|ن)${defineChoice(`
-  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, متنع, تحفظ, صوت, درى, دري*
+const ARABIC_NON_TASK = `([س|ب|ه|ح|غ|ك](ي|ت|أ|ن)|ب)${defineChoice(`
+  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, متنع, تحفظ, صوت, درى, دري*
 `)}`
 const NON_TASK = defineChoice(`
-  be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
+  understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
   (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up} *, receive, get$
 `)
 const NOT_VERB =
@@ -20,26 +20,26 @@ export const NON_TASK_CUES = compileCues(`^[أن] (${NON_TASK}|${ARABIC_NON_TASK
 
 /** The task follows the cue, and `@` is its owner. */
 export const ASSIGNMENT_CUES = compileCues(`
-  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
+  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|نحيل|يحال|تحال|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, @ (تكفل|تكلف|تعهد|تطوع|التزم)[ت|ي] [لنا|لينا] <ب*>, ${TAKE_ON} [*] @ [و @]
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] (عن|على|<ب*|(ي|ت)___*|عن(ه|ها)>), @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
-  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
-  @ (is|'s|you're|you are) [hereby] (tasked (with|to)|(mandated|directed|requested|instructed|delegated|nominated|assigned) to|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] [only] (owns|own|takes|take (up|on|charge of|care of)|take the lead [on|على]|handles|leads on|needs to|has to|must), @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
-  action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) have @, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
+  @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}|* (on|next|for|this) {the|it|that} *}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
+  @ (is|'s|you're|you are) [hereby] (tasked (with|to)|(mandated|directed|requested|instructed|delegated|nominated|assigned) to|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] [only] (owns|own|takes|take (up|on|charge of|care of)|take the lead [on|على]|handles|leads on|needs to|has to|must) {${NON_TASK}|a *$|{over|it|that|this} *$}, @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
+  action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) (have @|get @ to), put[ting] @ down (for|to), @ you're on <the>, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
 `)
 
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ 's (bucket|plate|job|task|action|responsibility|court)
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|مع|يم) @, ^(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
+  "(عند|على|يم) @, ^{... [ب|م|ه|ح|س](أ|ن|ب)(نسق|تواصل|تابع|حكي|تكلم|قعد|جلس|جتمع|تفق|راجع|شتغل)*} ... مع @, ^(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
 )
 
 /** The task starts with the last word of the cue. */
@@ -63,7 +63,7 @@ export const OFFICE_TASK_CUES = compileCues(`
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, الله يجازيك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله (يخليك|يعافيك|يسعدك)
-  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
   (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect)
 `)
 
@@ -92,7 +92,7 @@ const THANKS = defineChoice(
 )
 export const THANKS_CUES = compileCues(THANKS)
 export const THANKED_CUES = compileCues(
-  `${THANKS} [{و|and|now|so} *] [{و|and|now|so} *] [يا] @ {you|can|could|will|would|أنت*}, ^[*] [*] [*] يا @$`
+  `${THANKS} [{و|and|now|so} *] [{و|and|now|so} *] [يا] @ {'s|'ll|is|you|you'll|can|could|will|would|what*|over|go|أنت*|[ا]تفضل*}, ^[*] [*] [*] يا @$`
 )
 
 /** Words with which a person takes on a task. */
@@ -180,6 +180,23 @@ export const DEADLINE_QUESTION_CUES = compileCues(`
   ^[*] [*] [ل|إلى |لحد |لين ](متى|إمتى|إيمتى|ميتين|وقتاش|شوكت|فوقاش) [*] [*]$, ^[*] (by|for|till|until) when$, ^[*] when [by|for]$, when (do|would) you (need|want|like), what's (the|my) deadline, ^[*] how soon$
 `)
 
+/** The date after one of these is not the deadline. */
+export const EXCLUDED_DATE_CUES = compileCues(
+  '(not|instead of|rather than|after|مو|مش|مب|وليس|بدل|بدال|بدلا من|بعد|عقب) [on|this|the|يوم]$'
+)
+/** The date after one of these belongs to an event that the task is about. */
+export const EVENT_DATE_CUES = compileCues(`
+  (for|about) (the|our|their) {[*] (meeting|board|committee|council)} [*] * on [the]$, (tell|inform|notify|remind|announce)* ... that {the$}_*
+  (ل|عن |بخصوص )(حفل|حفلة|رحلة|زيارة|اختبار|امتحان|ورشة|فعالية) [يوم]$, (اللي|المقرر|المقررة) [في] [يوم]$, *(بلغ|خبر|خطر)* [*] [*] [ب](أن|أنه|إنو) ال*
+`)
+export const EXTENSION_CUES = compileCues(`
+  (خل|خلي|خلوها|نخلي|اجعل|لنجعل|مد|مدد)(ه|ها) {علي*|عند*}, (أمهل|مهل)*ني, (الأسلم|أضمن|أريح|أنسب), ضيق, (ما|مش) [ب|ه][أ]لحق
+  make it, (can|could|may) (i|we) (have|say|push|do), is (tight|better|safer|more realistic), *'s (tight|better|safer), would be (better|safer|easier)
+`)
+export const FIRST_STEP_CUES = compileCues(
+  '[س|ب|ه|ح][أ|ن](بدأ|بدي|بتدي|بلش|باشر|شرع), start[ed], begin, get (going|cracking)'
+)
+
 export const DEADLINE_TAIL_CUES = compileCues(
   '[الأمر|الموضوع|هذا|هو] (عاجل|مستعجل|ضروري), بالكثير, كحد أقصى, على أبعد تقدير, at the latest, latest, itself, eod'
 )
@@ -221,6 +238,23 @@ export const HABIT_CUES = compileCues(`
   always, usually, normally, routinely, anyway, (every|each) (day|morning|week|month|quarter|term|year|*day)
 `)
 
+/** The work is already someone's routine. */
+export const STANDING_DUTY_CUES = compileCues(`
+  @ (always|usually|normally), for years, (every|each) * (anyway|as usual|as always), @ {will|to} *s ... (every|each) (day|week|month|quarter|term|year|*day)
+  (@ [ب|ك](ي|ت)|أنا [*] (أ|ب))___* ... (كل (يوم|أسبوع|شهر|سنة|فصل|أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)|من (زمان|سنين|سنوات)|كالعادة|دايما|دائما)
+`)
+export const MEETING_STEP_CUES = compileCues(`
+  (next|this|first|last) item, (update|brief|lead) us, read (out|us|the (minutes|motion|resolution)), (tak|do)* the (minutes|notes), (call|put) [it to] (the|a) (vote|question|roll)
+  [س|ب|ه|ح](ي|ت)(قرأ|تلو|وضح|عرض|شرح|لخص)[ي|ين] (لنا|علينا|لينا), [س](ي|ت)(عرض|ستعرض) (@|تقرير*), فل(ي|ت)تفضل, بعد قليل, [ا](سجل|كتب|ثبت|دون)[ي] ... (في ال|بال)محضر$
+`)
+export const WISH_CUES = compileCues(
+  'one day$, someday, some day, (يا ريت|ياريت|يا ليت|ليت) (الناس|الكل|كل), في يوم من الأيام, يوما ما'
+)
+export const TRAILING_CONDITION_CUES = compileCues(`
+  ^{... (see|ask|check|find|know|confirm|establish)} ... (if|unless) {you|that*|possible|it's (okay|ok|alright)|i|need*|necessary|nobody|no one}
+  ^{... *(شوف|سأل|تأكد|عرف|تحقق|ستفسر|شيك)*} ... (إذا|لو|في حال) {سمح*|تكرم*|ممكن|أمكن|بتريد|تقدر*|ما|بد*|تب*|حب*|تحب*|لزم|احتاج*}
+`)
+
 export const PERSONAL_CUES = compileCues(
-  'مسافر[ة], [ب]إجازة, إجازت*, عرس*, زواج*, ميلاد*, [ب]ترقية, يتقاعد, holiday, vacation, birthday, wedding, retir*, leaving, away'
+  'مسافر[ة], [ب]إجازة, إجازت*, عرس*, زواج*, ميلاد*, [ب]ترقية, *تقاعد, متأخر[ا|ة], resign, (his|her|my) (kids|son|daughter), holiday, vacation, birthday, wedding, retir*, leaving, away'
 )

@@ -1,0 +1,69 @@
+import * as cues from './cues/actions.ts'
+import { OBJECTION_CUES } from './cues/decisions.ts'
+import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
+import { findDeadline } from './deadlines.ts'
+import type { Exchange } from './exchange.ts'
+import { countContentWords, matchesAny } from './matching.ts'
+import type { TaskStatement } from './taskStatement.ts'
+import type { Utterance } from './utterances.ts'
+
+/** The rest of the accepting turn, and a date that is said alone right after the task. */
+function listRemarks({ following, meetingDate }: Exchange, { source, reply }: TaskStatement) {
+  const replyIndex = reply ? following.indexOf(reply) : -1
+  const remarks: Utterance[] = []
+  for (const remark of following.slice(replyIndex + 1, replyIndex + 3)) {
+    if (
+      remark.folded.includes('@') ||
+      (remark.isQuestion && !reply && !matchesAny(remark, cues.DEADLINE_QUESTION_CUES)) ||
+      matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, cues.REFUSAL_CUES, cues.NEW_MATTER_CUES)
+    )
+      break
+    const continuesReply = remark.segmentIndexes[0] === reply?.segmentIndexes.at(-1)
+    const { cutIndex, isToday } = findDeadline(remark, meetingDate) ?? {}
+    const isBareDate =
+      !isToday &&
+      !findDeadline(source, meetingDate) &&
+      cutIndex !== undefined &&
+      countContentWords(remark, 0, cutIndex) <= 1
+    if (continuesReply || isBareDate) remarks.push(remark)
+  }
+  return remarks
+}
+
+/** The owner's request for another day replaces the deadline, unless the answer rejects it. */
+function findExtension({ following, meetingDate }: Exchange): Utterance | undefined {
+  const index = following
+    .slice(0, 2)
+    .findIndex(
+      (remark) => findDeadline(remark, meetingDate) && matchesAny(remark, cues.EXTENSION_CUES)
+    )
+  const isInterrupted = following
+    .slice(0, index + 1)
+    .some((remark) => matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES))
+  if (index < 0 || isInterrupted) return undefined
+  const answer = following[index + 1]
+  if (answer && answer.stems.size <= 3 && findDeadline(answer, meetingDate)) return answer
+  return matchesAny(answer, OBJECTION_CUES) ? undefined : following[index]
+}
+
+export function findDue(exchange: Exchange, task: TaskStatement) {
+  const reply = matchesAny(task.reply, cues.FIRST_STEP_CUES) ? undefined : task.reply
+  const sources = [
+    findExtension(exchange),
+    reply,
+    task.source,
+    exchange.utterance,
+    task.reply,
+    ...listRemarks(exchange, task),
+  ]
+  const dues = sources.flatMap((source) => {
+    const deadline = source && findDeadline(source, exchange.meetingDate)
+    return deadline ? [{ ...deadline, source }] : []
+  })
+  // A limit that the task sets outranks a "today" in the reply, which may be about a first step.
+  return (
+    dues.find((due) => due.isResolved && !due.isToday) ??
+    dues.find((due) => due.isResolved) ??
+    dues[0]
+  )
+}
