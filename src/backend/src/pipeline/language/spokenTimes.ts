@@ -26,7 +26,7 @@ const TIME_PATTERN = new RegExp(
     '(?:(?<lead>half|quarter|5|10|20|25) (?<direction>past|to|after) |(?<half>half) )?',
     '(?<hour>\\d{1,2})(?:[:.](?<digits>\\d\\d)| (?<words>[1-5][05]))?',
     '(?: (?<sign>و ?|الا )(?:ال)?(?<fraction>نصف?|ربعا?|تلت))?',
-    `(?<suffix> (?:o'clock|(?:بعد |من |في |ديال |د )?(?:${foldSpelling(`${MORNING}|${AFTERNOON}`)})))?(?= (?<next>\\S+)|$)`,
+    `(?<suffix> (?:o'clock|(?:بعد |من |في |ديال |متاع |تاع |د )?(?:${foldSpelling(`${MORNING}|${AFTERNOON}`)})))?(?= (?<next>\\S+)|$)`,
   ].join(''),
   'g'
 )

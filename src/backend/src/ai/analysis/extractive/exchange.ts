@@ -1,13 +1,11 @@
-import type { CueMatch } from '#src/pipeline/language/cues.ts'
 import { isNamedSpeaker, keepHeardNameWords } from '#src/pipeline/language/names.ts'
-import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/actions.ts'
 import { ASSENT_CUES, CLOSURE_CUES, RULING_CUES } from './cues/decisions.ts'
-import { NEXT_MEETING_CUES, TOPIC_CUES, VOCATIVE_CUES } from './cues/meeting.ts'
+import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { TASK_WORDS, WORK_VERB_CUES } from './cues/work.ts'
 import { findDeadline } from './deadlines.ts'
-import { followsPunctuation, listNames, matchCues, matchesAny } from './matching.ts'
+import { matchesAny } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 /** An utterance with its neighbours. */
@@ -125,48 +123,4 @@ export function findAcceptance(
       affirmation ??= { reply, weight: 1 }
   }
   return affirmation
-}
-
-/** A name that opens the utterance, stands beside `cue`, follows «يا» or is set off by punctuation. */
-export function listAddressees(utterance: Utterance | undefined, cue?: CueMatch): string[] {
-  if (!utterance) return []
-  const { tokens, bodyIndex } = utterance
-  const addressee = tokens.find(({ name }, index) => {
-    const nextWord = tokens[index + 1]?.value ?? ''
-    if (!name || nextWord === "'s" || (nextWord === '@' && index > 0)) return false
-    const isBesideCue = cue && index >= cue.startIndex - 1 && index <= cue.endIndex
-    const isSetOff = followsPunctuation(utterance, index) || tokens[index - 1]?.value === 'يا'
-    const opensClause =
-      index <= bodyIndex ||
-      (index <= bodyIndex + 2 &&
-        /^(خلاص|خلص|لعد|عيل|اجل|ادن|يبقي|صافي|then)$/.test(tokens[index - 1]?.value ?? ''))
-    return opensClause || isBesideCue || isSetOff || /^(you|انتي?|نت[اي])$/.test(nextWord)
-  })
-  if (addressee?.name) return [addressee.name]
-  return listVocatives(utterance)
-}
-
-/** The last name that is certainly spoken to, and is not the subject or object of the sentence. */
-export function listVocatives(utterance?: Utterance): string[] {
-  if (!utterance?.folded.includes('@')) return []
-  const { tokens, bodyIndex, isQuestion } = utterance
-  const calledNames = matchCues(utterance, VOCATIVE_CUES).flatMap((cue) =>
-    listNames(utterance, cue)
-  )
-  const vocative = tokens.findLast(({ name }, index) => {
-    if (!name) return false
-    const isOpen = index <= bodyIndex || followsPunctuation(utterance, index)
-    const isClosed = index === tokens.length - 1 || followsPunctuation(utterance, index + 1)
-    // In English, a name after a complete noun phrase has no other role.
-    const followsObject = /(^| )(a|an|the) \S+( up)?$/.test(
-      slicePhrase(utterance, index - 3, index).folded
-    )
-    return (
-      calledNames.includes(name) ||
-      (isOpen &&
-        (isClosed || isQuestion || /^(you|انتي?$)/.test(tokens[index + 1]?.value ?? ''))) ||
-      (isClosed && followsObject)
-    )
-  })
-  return vocative?.name ? [vocative.name] : []
 }

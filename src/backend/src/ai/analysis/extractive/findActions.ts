@@ -4,6 +4,7 @@ import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { ActionCandidate } from '../candidates.ts'
 import { readTask } from './actionRules.ts'
 import {
+  ANAPHORA_CUES,
   CANCELLATION_CUES,
   DEADLINE_QUESTION_CUES,
   EXTENSION_CUES,
@@ -45,11 +46,23 @@ function quoteTask(
       index !== undefined && countContentWords(source, startIndex, index) >= 2
   )
   const cutIndex = Math.min(source.tokens.length, ...cutIndexes)
+  // In «والإعلان، هند تصممه» the object precedes the owner.
+  const nameIndex = source.tokens.findIndex(({ name }) => name)
+  const rest = slicePhrase(source, startIndex, cutIndex)
+  const needsLead =
+    hasCue(rest, ANAPHORA_CUES) ||
+    countContentWords(source, startIndex, findDeadline(source, meetingDate)?.cutIndex) < 2
+  if (
+    needsLead &&
+    nameIndex < startIndex &&
+    countContentWords(source, 0, Math.max(0, nameIndex)) > 0
+  )
+    return quoteWords(source, 0, cutIndex)
   if (countContentWords(source, startIndex, cutIndex) < 2) return quoteWords(source)
   const quote = quoteWords(source, startIndex, cutIndex)
   const lead = source.tokens.slice(Math.max(0, startIndex - 5), startIndex)
   const hasPreposition =
-    quote.startsWith('ب') && lead.some(({ value }) => PREPOSITIONAL_VERB.test(value))
+    /^ب(?!دلا? )/.test(quote) && lead.some(({ value }) => PREPOSITIONAL_VERB.test(value))
   return hasPreposition ? removePreposition(quote) : quote
 }
 

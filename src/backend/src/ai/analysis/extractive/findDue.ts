@@ -7,6 +7,8 @@ import { countContentWords, matchesAny } from './matching.ts'
 import type { TaskStatement } from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
+const MAX_REPLY_STEM_COUNT = 5
+
 /** The rest of the accepting turn, and a date that is said alone right after the task. */
 function listRemarks({ following, meetingDate }: Exchange, { source, reply }: TaskStatement) {
   const replyIndex = reply ? following.indexOf(reply) : -1
@@ -47,7 +49,11 @@ function findExtension({ following, meetingDate }: Exchange): Utterance | undefi
 }
 
 export function findDue(exchange: Exchange, task: TaskStatement) {
-  const reply = matchesAny(task.reply, cues.FIRST_STEP_CUES) ? undefined : task.reply
+  // A date in a long reply, or for a first step, does not replace the one that the task sets.
+  const isDigression =
+    (task.reply?.stems.size ?? 0) > MAX_REPLY_STEM_COUNT ||
+    matchesAny(task.reply, cues.FIRST_STEP_CUES)
+  const reply = isDigression ? undefined : task.reply
   const sources = [
     findExtension(exchange),
     reply,
@@ -58,7 +64,13 @@ export function findDue(exchange: Exchange, task: TaskStatement) {
   ]
   const dues = sources.flatMap((source) => {
     const deadline = source && findDeadline(source, exchange.meetingDate)
-    return deadline ? [{ ...deadline, source }] : []
+    // A day with an hour, late in a reply, is usually the next meeting.
+    const isMeetingDate =
+      deadline?.hasTime &&
+      source === task.reply &&
+      isDigression &&
+      !matchesAny(source, cues.TIME_LIMIT_CUES)
+    return deadline && !isMeetingDate ? [{ ...deadline, source }] : []
   })
   // A limit that the task sets outranks a "today" in the reply, which may be about a first step.
   return (

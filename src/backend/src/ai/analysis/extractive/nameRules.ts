@@ -195,7 +195,8 @@ export function continuesName(
   if (isArabic(word)) {
     // A person from the roll call gains no new name later, and a full name ends before the next person.
     const isComplete = sentence.isRollCall
-      ? hasFamilyName && addressedKeys.has(getNameKey(word))
+      ? hasFamilyName &&
+        (addressedKeys.has(getNameKey(word)) || (isGivenName(word) && !isGivenName(previous)))
       : addressedKeys.has(getNameKey(previous))
     if (isComplete) return false
     if (isGivenName(word) || /^(عبد|بن|بنت|ابو)$/.test(word)) return true

@@ -1,11 +1,12 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { listVocatives } from './addressees.ts'
 import * as cues from './cues/actions.ts'
 import { MOTION_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, SELF_INTRODUCTION_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { hasFormula } from './deliberation.ts'
-import { hasDeadline, listSpeaker, listVocatives, mentionsWork, type Exchange } from './exchange.ts'
+import { hasDeadline, listSpeaker, mentionsWork, type Exchange } from './exchange.ts'
 import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import {

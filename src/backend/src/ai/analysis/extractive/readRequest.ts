@@ -1,5 +1,6 @@
 import { hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
 import { isArabic, slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { listAddressees, listVocatives } from './addressees.ts'
 import * as cues from './cues/actions.ts'
 import {
   CONCLUSION_CUES,
@@ -16,9 +17,7 @@ import {
   followsExcuse,
   followsRefusal,
   hasDeadline,
-  listAddressees,
   listSpeaker,
-  listVocatives,
   mentionsWork,
   type Exchange,
 } from './exchange.ts'

@@ -3,7 +3,12 @@ import { findCues, hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
 import { isNamedSpeaker } from '#src/pipeline/language/names.ts'
 import { createPhrase, slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems } from '#src/pipeline/language/stems.ts'
-import { ASSIGNMENT_CUES, FUTURE_TASK_CUES } from './cues/actions.ts'
+import {
+  ASSIGNMENT_CUES,
+  DELIVERY_CUES,
+  FUTURE_TASK_CUES,
+  UNDERTAKING_CUES,
+} from './cues/actions.ts'
 import { RULING_CUES } from './cues/decisions.ts'
 import {
   GOVERNING_CUES,
@@ -30,9 +35,10 @@ export interface Utterance extends Omit<Sentence, 'tokens'>, Phrase<NameToken> {
 }
 
 const ITEM_CUES = [ASSIGNMENT_CUES, FUTURE_TASK_CUES, RULING_CUES, TOPIC_CUES, NEXT_MEETING_CUES]
+const ACCEPTANCE_CUES = [UNDERTAKING_CUES, DELIVERY_CUES]
 const MIN_SPLIT_WORD_COUNT = 8
 /** Unpunctuated speech of this many words probably holds more than one sentence. */
-const RUN_ON_WORD_COUNT = 14
+const RUN_ON_WORD_COUNT = 10
 
 function createUtterance(sentence: Sentence): Utterance {
   const phrase = createPhrase(sentence.tokens)
@@ -66,8 +72,15 @@ function splitClauses(utterance: Utterance): Utterance[] {
     const previous = matches[position - 1]
     const hasConjunction = /^(و|and)$/.test(tokens[match.startIndex - 1]?.value ?? '')
     const index = match.startIndex - (hasConjunction ? 1 : 0)
-    if (!(previous ?? isRunOn) || countContentWords(utterance, index) < 2) continue
-    if (countContentWords(utterance, previous?.endIndex, index) < (previous ? 2 : 3)) continue
+    if (!(previous ?? isRunOn)) continue
+    // An acceptance is a whole turn without any content word.
+    const isAcceptance = (start: number, end?: number) =>
+      isRunOn && ACCEPTANCE_CUES.some((cues) => hasCue(slicePhrase(utterance, start, end), cues))
+    const isLeadComplete =
+      countContentWords(utterance, previous?.endIndex, index) >= (previous ? 2 : 3) ||
+      (index > 1 && !previous && isAcceptance(0, index))
+    if (!isLeadComplete || (countContentWords(utterance, index) < 2 && !isAcceptance(index)))
+      continue
     const precedingWords = slicePhrase(utterance, index - 3, index)
     if (hasCue(precedingWords, UNFINISHED_CUES) || hasCue(precedingWords, GOVERNING_CUES)) continue
     const isQuestion = utterance.isQuestion && (!isRunOn || index < 6 || /[?؟]/.test(text))

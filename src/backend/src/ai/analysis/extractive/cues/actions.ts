@@ -105,7 +105,7 @@ export const AFFIRMATION_CUES = compileCues(`
   ^(aye|no worries|yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
-  better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|يصير|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, ما نقدروش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي|@) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
+  better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, ما نقدروش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي|@) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
   i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
 `)
 
@@ -172,8 +172,8 @@ export const CANCELLATION_CUES = compileCues(`
 `)
 
 export const DEADLINE_LEAD_CUES = compileCues(`
-  [في|ب]موعد[ه|ها|ك], الموعد, ميعاد, آخر مهلة, صباح, مساء, من, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, لا يتجاوز, ال, deadline, الديدلاين
-  by, before, on, for, until, due, no later than, this, latest, the, close of (business|play), first thing, end of day, eod
+  [في|ب]موعد[ه|ها|ك], الموعد, ميعاد, آخر [مهلة|موعد|أجل], صباح, مساء, من [هنا], لنهار, ليوم, لين, غايته, حدك, ماكسيموم, (مع|عند)(ك|كم), أقصى [حد|شي|حاجة], أقصاها, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, (لا|ما) (ي|ت)(تجاوز|تعدى|تأخر) [عن], ال, deadline, الديدلاين
+  by, before, on [or], for, until, due, no later than, this, latest, the, close of (business|play), first thing, end of day, eod
 `)
 
 export const DEADLINE_QUESTION_CUES = compileCues(`
