@@ -29,7 +29,9 @@ export function withholdNames(
     ...segments.flatMap((segment) => segment.speaker ?? []),
   ])
   const allowedKeys = new Set([...allowedNames].flatMap(listNameKeys))
-  return JSON.parse(JSON.stringify(candidates), (_, value) =>
-    typeof value === 'string' ? replaceNames(value, allowedKeys) : value
-  )
+  return JSON.parse(JSON.stringify(candidates), (key, value) => {
+    if (typeof value !== 'string') return value
+    const text = replaceNames(value, allowedKeys)
+    return key === 'owner' && text !== value ? undefined : text
+  })
 }

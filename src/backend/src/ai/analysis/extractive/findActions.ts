@@ -3,20 +3,7 @@ import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { ActionCandidate } from '../candidates.ts'
 import { readTask } from './actionRules.ts'
-import {
-  ANAPHORA_CUES,
-  CANCELLATION_CUES,
-  DEADLINE_QUESTION_CUES,
-  EXTENSION_CUES,
-  MEETING_STEP_CUES,
-  PRIORITY_CUES,
-  REASSIGNMENT_CUES,
-  REFUSAL_CUES,
-  REQUEST_CUES,
-  STANDING_DUTY_CUES,
-  TRAILING_CONDITION_CUES,
-  WISH_CUES,
-} from './cues/actions.ts'
+import * as cues from './cues/actions.ts'
 import { CONCLUSION_CUES } from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES, MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
 import { TOPIC_CUES } from './cues/meeting.ts'
@@ -33,31 +20,29 @@ const EXCHANGE_LENGTH = 5
 /** Verbs whose object takes «ب», as in «يكلف فهد بإعداد الجدول». */
 const PREPOSITIONAL_VERB = /كلف|كليف|تكفل|[يت]قوم|لتزم|عهد|فوض/
 
-function quoteTask(
-  { source, startIndex = 0, endIndex }: TaskStatement,
-  meetingDate: string
-): string {
+/** In «والإعلان، هند تصممه» the object precedes the owner, so the quote starts with the utterance. */
+function findQuoteStart({ source, startIndex = 0 }: TaskStatement, meetingDate: string): number {
+  const nameIndex = source.tokens.findIndex(({ name }) => name)
+  if (nameIndex < 0 || nameIndex >= startIndex || countContentWords(source, 0, nameIndex) === 0)
+    return startIndex
+  const lacksObject =
+    hasCue(slicePhrase(source, startIndex), cues.ANAPHORA_CUES) ||
+    countContentWords(source, startIndex, findDeadline(source, meetingDate)?.cutIndex) < 2
+  return lacksObject ? 0 : startIndex
+}
+
+function quoteTask(task: TaskStatement, meetingDate: string): string {
+  const { source, endIndex } = task
+  const startIndex = findQuoteStart(task, meetingDate)
   const cutIndexes = [
     endIndex,
     findDeadline(source, meetingDate)?.cutIndex,
-    matchCues(source, REASSIGNMENT_CUES)[0]?.startIndex,
+    matchCues(source, cues.REASSIGNMENT_CUES)[0]?.startIndex,
   ].filter(
     (index): index is number =>
       index !== undefined && countContentWords(source, startIndex, index) >= 2
   )
   const cutIndex = Math.min(source.tokens.length, ...cutIndexes)
-  // In «والإعلان، هند تصممه» the object precedes the owner.
-  const nameIndex = source.tokens.findIndex(({ name }) => name)
-  const rest = slicePhrase(source, startIndex, cutIndex)
-  const needsLead =
-    hasCue(rest, ANAPHORA_CUES) ||
-    countContentWords(source, startIndex, findDeadline(source, meetingDate)?.cutIndex) < 2
-  if (
-    needsLead &&
-    nameIndex < startIndex &&
-    countContentWords(source, 0, Math.max(0, nameIndex)) > 0
-  )
-    return quoteWords(source, 0, cutIndex)
   if (countContentWords(source, startIndex, cutIndex) < 2) return quoteWords(source)
   const quote = quoteWords(source, startIndex, cutIndex)
   const lead = source.tokens.slice(Math.max(0, startIndex - 5), startIndex)
@@ -70,8 +55,8 @@ function quoteTask(
 function isOutOfScope({ source, startIndex = 0 }: TaskStatement): boolean {
   return (
     source.isRollCall ||
-    matchesAny(source, HOUSEKEEPING_CUES, MEETING_STEP_CUES, WISH_CUES) ||
-    hasCue(slicePhrase(source, startIndex), TRAILING_CONDITION_CUES)
+    matchesAny(source, HOUSEKEEPING_CUES, cues.MEETING_STEP_CUES, cues.WISH_CUES) ||
+    hasCue(slicePhrase(source, startIndex), cues.TRAILING_CONDITION_CUES)
   )
 }
 
@@ -88,8 +73,10 @@ function readCorrection(
   const isMoved =
     (followsRefusal(exchange) && (sharedCount > 0 || isAnaphoric || !mentionsWork(source))) ||
     (!!sinceLastTask?.length && sharedCount >= 2 && matchesAny(utterance, CONCLUSION_CUES)) ||
-    (followsExcuse(exchange) && sharedCount > 0)
-  const isCorrection = owners.length > 0 && (isMoved || matchesAny(utterance, REASSIGNMENT_CUES))
+    (followsExcuse(exchange) && sharedCount > 0) ||
+    (!!sinceLastTask?.length && sharedCount > 0 && countContentWords(source, startIndex) === 1)
+  const isCorrection =
+    owners.length > 0 && (isMoved || matchesAny(utterance, cues.REASSIGNMENT_CUES))
   const keepsWording = isCorrection && sinceLastTask && (isAnaphoric || !mentionsWork(source))
   return keepsWording ? { isCorrection, text: previousText } : { isCorrection }
 }
@@ -100,7 +87,7 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
   const claimed = new Set<Utterance>()
   utterances.forEach((utterance, index) => {
     if (claimed.has(utterance)) return
-    if (findAsserted(utterance, CANCELLATION_CUES)) {
+    if (findAsserted(utterance, cues.CANCELLATION_CUES)) {
       claimed.add(utterance)
       actions.push({
         text: quoteWords(utterance),
@@ -128,7 +115,10 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
       return void claimed.add(utterance)
     const isDated = due?.isResolved && !due.isToday
     if (!isDated && isOutOfScope(task)) return
-    if (matchesAny(task.source, STANDING_DUTY_CUES) && !matchesAny(task.source, REQUEST_CUES))
+    if (
+      matchesAny(task.source, cues.STANDING_DUTY_CUES) &&
+      !matchesAny(task.source, cues.REQUEST_CUES)
+    )
       return
 
     const sources = [task.source, utterance, task.reply, due?.source].filter((source) => !!source)
@@ -138,14 +128,14 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
       text: quoteTask(task, meetingDate),
       segmentIndexes: listSegmentIndexes(...sources),
       spokenDue: due?.spokenDate,
-      priority: PRIORITY_CUES.find(([, cues]) =>
-        [task.source, remark].some((source) => matchesAny(source, cues))
+      priority: cues.PRIORITY_CUES.find(([, priorityCues]) =>
+        [task.source, remark].some((source) => matchesAny(source, priorityCues))
       )?.[0],
     }
     const isRefused =
       !task.reply &&
-      matchesAny(following[0], REFUSAL_CUES) &&
-      !matchesAny(following[0], EXTENSION_CUES)
+      matchesAny(following[0], cues.REFUSAL_CUES) &&
+      !matchesAny(following[0], cues.EXTENSION_CUES)
     const [owner, ...otherOwners] = isRefused && utterance.folded.includes('@') ? [] : task.owners
     actions.push(
       { ...action, owner, ...readCorrection(exchange, task, actions.at(-1)?.text ?? '') },

@@ -6,7 +6,13 @@ import { MOTION_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, SELF_INTRODUCTION_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { hasFormula } from './deliberation.ts'
-import { hasDeadline, listSpeaker, mentionsWork, type Exchange } from './exchange.ts'
+import {
+  followsRefusal,
+  hasDeadline,
+  listSpeaker,
+  mentionsWork,
+  type Exchange,
+} from './exchange.ts'
 import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import {
@@ -83,7 +89,10 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
     [matchesAny(utterance, cues.NEW_MATTER_CUES), closesTopic ? 2 : 0],
     [matchesAny(utterance, cues.HABIT_CUES), -1.5]
   )
-  if (weight < MIN_TASK_WEIGHT || countContentWords(utterance) < 2) return undefined
+  const takesOver = volunteering !== undefined || matchesAny(utterance, cues.UNDERTAKING_CUES)
+  const isHandover = takesOver && followsRefusal(exchange)
+  if (!isHandover && (weight < MIN_TASK_WEIGHT || countContentWords(utterance) < 2))
+    return undefined
 
   const selfNames = matchCues(utterance, SELF_INTRODUCTION_CUES).flatMap((match) =>
     listNames(utterance, match)
@@ -110,7 +119,7 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
     return { source: prompt, reply: utterance, owners }
   return {
     source: utterance,
-    startIndex: hasLeadingObject ? 0 : verbIndex,
+    startIndex: isHandover || hasLeadingObject ? undefined : verbIndex,
     reply: thanks && countContentWords(thanks) <= 3 ? thanks : undefined,
     owners,
   }

@@ -9,7 +9,7 @@ import {
   RULING_CUES,
   VOTE_CALL_CUES,
 } from './cues/decisions.ts'
-import { CONDITION_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
+import { CONDITION_CUES, HEDGE_CUES, RECALL_CUES, REPORT_CUES } from './cues/discourse.ts'
 import { TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import {
@@ -114,7 +114,10 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       [mentionsWork(source), 1],
       [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
       [isHandover, 2],
-      [!isRequested && matchesAny(source, CONDITION_CUES, RECALL_CUES, RULING_CUES), -1],
+      [
+        !isRequested && matchesAny(source, CONDITION_CUES, HEDGE_CUES, RECALL_CUES, RULING_CUES),
+        -1,
+      ],
       [!isRequested && matchesAny(source, REPORT_CUES), -3]
     )
   const reply = acceptance?.reply

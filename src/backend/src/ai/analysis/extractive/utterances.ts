@@ -82,7 +82,11 @@ function splitClauses(utterance: Utterance): Utterance[] {
     if (!isLeadComplete || (countContentWords(utterance, index) < 2 && !isAcceptance(index)))
       continue
     const precedingWords = slicePhrase(utterance, index - 3, index)
-    if (hasCue(precedingWords, UNFINISHED_CUES) || hasCue(precedingWords, GOVERNING_CUES)) continue
+    if (
+      hasCue(precedingWords, UNFINISHED_CUES) ||
+      (!hasConjunction && hasCue(precedingWords, GOVERNING_CUES))
+    )
+      continue
     const isQuestion = utterance.isQuestion && (!isRunOn || index < 6 || /[?؟]/.test(text))
     if (!isAsserted({ ...utterance, isQuestion }, match)) continue
     return [

@@ -6,10 +6,10 @@ const YOU = '[أنت|أنتي|نتا|نتي|حضرتك]'
 const FUTURE = '(راح|رح|غادي|غادية|باش|سوف|بده|بدو|بدها)'
 /** Verbs of speaking in the meeting, of perception and of state, which assign no work. */
 const ARABIC_NON_TASK = `([س|ب|ه|ح|غ|ك](ي|ت|أ|ن)|ب)${defineChoice(`
-  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, متنع, تحفظ, صوت, درى, دري*
+  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, حتاج, كتفي, رأس, ترأس, باشر يوم, رجع من, بدأ <بتقرير|بالبند|بعرض>, متنع, تحفظ, صوت, درى, دري*
 `)}`
 const NON_TASK = defineChoice(`
-  understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
+  chair, note that, mention, understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
   (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up} *, receive, get$
 `)
 const NOT_VERB =
@@ -23,7 +23,7 @@ export const ASSIGNMENT_CUES = compileCues(`
   [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|نحيل|يحال|تحال|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, @ (تكفل|تكلف|تعهد|تطوع|التزم)[ت|ي] [لنا|لينا] <ب*>, ${TAKE_ON} [*] @ [و @]
   @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] (عن|على|<ب*|(ي|ت)___*|عن(ه|ها)>), @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
-  (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم
+  (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم, ^خل[ي|وا] @ <(ي|ت)${ARABIC_WORK_VERB}>
   @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}|* (on|next|for|this) {the|it|that} *}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
   @ (is|'s|you're|you are) [hereby] (tasked (with|to)|(mandated|directed|requested|instructed|delegated|nominated|assigned) to|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] [only] (owns|own|takes|take (up|on|charge of|care of)|take the lead [on|على]|handles|leads on|needs to|has to|must) {${NON_TASK}|a *$|{over|it|that|this} *$}, @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
   action [item|point] [is] [for|on|to|with] @ [to], (ask|asking|asks|like|want|need|task|direct|directs|instruct|instructs|assign|assigning|request|requesting|authorise[s]|authorize[s]) @ (to|with), (let's|we'll) (have @|get @ to), put[ting] @ down (for|to), @ you're on <the>, let @ {know|speak|finish|talk|explain|in|go|have}, putting @ on, over to @ to {present|talk|take|walk|give|tell|explain}, @ owes (us|me)
@@ -33,7 +33,7 @@ export const ASSIGNMENT_CUES = compileCues(`
 export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (one|a job|a task) for @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
@@ -62,9 +62,9 @@ export const OFFICE_TASK_CUES = compileCues(`
 
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, الله يجازيك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], يرجى, الله (يخليك|يعافيك|يسعدك)
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], <(ي|ت)كون[وا] (على مكتبي|عندي|على طاولتي)> *, يرجى, الله (يخليك|يعافيك|يسعدك)
   (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
-  (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect)
+  (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect), when (can|could) <... be (ready|done)>, (would|will|could) you$
 `)
 
 /** An imperative right after the name. The task starts with the last word of the cue. */
@@ -79,7 +79,7 @@ export const LEADING_IMPERATIVE_CUES = compileCues(
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
   (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] {${ARABIC_NON_TASK}|يؤيد|يعارض|يعترض} [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
-  who (can|will|could|wants to|would like to), who's (going to|gonna|taking), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
+  who (can|will|could|wants to|would like to), who's (going to|gonna|{missing|joining|calling|speaking|chairing|coming|paying} <*ing>), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
 `)
 
 const VOLUNTEERING = defineChoice(`
@@ -98,7 +98,7 @@ export const THANKED_CUES = compileCues(
 /** Words with which a person takes on a task. */
 export const UNDERTAKING_CUES = compileCues(`
   أبشر[ي|وا], ^[سامع*] حاضر[ة|ين] {معنا|معانا|@}, من (عيوني|عيني|عينيا|عنيا), بخدمتك[م], تأمر[ين], على (الراس|راسي|عيني|خشمي|هالخشم), (تكرم|تكرمي) [عينك], [ت]تدلل*, تامر*, تحت أمرك, بكل سرور, على الرحب, ^(عنيا|عيوني|عينيا), ولا يهمك, ${VOLUNTEERING}, سأ___*(ها|هم), أنا [*] (ب|ه|ح)___*(ها|هم), فالك طيب, اعتبر(ه|ها|يه|يها), ^(تم|صار)$, ^سم
-  will do,  [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, too easy, no (bother|drama|dramas|wahala), go on then
+  will do, ^i (will|can)$, [i'm] on it$, consider it done, (happy|glad) to, can do, (i'll|i will|i can) (do|take|handle|own|pick|sort) (it|that|this), you'll have (it|them), you got it, sure thing, too easy, no (bother|drama|dramas|wahala), go on then
 `)
 export const AFFIRMATION_CUES = compileCues(`
   ^(مفهوم|علم|جاهز[ة|ين]|مسجل|نعم|إيه|إي|أيوه|أيوا|آه|أكيد|طبعا|تمام|ماشي|طيب|أوكي|واخا|باهي|زين|إنزين|سمح|حسنا|بالتأكيد|تم|صار|خلاص|أقدر|بقدر|ممكن|إن شاء الله|إنشالله|بإذن الله|ما (في|فيه|عندي|كاين) (مشكلة|مشكل|مانع)|مفيش مشكلة|ما كاش مشكل|ما عليه|ما يخالف|ميخالف|مايخالف|نوتد|إشطا|قشطة|مريقل|وخا|إي نعم|طيب|ولا يهمك)
@@ -118,7 +118,7 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
   (i'll|i [myself] will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي|بنفسي|شخصيا] [${FUTURE}] {${ARABIC_NON_TASK}|{نبعث*|نثبت*} ن__*ت[ه|ها|هم]|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} (أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) <_*>
+  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي|بنفسي|شخصيا] [${FUTURE}] {${ARABIC_NON_TASK}|{نبعث*|نثبت*} ن__*ت[ه|ها|هم]|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} {حاسب*|حاط*|باعت*|ناسي*}(أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) <_*>
   ((ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, (أ|ب|ح|ن)${ARABIC_WORK_VERB} <أنا|آني|بنفسي>, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
 `)
 export const COMMITMENT_CUES = compileCues(
@@ -241,10 +241,10 @@ export const HABIT_CUES = compileCues(`
 /** The work is already someone's routine. */
 export const STANDING_DUTY_CUES = compileCues(`
   @ (always|usually|normally), for years, (every|each) * (anyway|as usual|as always), @ {will|to} *s ... (every|each) (day|week|month|quarter|term|year|*day)
-  (@ [ب|ك](ي|ت)|أنا [*] (أ|ب))___* ... (كل (يوم|أسبوع|شهر|سنة|فصل|أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)|من (زمان|سنين|سنوات)|كالعادة|دايما|دائما)
+  (@ [ب|ك](ي|ت)|أنا [*] (أ|ب))___* ... (كل (يوم|أسبوع|شهر|سنة|فصل|أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)|من (زمان|سنين|سنوات|أسبوع|شهر|فترة)|كالعادة|دايما|دائما)
 `)
 export const MEETING_STEP_CUES = compileCues(`
-  (next|this|first|last) item, (update|brief|lead) us, read (out|us|the (minutes|motion|resolution)), (tak|do)* the (minutes|notes), (call|put) [it to] (the|a) (vote|question|roll)
+  (next|this|first|last) item, (on|to|at) page, your (phones|hands|seats), sign (your|the attendance), *فتح[ي] (التقرير|الملف|العرض), (update|brief|lead) us, read (out|us|the (minutes|motion|resolution)), (tak|do)* the (minutes|notes), (call|put) [it to] (the|a) (vote|question|roll)
   [س|ب|ه|ح](ي|ت)(قرأ|تلو|وضح|عرض|شرح|لخص)[ي|ين] (لنا|علينا|لينا), [س](ي|ت)(عرض|ستعرض) (@|تقرير*), فل(ي|ت)تفضل, بعد قليل, [ا](سجل|كتب|ثبت|دون)[ي] ... (في ال|بال)محضر$
 `)
 export const WISH_CUES = compileCues(

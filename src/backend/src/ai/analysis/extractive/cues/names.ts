@@ -1,4 +1,5 @@
 import { compileCues, createWordSet } from '#src/pipeline/language/cues.ts'
+import { ENGLISH_WORK_VERB } from './work.ts'
 
 /** In the slot cues, `§` is a word that is in no list of names, and is one because of where it stands. */
 export const TITLE_SLOT_CUES = compileCues(`
@@ -7,7 +8,7 @@ export const TITLE_SLOT_CUES = compileCues(`
 `)
 export const OWNER_SLOT_CUES = compileCues(`
   (يكلف|نكلف|تكليف|كلفنا) § ب*, ^[و] § (يتولى|تتولى)
-  ^[and] § (can|could|would|will) you, ^[and] § (will|is to) (send|prepare|draft|write|update|review|check|book|call|contact|submit|share|follow|organi*|arrange|negotiate|finali*|set up)
+  ^[and|so] § ((can|could|would|will) you|you're going to), ^[and|so] § (will|is to|is going to) ${ENGLISH_WORK_VERB}, (thanks|thank you) §$
 `)
 /** Too weak alone: the word must also occur in the roll call. */
 export const ADDRESS_SLOT_CUES = compileCues(`
@@ -37,7 +38,7 @@ export const NON_NAME_WORDS = createWordSet(`
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
   عضوية يمي جنبي حضرتك سعادتك سيادتك اخد اخذ شخصي أيا سهلا عبر وجود وزير وفد سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
-  round around members colleagues engineer chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
+  sir ma ma'am mate boss team chairman chairperson mayor round around members colleagues engineer chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 
 /** Given names that are also ordinary words. They are names only after a title or in a roll call. */

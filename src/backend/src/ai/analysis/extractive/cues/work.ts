@@ -22,7 +22,7 @@ export const ENGLISH_WORK_VERB = `(${defineWordChoice(`
   share publish post print file collect gather compile collate translate notify inform invite brief finalise finalize investigate research
   sign mail escalate upload document issue obtain reconcile inspect liaise coordinate negotiate change correct test deploy patch
   audit survey register enrol apply request recruit advertise procure source dispatch redo recheck recalculate
-`)}|(put|pull|get) together|(draw|set|type|follow|line|round|mock|work) up|(find|reach|work|sort|figure) out|(look|dig) into|report back)`
+`)}|(put|pull|get) together|(draw|set|type|follow|line|round|mock|work) up|(find|reach|work|sort|figure) out|(look|dig) into|report back|(talk|speak) to (the|them|him|her))`
 
 export const WORK_VERB_CUES = compileCues(
   `[س|ب|با|ه|ح|غ|غا|ش|ع](ي|ت|أ|ن)${ARABIC_WORK_VERB}, ${ENGLISH_WORK_VERB}[s|ing]`
