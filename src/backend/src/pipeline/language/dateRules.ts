@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@internationalized/date'
 import {
   resolveBareDay,
   resolveDefiniteDuration,

@@ -78,7 +78,7 @@ function splitClauses(utterance: Utterance): Utterance[] {
       isRunOn && ACCEPTANCE_CUES.some((cues) => hasCue(slicePhrase(utterance, start, end), cues))
     const isLeadComplete =
       countContentWords(utterance, previous?.endIndex, index) >= (previous ? 2 : 3) ||
-      (index > 1 && !previous && isAcceptance(0, index))
+      (index > 1 && !previous?.startIndex && isAcceptance(0, index))
     if (!isLeadComplete || (countContentWords(utterance, index) < 2 && !isAcceptance(index)))
       continue
     const precedingWords = slicePhrase(utterance, index - 3, index)
