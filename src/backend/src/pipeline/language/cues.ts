@@ -1,4 +1,4 @@
-import { foldSpelling, parsePhrase, type Phrase } from './phrase.ts'
+import { foldSpelling, isArabic, parsePhrase, type Phrase } from './phrase.ts'
 
 /** Token indexes. `endIndex` is exclusive. */
 export interface CueMatch {
@@ -25,6 +25,13 @@ const NOTATION: Record<string, string> = {
   '}': ')(?![^ ]))',
 }
 
+/** Returns a lookahead that fails on a word in the other script, unless a wildcard could match it. */
+function getGuard(cue: string): string {
+  const isLatin = /[a-z]/.test(cue)
+  if (isLatin === isArabic(cue) || /(^|[ (|[\]^<])[*_.]/.test(cue)) return ''
+  return isLatin ? '(?![ء-ي])' : '(?![a-z])'
+}
+
 function compileAlternatives(alternatives: readonly string[]): RegExp {
   if (alternatives.length === 0) return /(?!)/g
   const source = alternatives.join('|')
@@ -40,12 +47,19 @@ function compileAlternatives(alternatives: readonly string[]): RegExp {
  * up to five words and `@` a person's name. `^` and `$` are the ends of the phrase.
  */
 export function compileCues(cueList: string): RegExp {
-  const cues = cueList.split(/[,،\n]/).map(foldSpelling)
-  return compileAlternatives(
-    cues
-      .filter(Boolean)
-      .map((cue) => cue.replace(/\.\.\.|[ *_#([\]{}<>^]/g, (symbol) => NOTATION[symbol] ?? symbol))
-  )
+  // Consecutive cues share one guard, so most words are rejected without trying each cue.
+  const groups: { guard: string; sources: string[] }[] = []
+  for (const cue of cueList
+    .split(/[,،\n]/)
+    .map(foldSpelling)
+    .filter(Boolean)) {
+    const guard = getGuard(cue)
+    if (groups.at(-1)?.guard !== guard) groups.push({ guard, sources: [] })
+    groups
+      .at(-1)
+      ?.sources.push(cue.replace(/\.\.\.|[ *_#([\]{}<>^]/g, (symbol) => NOTATION[symbol] ?? symbol))
+  }
+  return compileAlternatives(groups.map(({ guard, sources }) => `${guard}(?:${sources.join('|')})`))
 }
 
 /** Turns a list of cues into one choice, for use inside another cue. */

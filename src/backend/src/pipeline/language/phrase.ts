@@ -42,15 +42,24 @@ export function createPhrase<PhraseToken extends Token>(
   return { tokens, folded: tokens.map((token) => token.value).join(' ') }
 }
 
-const foldWord = memoizeByWord((word) => foldSpelling(word).replaceAll(' ', ''))
-
-export function parsePhrase(text: string): Phrase {
-  const tokens = Array.from(text.matchAll(WORD_PATTERN), (match) => ({
-    value: foldWord(match[0]),
+/** `WORD_PATTERN` is slow, and the chunks between spaces repeat. */
+const parseChunk = memoizeByWord((chunk) =>
+  Array.from(chunk.matchAll(WORD_PATTERN), (match) => ({
+    value: foldSpelling(match[0]).replaceAll(' ', ''),
     start: match.index,
     end: match.index + match[0].length,
-  }))
-  return createPhrase(tokens.filter((token) => token.value))
+  })).filter((token) => token.value)
+)
+
+export function parsePhrase(text: string): Phrase {
+  const tokens: Token[] = []
+  let offset = 0
+  for (const chunk of text.split(' ')) {
+    for (const { value, start, end } of parseChunk(chunk))
+      tokens.push({ value, start: offset + start, end: offset + end })
+    offset += chunk.length + 1
+  }
+  return createPhrase(tokens)
 }
 
 export function slicePhrase<PhraseToken extends Token>(

@@ -50,7 +50,8 @@ function readUnownedTask({
   meetingDate,
 }: Exchange): TaskStatement | undefined {
   const unowned = findAsserted(utterance, cues.UNOWNED_TASK_CUES)
-  const record = hasFormula(utterance) ? undefined : findAsserted(utterance, cues.RECORD_TASK_CUES)
+  const recordCue = findAsserted(utterance, cues.RECORD_TASK_CUES)
+  const record = recordCue && !hasFormula(utterance) ? recordCue : undefined
   const obligation = findAsserted(utterance, cues.OBLIGATION_CUES)
   if (!(unowned ?? record ?? obligation) || !isConcise(utterance)) return undefined
   if (!unowned && !record) {

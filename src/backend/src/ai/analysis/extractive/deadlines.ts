@@ -1,4 +1,5 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
+import { mayHoldDate } from '#src/pipeline/language/dateSymbols.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { findSpokenDates, type SpokenDate } from '#src/pipeline/language/spokenDates.ts'
 import { findSpokenTimes } from '#src/pipeline/language/spokenTimes.ts'
@@ -35,7 +36,7 @@ function readDeadline(utterance: Utterance, meetingDate: string): Deadline | und
   const { tokens } = utterance
   const offset = tokens[0]?.start ?? 0
   const text = utterance.text.slice(offset, tokens.at(-1)?.end)
-  const deadlines = findSpokenDates(text)
+  const deadlines = (mayHoldDate(utterance) ? findSpokenDates(text) : [])
     .filter((date) => !date.isPast && (date.resolve(meetingDate) ?? meetingDate) >= meetingDate)
     .flatMap((date) => {
       const startIndex = tokens.findIndex((token) => token.end > offset + date.start)
@@ -61,7 +62,8 @@ function readDeadline(utterance: Utterance, meetingDate: string): Deadline | und
       }
     })
   const deadline = deadlines.sort((first, second) => first.rank - second.rank).at(-1)
-  const time = findSpokenTimes(text).at(-1)
+  const time =
+    deadline || hasCue(utterance, TIME_LIMIT_CUES) ? findSpokenTimes(text).at(-1) : undefined
   if (!time) return deadline
   return {
     isResolved: false,

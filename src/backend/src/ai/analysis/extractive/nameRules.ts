@@ -2,6 +2,7 @@ import { detectTextDirection } from '@tadween/domain/text/direction.ts'
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
 import { isGivenName } from '#src/pipeline/language/givenNames.ts'
+import { memoizeByWord } from '#src/pipeline/language/memoizeByWord.ts'
 import { getNameKey, isTitle } from '#src/pipeline/language/names.ts'
 import { NUMBER_WORDS } from '#src/pipeline/language/numberWords.ts'
 import { isArabic } from '#src/pipeline/language/phrase.ts'
@@ -44,8 +45,8 @@ export function isTitleOrRank(word = ''): boolean {
   return isTitle(word) || hasCue({ folded: word }, RANK_CUES)
 }
 
-function canBeName(word = ''): boolean {
-  return (
+const canBeName = memoizeByWord(
+  (word) =>
     /^\p{L}{3}|^[a-z]{2}/u.test(word) &&
     !/day$/.test(word) &&
     !isFunctionWord(word) &&
@@ -53,8 +54,7 @@ function canBeName(word = ''): boolean {
     !NUMBER_WORDS.has(word) &&
     ![word, word.replace(/^[وف]?(ال)?/, '')].some((form) => NON_NAME_WORDS.has(form)) &&
     !hasAttendanceCue([word])
-  )
-}
+)
 
 /** Whether an unlisted word has the form of a verb, or carries an article or a clitic. */
 function isInflected(word: string): boolean {

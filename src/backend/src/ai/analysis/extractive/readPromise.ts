@@ -43,11 +43,11 @@ function findPrompt({
 
 /** «الخميس يكون عندكم» and a verb without a future marker promise only with a deadline. */
 function findImplicitPromise({ utterance, meetingDate }: Exchange) {
-  if (utterance.folded.includes('@')) return undefined
+  const cue = findAsserted(utterance, cues.IMPLICIT_PROMISE_CUES, cues.DELIVERY_CUES)
+  if (!cue || utterance.folded.includes('@')) return undefined
   if (!hasDeadline(utterance, meetingDate) && findDeadline(utterance, meetingDate)?.weight !== 2)
     return undefined
-  if (hasFormula(utterance) || matchesAny(utterance, NEXT_MEETING_CUES)) return undefined
-  return findAsserted(utterance, cues.IMPLICIT_PROMISE_CUES, cues.DELIVERY_CUES)
+  return hasFormula(utterance) || matchesAny(utterance, NEXT_MEETING_CUES) ? undefined : cue
 }
 
 /** The speaker takes on a task. Without speaker names, the person asked or thanked owns it. */

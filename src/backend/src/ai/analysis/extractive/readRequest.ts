@@ -70,15 +70,16 @@ function findTaskStart(source: Utterance, call?: CueMatch, verb?: CueMatch): num
 export function readRequest(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source, preceding, following, meetingDate } = exchange
   const requests = matchCues(source, cues.REQUEST_CUES)
-  const isAsking =
-    source.isQuestion ||
-    matchesAny(
-      following[0],
-      cues.VOLUNTEER_CUES,
-      cues.ARABIC_PROMISE_CUES,
-      cues.IMPLICIT_PROMISE_CUES
-    )
-  const [call] = isAsking ? matchCues(source, cues.VOLUNTEER_CALL_CUES) : []
+  const call = matchCues(source, cues.VOLUNTEER_CALL_CUES).find(
+    () =>
+      source.isQuestion ||
+      matchesAny(
+        following[0],
+        cues.VOLUNTEER_CUES,
+        cues.ARABIC_PROMISE_CUES,
+        cues.IMPLICIT_PROMISE_CUES
+      )
+  )
   const isRequested = call !== undefined || requests.length > 0
   if (!isRequested && !source.folded.includes('@')) return undefined
   if (
