@@ -25,7 +25,7 @@ export const ATTENDANCE_CUES: [AttendanceStatus, RegExp][] = [
     'remote',
     compileCues(`
       عن بعد, هاتفيا, مرئيا, افتراضيا, متصل[ة] من, (أونلاين|أون لاين), [ال|بال|عال](زوم|زووم|تيمز|فيديو|فيزيو|ويبكس), [ال|بال]اتصال [ال]مرئي, (على|عبر|من) ال(خط|هاتف|تلفون|تليفون|شاشة|نت|شبكة|سبيكر), (بال|عال)(خط|جوال|هاتف|تلفون|تليفون)
-      remote[ly], online, virtually, zoom, (on|via|over|through|على|عال|عبر|داخل|داخلة) teams, speakerphone, webex, (by|on|via|over) [the] (video|phone|call|line|screen|link|bridge), (dial*|calling|called) in
+      remote[ly], (joined|joining|joins) from home, connect(ed|ing) from, online, virtually, zoom, (on|via|over|through|على|عال|عبر|داخل|داخلة) teams, speakerphone, webex, (by|on|via|over) [the] (video|phone|call|line|screen|link|bridge), (dial*|calling|called) in
     `),
   ],
   [

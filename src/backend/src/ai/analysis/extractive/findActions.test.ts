@@ -108,6 +108,7 @@ describe('due dates', () => {
       ['Tom, can you print the tickets by Thursday?', 'Could I have until Friday?', 'No, sorry.'],
       THURSDAY,
     ],
+    [["I'll print the tickets. They'll be ready on Friday."], FRIDAY],
     [['يا فهد ممكن تطبع الدعوات', 'لمتى', 'الخميس'], THURSDAY],
     [['فهد سيطبع الدعوات قبل الخميس', 'والقاعة محجوزة لنا يوم الثلاثاء'], THURSDAY],
   ])('reads %j', async (lines, due) => {

@@ -8,8 +8,9 @@ import type { TaskStatement } from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
 const MAX_REPLY_STEM_COUNT = 5
+const MAX_DATE_REMARK_STEM_COUNT = 3
 
-/** The rest of the accepting turn, and a date that is said alone right after the task. */
+/** The rest of the turn, and a date that is said alone right after the task. */
 function listRemarks({ following, meetingDate }: Exchange, { source, reply }: TaskStatement) {
   const replyIndex = reply ? following.indexOf(reply) : -1
   const remarks: Utterance[] = []
@@ -20,14 +21,16 @@ function listRemarks({ following, meetingDate }: Exchange, { source, reply }: Ta
       matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, cues.REFUSAL_CUES, cues.NEW_MATTER_CUES)
     )
       break
-    const continuesReply = remark.segmentIndexes[0] === reply?.segmentIndexes.at(-1)
+    const continuesTurn =
+      remark.segmentIndexes[0] === (reply ?? source).segmentIndexes.at(-1) &&
+      (reply !== undefined || remark.stems.size <= MAX_DATE_REMARK_STEM_COUNT)
     const { cutIndex, isToday } = findDeadline(remark, meetingDate) ?? {}
     const isBareDate =
       !isToday &&
       !findDeadline(source, meetingDate) &&
       cutIndex !== undefined &&
       countContentWords(remark, 0, cutIndex) <= 1
-    if (continuesReply || isBareDate) remarks.push(remark)
+    if (continuesTurn || isBareDate) remarks.push(remark)
   }
   return remarks
 }

@@ -15,6 +15,12 @@ it.each([
   expect(await extractStatuses([line])).toEqual(expected)
 })
 
+it('does not list a person who is only a possessor in the roll call', async () => {
+  expect(await extractStatuses(["I'm Anna, and this is Oliver's review."])).toEqual({
+    Anna: 'present',
+  })
+})
+
 it('lists a person who is welcomed', async () => {
   expect(await extractStatuses(['أرحب بالدكتورة هند السالم.'])).toEqual({ 'هند السالم': 'present' })
 })

@@ -11,7 +11,7 @@ import {
   SELF_INTRODUCTION_CUES,
   VOCATIVE_CUES,
 } from './cues/meeting.ts'
-import { PLURAL_CUES, WELCOME_CUES } from './cues/names.ts'
+import { PLURAL_CUES, POSSESSIVE_CUES, WELCOME_CUES } from './cues/names.ts'
 import { listNames } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -124,7 +124,7 @@ export function findPeople(utterances: readonly Utterance[]): PersonCandidate[] 
       const isAttending = isIntroduced
         ? !isIn(MENTION_CUES) || isIn(WELCOME_CUES)
         : isIn(VOCATIVE_CUES) && !(hasRollCall && TEKNONYM.test(name))
-      if (!isAttending) return []
+      if (!isAttending || isIn(POSSESSIVE_CUES)) return []
       const status = isIn(PROXY_CUES) ? 'present' : (statuses?.get(index) ?? 'present')
       const proxy = findCues(utterance, PROXY_CUES).find((match) => match.startIndex > index)
       const proxyName = proxy && status === 'excused' ? listNames(utterance, proxy)[0] : undefined

@@ -101,7 +101,9 @@ function isInNameSlot(candidate: NameCandidate): boolean {
   // Other capitalised words in a roll call are people, unless they name a place or an organisation.
   const previous = precedingWords.at(-1) ?? 'the'
   const continuesProperNoun =
-    previous !== '@' && new RegExp(` \\p{Lu}\\p{L}+ ${spelling}`, 'u').test(sentence.text)
+    previous !== '@' &&
+    !isTitleOrRank(previous) &&
+    new RegExp(` \\p{Lu}\\p{L}+ ${spelling}`, 'u').test(sentence.text)
   return (
     /^\p{Lu}\p{Ll}/u.test(spelling) &&
     !continuesProperNoun &&
@@ -145,7 +147,10 @@ export function startsName(
 ): boolean {
   const { word, spelling, precedingWords, followingWords, sentence } = candidate
   const previous = precedingWords.at(-1) ?? ''
-  if (isGivenName(word)) return word.length > 3 || !/^[بل]$/.test(previous) || givenKeys.has(word)
+  if (isGivenName(word))
+    return (
+      word.length > 3 || (hasNameCase(candidate) && !/^[بل]$/.test(previous)) || givenKeys.has(word)
+    )
   if (/^(عبد|ابو)$/.test(word)) return followingWords.length > 0
   if (/^(ام|بو)$/.test(word)) return isGivenName(followingWords[0] ?? '') && previous !== '@'
 

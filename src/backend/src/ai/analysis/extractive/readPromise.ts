@@ -13,6 +13,7 @@ import {
   mentionsWork,
   type Exchange,
 } from './exchange.ts'
+import { findDue } from './findDue.ts'
 import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import {
@@ -80,7 +81,11 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
   const weight = sumWeights(
     [hasCue(slicePhrase(utterance, verbIndex), cues.FOLLOW_THROUGH_CUES), 3],
     [hasDeadline(utterance, meetingDate), 1],
-    [findDeadline(utterance, meetingDate), 2],
+    [
+      findDeadline(utterance, meetingDate) ??
+        findDue(exchange, { source: utterance, owners: [] })?.isResolved,
+      2,
+    ],
     [mentionsWork(utterance), 1],
     [thanks, matchesAny(thanks, cues.THANKS_CUES) ? 3 : 2],
     [volunteering, 2],

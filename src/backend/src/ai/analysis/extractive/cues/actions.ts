@@ -9,8 +9,8 @@ const ARABIC_NON_TASK = `([س|ب|ه|ح|غ|ك](ي|ت|أ|ن)|ب)${defineChoice(`
   قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, حتاج, كتفي, رأس, ترأس, باشر يوم, رجع من, بدأ <بتقرير|بالبند|بعرض>, متنع, تحفظ, صوت, درى, دري*
 `)}`
 const NON_TASK = defineChoice(`
-  chair, note that, mention, understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
-  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let, draw {up} *, receive, get$
+  chair, note that, mention, understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge|in touch|on to|onto)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
+  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let {[the] * know} *, draw {up} *, receive, get$
 `)
 const NOT_VERB =
   '{يا|يعني|يوم|يمكن|يلا|يالله|تمام|ترى|تقريبا|تحت|تاني*|تالت*|تلات*|تسع*|تمان*|تقرير*|توه|توها|تبع*}'
@@ -33,7 +33,7 @@ export const ASSIGNMENT_CUES = compileCues(`
 export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (one|a job|a task) for @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (one|a job|a task) for @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ <* [*] [*] [*] [*] ... (sits|rests|stays) with you>, be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
@@ -63,7 +63,7 @@ export const OFFICE_TASK_CUES = compileCues(`
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, الله يجازيك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], <(ي|ت)كون[وا] (على مكتبي|عندي|على طاولتي)> *, يرجى, الله (يخليك|يعافيك|يسعدك)
-  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok) to, why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok|all right|alright|free|good) to, see to it [that], why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
   (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect), when (can|could) <... be (ready|done)>, (would|will|could) you$
 `)
 
@@ -142,7 +142,7 @@ export const NEW_MATTER_CUES = compileCues(
 )
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
-  ^{share|check|confirm|call|write|sign|review|update (you|us)|brief you} ${ENGLISH_WORK_VERB}, ^(e mail|write (up|to)|raise|(check|confirm) with|(speak|talk) (to|with)|get (in touch|back to|on to|onto))
+  ^{share|check|confirm|call|write|sign|review|update (you|us)|brief you} ${ENGLISH_WORK_VERB}, ^(e mail|write (up|to)|raise|(check|confirm|take [it|this] up) with|(speak|talk) (to|with)|get (in touch|back to|on to|onto))
   ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|كمل|لخص|حلل|قارن|طلب|طلع|وصل|نزل|حضر|صحح|عمل|جيب|غير|سجل|سلم|قفل|وجد|علق|نقل|خلص|ودي|حسب|جرب|حط)}${ARABIC_WORK_VERB}, ^(أتعهد|ألتزم), ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|لخص|طلع|كمل)*}${ARABIC_WORK_STEM}(${OBJECT_SUFFIX}| (لكم|ليكم))
 `)
 

@@ -23,11 +23,15 @@ export const SUBJECT_SLOT_CUES = compileCues('(^|و |and )§')
 
 /** Ordinary nouns that are titles directly before a name. */
 export const RANK_CUES = compileCues(`
-  [ب|ل]*ل(رائد|مقدم|عميد|ملازم|نائب|عضو|ربان|شيف|حكيم|فاضل|حج)[ة], مسيو, حج, سيادة, سعادة, حضرة, معالي, engineer, madam, sister, pastor, captain, sergeant, commissioner, trustee, alderman
+  [ب|ل]*ل(رائد|مقدم|عميد|ملازم|نائب|عضو|ربان|شيف|حكيم|فاضل|حج)[ة], مسيو, حج, سيادة, سعادة, حضرة, معالي, engineer, engr, architect, barrister, advocate, alhaji, alhaja, reverend, honourable, judge, madam, sister, pastor, captain, sergeant, commissioner, trustee, alderman
 `)
 
 export const PLURAL_CUES = compileCues(
   '{*لاين|*لفون|*ليفون|اونلاين} ___*(ين|ون|وا), (اعتذر|غاب|تغيب)(ا|و), (معتذر|غائب|يعتذر)ان, are, send, have, both, all'
+)
+/** "Callum's review" mentions Callum, while "Callum's online" states his attendance. */
+export const POSSESSIVE_CUES = compileCues(
+  "@ 's {a|an|the|our|on|in|at|out|off|away|up|here|not|with|also|just|got|sent|been|online|remote|absent|present|sick|ill|apolog*|*ing|*ed} *"
 )
 export const WELCOME_CUES = compileCues('[ب|م|ك](أ|ن)رحب[و] [*] ب @')
 
@@ -38,7 +42,7 @@ export const NON_NAME_WORDS = createWordSet(`
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
   عضوية يمي جنبي حضرتك سعادتك سيادتك اخد اخذ شخصي أيا سهلا عبر وجود وزير وفد سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
-  sir ma ma'am mate boss team chairman chairperson mayor round around members colleagues engineer chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
+  sir ma ma'am mate boss team chairman chairperson mayor round around members colleagues chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 
 /** Given names that are also ordinary words. They are names only after a title or in a roll call. */
