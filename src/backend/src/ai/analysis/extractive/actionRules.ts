@@ -1,7 +1,7 @@
 import * as cues from './cues/actions.ts'
 import { OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
 import { REPORT_CUES } from './cues/discourse.ts'
-import { hasFormula } from './deliberation.ts'
+import { hasFormula } from './speechActs.ts'
 import { findAcceptance, hasDeadline, mentionsWork, type Exchange } from './exchange.ts'
 import {
   countContentWords,

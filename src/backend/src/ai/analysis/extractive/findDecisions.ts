@@ -1,24 +1,30 @@
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { DecisionCandidate } from '../candidates.ts'
-import { OUTCOME_CUES, REVERSAL_CUES, SECOND_THOUGHT_CUES } from './cues/decisions.ts'
-import { MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
-import { MIN_DECISION_WEIGHT, scoreDecision } from './scoreDecision.ts'
 import {
-  countSubjectWords,
-  hasFormula,
-  listDeliberations,
-  statesCourseOfAction,
-  type Deliberation,
-} from './deliberation.ts'
+  ADDITION_CUES,
+  DECIDING_VERB_CUES,
+  OUTCOME_CUES,
+  REFERENCE_CUES,
+  REVERSAL_CUES,
+  SECOND_THOUGHT_CUES,
+} from './cues/decisions.ts'
+import { MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
+import { listDeliberations, type Deliberation } from './deliberation.ts'
 import { findVote } from './findVote.ts'
 import { matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteDecision } from './quoteDecision.ts'
+import { MIN_DECISION_WEIGHT, scoreDecision } from './scoreDecision.ts'
+import { countSubjectWords, hasFormula, isProposed, statesCourseOfAction } from './speechActs.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 /** How many utterances before a decision its vote and a reversal may be. */
 const VOTE_DISTANCE = 5
 const REVERSAL_DISTANCE = 3
+const OPENING_LENGTH = 3
+const MIN_ADDITION_WEIGHT = 12
+
+type ScoredDeliberation = Deliberation & { weight: number }
 
 function splitTopics(utterances: readonly Utterance[], openers: ReadonlySet<Utterance>) {
   const topics: Utterance[][] = [[]]
@@ -29,44 +35,56 @@ function splitTopics(utterances: readonly Utterance[], openers: ReadonlySet<Utte
   return topics
 }
 
-function isExplicit({ statement, adoption }: Deliberation): boolean {
-  return adoption !== undefined || hasFormula(statement)
-}
-
 function listRecent({ statement, preceding }: Deliberation): Utterance[] {
   return [statement, ...preceding.slice(0, REVERSAL_DISTANCE)]
 }
 
-/** One exchange yields one decision, unless each statement has a formula of its own. */
-function isSameExchange(earlier: Deliberation, later: Deliberation): boolean {
+/** One exchange yields one decision, unless each has a formula or the later one adds a subject. */
+function isSameExchange(earlier: ScoredDeliberation, later: ScoredDeliberation): boolean {
   if (!earlier.following.includes(later.statement)) return false
   if (
     earlier.responses.includes(later.statement) &&
     !matchesAny(later.statement, REVERSAL_CUES, SECOND_THOUGHT_CUES)
   )
     return true
-  if (listRecent(later).some((recent) => matchesAny(recent, REVERSAL_CUES, SECOND_THOUGHT_CUES)))
-    return false
-  const sharesFormula =
-    earlier.adoption && [later.statement, later.adoption].includes(earlier.adoption)
-  return sharesFormula === true || !isExplicit(earlier) || !isExplicit(later)
+  const isReconsidered = listRecent(later).some(
+    (recent) =>
+      earlier.following.includes(recent) && matchesAny(recent, REVERSAL_CUES, SECOND_THOUGHT_CUES)
+  )
+  if (isReconsidered) return false
+  if (earlier.adoption && [later.statement, later.adoption].includes(earlier.adoption)) return true
+  const isAddition =
+    matchesAny(later.statement, ADDITION_CUES) &&
+    countSharedStems(earlier.statement.stems, later.statement.stems) <= 1
+  if (isAddition && Math.min(earlier.weight, later.weight) >= MIN_ADDITION_WEIGHT) return false
+  // A ruling that directly follows the adoption of a proposal restates that proposal.
+  const isRestated = earlier.following[earlier.responses.length] === later.statement
+  const isEarlierExplicit = hasFormula(earlier.statement) || (earlier.adoption && !isRestated)
+  return !isEarlierExplicit || !(later.adoption ?? hasFormula(later.statement))
+}
+
+/** A proposal words the decision more fully than the response that adopts it. */
+function isFullerThanResponse(statement: Utterance, response: Utterance): boolean {
+  return (
+    hasFormula(statement) ||
+    isProposed(statement) ||
+    matchesAny(response, REFERENCE_CUES) ||
+    (statesCourseOfAction(statement) && countSubjectWords(response) <= 2)
+  )
 }
 
 function selectDecisions(deliberations: readonly Deliberation[]): Deliberation[] {
-  const selected: (Deliberation & { weight: number })[] = []
+  const selected: ScoredDeliberation[] = []
   for (const deliberation of deliberations) {
-    const weight = scoreDecision(deliberation)
-    if (weight < MIN_DECISION_WEIGHT) continue
+    const current = { ...deliberation, weight: scoreDecision(deliberation) }
+    if (current.weight < MIN_DECISION_WEIGHT) continue
     const previous = selected.at(-1)
-    if (previous && isSameExchange(previous, deliberation)) {
-      // A proposal words the decision more fully than the response that adopts it.
-      const keepsPrevious = previous.responses.includes(deliberation.statement)
-        ? statesCourseOfAction(previous.statement) || hasFormula(previous.statement)
-        : previous.weight > weight
-      if (keepsPrevious) continue
-      selected.pop()
-    }
-    selected.push({ ...deliberation, weight })
+    if (!previous || !isSameExchange(previous, current)) selected.push(current)
+    else if (!previous.responses.includes(current.statement)) {
+      if (current.weight >= previous.weight) selected.splice(-1, 1, current)
+    } else if (isFullerThanResponse(previous.statement, current.statement)) {
+      previous.adoption ??= current.statement
+    } else selected.splice(-1, 1, current)
   }
   return selected
 }
@@ -98,8 +116,15 @@ export function findDecisions(
   claimed: ReadonlySet<Utterance>,
   openers: ReadonlySet<Utterance>
 ): DecisionCandidate[] {
-  const deliberations = splitTopics(utterances, openers).flatMap((topic, index, topics) =>
-    selectDecisions(listDeliberations(topic, claimed, index === topics.length - 1))
+  const opening = utterances
+    .slice(0, OPENING_LENGTH)
+    .filter((utterance) => !matchesAny(utterance, DECIDING_VERB_CUES))
+    .map((utterance) => utterance.folded)
+    .join(' ')
+  const topics = splitTopics(utterances, openers)
+  const meeting = { opening, meanTopicLength: utterances.length / topics.length }
+  const deliberations = topics.flatMap((topic, index) =>
+    selectDecisions(listDeliberations(topic, claimed, index === topics.length - 1, meeting))
   )
   const decisions: DecisionCandidate[] = []
   for (const deliberation of deliberations) {

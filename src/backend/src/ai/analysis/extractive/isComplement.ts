@@ -1,12 +1,13 @@
 import * as cues from './cues/decisions.ts'
 import * as discourse from './cues/discourse.ts'
-import { countWordsOutside, matchesAny } from './matching.ts'
+import { countContentWords, countWordsOutside, matchesAny } from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
 import type { Utterance } from './utterances.ts'
 
 const MAX_FRAGMENT_WORD_COUNT = 3
 const MAX_OBJECT_WORD_COUNT = 7
-const PREPOSITION = /^(for|with|to|in|at|on|الي|علي|عن|مع|بال\S+|لل\S+) /
+const PREPOSITION =
+  /^(for|with|to|in|at|on|starting|الي|علي|عن|مع|بال\S+|لل\S+|ل(?!ا |و |ي[شهس]|كن|ازم|ما |م |ن |س[ها]|عد )\S{3,}|ب[^يتنعسكقد]\S{3,}|بدون|ضمن|داخل|قبل|يوم) /
 const CONJUNCTION = /^(و|and )/
 const NEW_SENTENCE_CUES = [
   cues.DESCRIPTION_CUES,
@@ -41,7 +42,17 @@ export function isComplement(statement: Utterance, next: Utterance, isLast: bool
     cues.CLOSURE_CUES,
     cues.BODY_ACTION_CUES
   )
-  if (!formula || !isConcise(next) || matchesAny(next, ...NEW_SENTENCE_CUES)) return false
+  if (!isConcise(next) || matchesAny(next, ...NEW_SENTENCE_CUES)) return false
+  if (!formula) {
+    const isCourseOfAction = matchesAny(
+      statement,
+      cues.DIRECTIVE_CUES,
+      cues.MOTION_CUES,
+      cues.PROPOSAL_CUES,
+      cues.CONCLUSION_CUES
+    )
+    return isCourseOfAction && countContentWords(statement) > 1 && PREPOSITION.test(next.folded)
+  }
   const wordCount = countWordsOutside(
     statement,
     cues.RULING_CUES,
@@ -51,9 +62,11 @@ export function isComplement(statement: Utterance, next: Utterance, isLast: bool
   )
   if (wordCount === 0) return false
   const isObject =
-    wordCount <= MAX_FRAGMENT_WORD_COUNT &&
-    next.tokens.length <= MAX_OBJECT_WORD_COUNT &&
+    countContentWords(statement, formula.endIndex) <= MAX_FRAGMENT_WORD_COUNT &&
+    (next.tokens.length <= MAX_OBJECT_WORD_COUNT || formula.endIndex === statement.tokens.length) &&
     !matchesAny(statement, cues.CLOSURE_CUES)
-  const isCoordinated = CONJUNCTION.test(next.folded) && matchesAny(next, cues.DIRECTIVE_CUES)
+  const isCoordinated =
+    CONJUNCTION.test(next.folded) &&
+    matchesAny(next, cues.JOINT_ACTION_CUES, cues.NEW_STATE_CUES, cues.TERM_CUES)
   return PREPOSITION.test(next.folded) || (isLast && (isObject || isCoordinated))
 }

@@ -1,7 +1,14 @@
 import { findCues, hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
-import { MOTION_CUES, PROPOSAL_CUES } from './cues/decisions.ts'
+import {
+  CONSENT_CALL_CUES,
+  FINALITY_CUES,
+  MOTION_CUES,
+  OBJECTION_CALL_CUES,
+  PROPOSAL_CUES,
+  VOTE_CALL_CUES,
+} from './cues/decisions.ts'
 import {
   CONDITION_CUES,
   DATED_CUES,
@@ -9,12 +16,15 @@ import {
   NO_OBJECTION_CUES,
   RECALL_CUES,
   REPORT_CUES,
+  RESUMPTION_CUES,
   VAGUENESS_CUES,
 } from './cues/discourse.ts'
 import { followsPunctuation, matchCues } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 const MAX_CONCISE_WORD_COUNT = 26
+const MIN_BALLOT_WORD_COUNT = 3
+const MIN_QUESTION_WORD_COUNT = 4
 
 /** How many words before a cue each kind of marker governs. */
 const SCOPES: [RegExp, number][] = [
@@ -26,27 +36,39 @@ const SCOPES: [RegExp, number][] = [
   [PROPOSAL_CUES, 3],
 ]
 
+/** «إذًا» (therefore) folds to «إذا» (if), so only the original spelling tells them apart. */
+export function startsWithTherefore({ text, tokens }: Utterance): boolean {
+  return /^ف?[إا]ذ(ًا|اً)/.test(text.slice(tokens[0]?.start))
+}
+
 /** False when the cue is asked, negated, conditional, hedged, proposed, reported or recalled. */
 export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMatch): boolean {
-  if (utterance.isQuestion) return false
-  const formula = matchCues(utterance, NO_OBJECTION_CUES).findLast(
-    (match) => match.endIndex <= startIndex
-  )
-  // «إذًا» (therefore) folds to «إذا» (if), but it does not precede a past-tense verb directly.
+  const findPrecedingCue = (cues: RegExp) =>
+    matchCues(utterance, cues).findLast((match) => match.endIndex <= startIndex)
+  const finality = findPrecedingCue(FINALITY_CUES)
+  // Without punctuation, a question or a call for votes runs on into the result.
+  const call = [VOTE_CALL_CUES, OBJECTION_CALL_CUES, CONSENT_CALL_CUES]
+    .map(findPrecedingCue)
+    .find(Boolean)
+  const turn = findPrecedingCue(RESUMPTION_CUES)
+  const isResult =
+    (turn && turn.startIndex >= (call?.endIndex ?? MIN_QUESTION_WORD_COUNT)) ||
+    (call && startIndex - call.endIndex >= MIN_BALLOT_WORD_COUNT)
+  if (utterance.isQuestion && (!isResult || /[?؟]/.test(utterance.text))) return false
+  const formula = (call && finality) ?? findPrecedingCue(NO_OBJECTION_CUES)
   const isTherefore =
-    /^\s*ف?إذ(ًا|اً)/.test(utterance.text) ||
-    (startIndex === 1 && /^ادا [نيت]/.test(utterance.folded))
+    startsWithTherefore(utterance) || (startIndex === 1 && /^ف?ادا [نيت]/.test(utterance.folded))
   const scopeStart = formula?.endIndex ?? (isTherefore ? 1 : 0)
   const getPreceding = (count: number) =>
     slicePhrase(utterance, Math.max(scopeStart, startIndex - count), startIndex)
 
   const isNegated =
     !followsPunctuation(utterance, startIndex) &&
+    finality?.endIndex !== startIndex &&
     (hasCue(getPreceding(1), NEGATION_CUES) ||
-      (/^و?(ما|لم|لن|مش|مو|not|\S+n't|never|no(thing|body)\S*) (?!خلاص|خلص)/.test(
-        getPreceding(2).folded
-      ) &&
-        !/^و?(لحدي?|قبل|بعد|زي|متل) ما /.test(getPreceding(3).folded)) ||
+      (!utterance.tokens[startIndex]?.value.startsWith('ال') &&
+        /^و?(ما|لم|لن|مش|مو|not|\S+n't|never|no(thing|body)\S*) /.test(getPreceding(2).folded) &&
+        !/^و?(لحدي?|قبل|بعد|زي|متل|علي|حسب|ضوء) ما /.test(getPreceding(3).folded)) ||
       /n't (think|believe|say)/.test(getPreceding(4).folded))
   const following = slicePhrase(utterance, endIndex, endIndex + 5)
   const isRecalled =

@@ -1,6 +1,7 @@
 import { findCues } from '#src/pipeline/language/cues.ts'
 import { isArabic, slicePhrase, type Phrase } from '#src/pipeline/language/phrase.ts'
 import { findNumbers } from '#src/pipeline/language/spokenNumbers.ts'
+import { collectStems } from '#src/pipeline/language/stems.ts'
 import { LEAD_IN_CUES, TRAILING_CUES } from './cues/discourse.ts'
 import { countLeadingTokens } from './matching.ts'
 import type { Utterance } from './utterances.ts'
@@ -8,6 +9,12 @@ import type { Utterance } from './utterances.ts'
 const HESITATION_PATTERN =
   /[,،]? (?:u[mh]+|erm?|[mh]m+|يعني(?=[,،])|(?<= و )يعني|[اإ]?مم+)[,،]?(?= )/giu
 const STUTTER_PATTERN = /(?<![^ ])(\p{L}+(?:['’ ]\p{L}+)?)(?:[,،]? \1)+(?![^ ,،.])/giu
+
+/** As in "twenty twenty", and «بيت بيت» (house by house). */
+function isMeaningfulRepetition(word: string): boolean {
+  const isDistributive = /^(?!ال)[ء-ي]{3,5}$/.test(word) && collectStems(word).size > 0
+  return isDistributive || findNumbers(word).length > 0
+}
 
 /** The index from which consecutive matches of `cues` cover the rest of `phrase`. */
 export function findTrailingIndex(phrase: Phrase, cues: RegExp): number {
@@ -27,7 +34,7 @@ export function quoteWords(utterance: Utterance, startIndex = 0, endIndex?: numb
     .slice(first.start, last.end)
     .replace(/\s+/g, ' ')
     .replace(HESITATION_PATTERN, '')
-    .replace(STUTTER_PATTERN, (stutter, word) => (findNumbers(word).length > 0 ? stutter : word))
+    .replace(STUTTER_PATTERN, (stutter, word) => (isMeaningfulRepetition(word) ? stutter : word))
     .replace(
       /^و(?=ال(?!د)|[يتن]\S{3}|قرر|اتفق|وافق|لازم|مطلوب|عايز|محتاج|خاص|بدنا|بدها|عند|انا|أنا|في )(?!تير)/,
       ''

@@ -1,11 +1,12 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import { listVocatives } from './addressees.ts'
 import * as cues from './cues/actions.ts'
 import { MOTION_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, SELF_INTRODUCTION_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
-import { hasFormula } from './deliberation.ts'
+import { hasFormula } from './speechActs.ts'
 import {
   followsRefusal,
   hasDeadline,
@@ -37,7 +38,7 @@ function findPrompt({
   if (matchesAny(utterance, cues.NEW_MATTER_CUES) || matchesAny(prompt, cues.THANKS_CUES))
     return undefined
   const isAnswered =
-    prompt.folded.endsWith('@') ||
+    (prompt.folded.endsWith('@') && countSharedStems(prompt.stems, utterance.stems) > 0) ||
     matchesAny(utterance, cues.AFFIRMATION_CUES, cues.UNDERTAKING_CUES)
   return prompt.isQuestion || (isAnswered && listVocatives(prompt).length > 0) ? prompt : undefined
 }

@@ -1,3 +1,4 @@
+import type { CueMatch } from '#src/pipeline/language/cues.ts'
 import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
 import { STATUS_QUESTION_CUES } from './cues/meeting.ts'
 import { countContentWords, followsPunctuation, matchCues } from './matching.ts'
@@ -11,7 +12,20 @@ const CLAUSE_WORD = /^(يا|ا?تفضلي?|وش|شو|ايش|شنو|شلون|اح
 const LINKING_WORD = /^(ال|في|ديال|بتاع|حق|مال|تبع|اللي|the|of|for|and|at|on|our)$/
 /** The last word of a cue whose object takes «ب» or «ل». */
 const PREPOSITIONAL_WORD =
-  /^[ولسبهحم]{0,2}ن(?!قطه|شوف)|نسبه$|^(يتعلق|اعمالنا|الان|الحين|اولا|هلا|هلق|هسه|دلوقتي|دابا|توا|بقي)$/
+  /^[ولسبهحم]{0,2}ن(?!قطه|شوف|د$|دنا|قطتنا|مره|مبر)|نسبه$|^(يتعلق|اعمالنا|الاعمال|الان|الحين|اولا|هلا|هلق|هسه|دلوقتي|دابا|توا|بقي)$/
+
+export interface Announcement {
+  text: string
+  source: Utterance
+}
+
+/** The end of the first run of adjacent matches, as in «ننتقل إلى البند الثاني». */
+export function findCueEnd(matches: readonly CueMatch[]): number | undefined {
+  return matches.reduce(
+    (endIndex, match) => (match.startIndex - (endIndex ?? 0) <= 1 ? match.endIndex : endIndex),
+    matches[0]?.endIndex
+  )
+}
 
 /**
  * The title ends at a handover to a speaker or at another clause. With `isNounPhrase` it also ends
@@ -38,8 +52,9 @@ export function quoteTitle(utterance: Utterance, startIndex: number, isNounPhras
     startIndex + articleCount,
     endIndex < 0 ? undefined : endIndex
   )
+  const followsVerb = PREPOSITIONAL_WORD.test(tokens[startIndex - 1]?.value ?? '')
   const hasPreposition = isNounPhrase
-    ? title.startsWith('لل')
-    : PREPOSITIONAL_WORD.test(tokens[startIndex - 1]?.value ?? '')
+    ? title.startsWith('لل') || (followsVerb && /^[بع]ال/.test(title))
+    : followsVerb
   return hasPreposition ? removePreposition(title).replace(/^ع(?=ال\S{3})/, '') : title
 }

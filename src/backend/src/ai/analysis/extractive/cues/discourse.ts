@@ -1,15 +1,20 @@
 import { compileCues, createWordSet, defineChoice } from '#src/pipeline/language/cues.ts'
 
 export const BODY = defineChoice(`
-  المجلس, اللجنة, الجمعية [العامة|العمومية], الهيئة, الفريق, الأعضاء, الحضور, الحاضرون, المجتمعون, الجميع, الجانبان, الجانبين, الطرفان, الطرفين, الوفدان, مجلس (الإدارة|القسم|الكلية)
-  (the|this) (board|committee|council|panel|team|group|meeting|assembly|trustees|members|directors|examiners|parties|agencies), both (sides|parties), ^(board|committee|council|panel|members)
+  (المجلس|اللجنة) {ال(أعلى|عليا|مركزي|وزاري|وطني|سابق|قديم)[ة]}, مجلسنا, لجنتنا, الجمع العام, العمومية, الجمعية [العامة|العمومية], الهيئة, الفريق, الأعضاء, الحضور, الحاضرون, المجتمعون, الجميع, الجانبان, الجانبين, الطرفان, الطرفين, الوفدان, مجلس (الإدارة|القسم|الكلية)
+  (the|this) (board|committee|council|panel|team|group|meeting|house|assembly|trustees|members|directors|examiners|governors|parties|agencies), (both|the two) (sides|parties|delegations), ^(board|committee|council|panel|members)
 `)
 
 /** Words that announce the conclusion of a discussion. */
 export const CONCLUSION = defineChoice(`
-  خلاص, خلص, إذن, أجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, وعليه, لكان, بناء (عليه|على ذلك)
-  then, in that case, therefore, accordingly
+  خلاص, خلص {${BODY}}, إذن, أجل, عجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, وعليه, لكان, بناء (عليه|على ذلك), لذلك, لذا, بالمحصلة, (عشان|علشان|مشان) (كذا|كده|كدا|هيك|جذي)
+  then, khalas, in that case, therefore, accordingly
 `)
+
+/** Words with which the chair resumes after a question has been answered. */
+export const RESUMPTION_CUES = compileCues(
+  `{then} ${CONCLUSION}, زين, تمام, طيب, بالإجماع, بالأغلبية, right, good, okay`
+)
 
 export const HESITATIONS = createWordSet(
   'um uh erm er mm hmm uhm umm ah اه آه امم ممم إمم ااا يعني'
@@ -17,8 +22,8 @@ export const HESITATIONS = createWordSet(
 
 export const LEAD_IN_CUES = compileCues(`
   ${CONCLUSION}
-  و, طيب, طب, تمام, ماشي, زين, إنزين, أوكي, أوك, حسنا, واخا, باهي, مزيان, منيح, كويس, حلو, ممتاز, جميل, عظيم, خوش, سمح, واضح, صحيح, صح
-  بقى, فهو, فهي, نعم, أيوه, أيوا, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, دحين, دلوقتي, توا, الآن
+  و, طيب, طب, تمام, ماشي [الحال], زين, إنزين, أوكي, أوك, ديل, حسنا, واخا, باهي, مزيان, منيح, كويس, حلو, ممتاز, جميل, عظيم, خوش, سمح, ناهي, مليح, واضح, صحيح, صح
+  بقى, فهو, فهي, نعم, أيوه, أيوا, أيا, هيه, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, دحين, دلوقتي, توا, الآن
   okay, ok, kay, so, and, but, well, right, all right, alright, fine, good, great, lovely, perfect, excellent, yes, yeah, yep, oh, wow, um, uh, erm, mm, hmm
   now, anyway, also, honestly, basically, actually, look, i mean, you know, thanks, thank you, no worries, fair enough, very (well|good)
 `)
@@ -44,28 +49,33 @@ export const CONTINUATION_CUES = compileCues(`
 
 /** Each of the following voids a cue that comes after it in the same clause. */
 export const CONDITION_CUES = compileCues(`
-  لو {من|سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
+  لو {من|سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين|هيك|كذا|كده|قرارنا|خلاص|خلص}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
   if {you (can|could|would|don't mind)|possible}, unless, suppose, supposing, assuming, once, whether, until, had we, were we, should (the|they|it|that), in case, when, before we
 `)
 export const HEDGE_CUES = compileCues(`
-  يمكن, ربما, ممكن, احتمال, بلكي, بركي, يجوز, بجوز, لعل*, قد {نال*|تقرر|تم|تمت|توافق|نص} (ن|ي|ت)*, [أ|ن]تمنى, يا ريت, ياريت, ليت*, كان (المفروض|لازم|ودي|بدنا), كنا
+  يمكن, ربما, (ما|لا) (أظن|أعتقد|بظن|أتوقع|أذكر), ممكن, احتمال, بلكي, بركي, يجوز, بجوز, لعل*, قد {نال*|تقرر|تم|تمت|توافق|نص} (ن|ي|ت)*, [أ|ن]تمنى, يا ريت, ياريت, ليت[نا|ه|ها|هم|ني], كان (المفروض|لازم|ودي|بدنا), كنا
   maybe, perhaps, might, may, could, would, *'d, probably, possibly, hopefully, wish, hope, ideally, wonder*, i guess, i suppose, not sure
 `)
+const MONTH =
+  '(january|february|march|april|may|june|july|august|september|october|november|december)'
 export const RECALL_CUES = compileCues(`
-  (اجتماع*|الاجتماع|بالاجتماع|جلست*|الجلسة|بالجلسة|المرة|السنة|العام|الشهر|الأسبوع|الفصل|الترم|الدورة|دورت*|الجولة|اللقاء|الربع) (ال(ماضي|سابق|فائت|فايت|منصرم)[ة]|(اللي|الي|لي) (فات|راح|طاف|داز|قبل)*|الفات[ت])
-  سابقا, سبق (أن|وأن|و*), من (زمان|سنة|سنتين|شهر|شهرين), قبل (سنة|سنتين|شهر|شهرين|عام|عامين|فترة|كده), وقتها, حينها, آنذاك, يومها, [ت|ب|بت|كت]تذكر(ون|وا|و|ين), فاكر[ين|ة], [أ]ذكركم, للتذكير, عقلتو, كما تعلمون, كنا قد, كان[ت] [${BODY}] قد
-  last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter), (previous|earlier) (meeting|session), back in, ago, previously, originally, at the time, (was|were) supposed to, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
-  ^العام {القادم|المقبل|الجاي|الدراسي|المالي}, ${BODY} السابق[ة]
+  ([ب](اجتماع|جلست|دورت)*|[ب]ال(اجتماع|جلسة|مرة|سنة|عام|شهر|أسبوع|فصل|ترم|دورة|جولة|لقاء|ربع|موسم|صيف|شتاء|ولاية|عهدة)|^(في ال|بال)*) (ال(ماضي|سابق|فائت|فايت|منصرم)[ة]|(اللي|الي|لي) (فات|راح|طاف|داز|قبل)*|الفات[ت])
+  سابقا, سبق (أن|وأن|و*), من (زمان|سنة|سنتين|شهرين), (^من شهر|من شهر$), قبل (سنة|سنتين|شهر|شهرين|عام|عامين|فترة|كده), (قبل|منذ) * (سنوات|سنين|أعوام), وقتها, حينها, آنذاك, يومها, [ت|ب|بت|كت]تذكر(ون|وا|و|ين), فاكر[ين|ة], [أ]ذكركم, للتذكير, عقلتو, كما تعلمون, للعلم, كنا قد, كان[ت] [${BODY}] قد
+  last (time|meeting|year|month|week|term|quarter|session|spring|summer|autumn|fall|winter|${MONTH}), (previous|earlier) (meeting|session), back in, ^in [the] (${MONTH}|20__), ago, previously, originally, at the time, (was|were) supposed to, (you|i|you'll) [may|will] (recall|remember), remember [when|that] we, reminder
+  ^العام {القادم|المقبل|الجاي|الدراسي|المالي}, (المجلس|اللجنة) ال(سابق|قديم)[ة]
   عملول, ع[ا]من[ا]ول, [ال]عام [ال]أول, عام اللي فات
   في (اجتماع|جلسة|دورة) {اليوم|النهاردة}, في ال(دورة|جلسة|جولة) ال{حالية}*, at (the|our) * meeting
 `)
+export const HABIT_CUES = compileCues(
+  '[بال|في ال]عادة, دائما, دايما, ديما, usually, normally, typically, (we|they) always'
+)
 export const PAST_CUES = compileCues('was, were, كان[ت|وا]')
 /** "Voted in 2023": a date right after the verb says when something was decided. */
 export const DATED_CUES = compileCues(`
-  ^[that|it|this] (in|في|سنة|عام) (19__|20__|january|february|march|april|may|june|july|august|september|october|november|december)
+  ^[that|it|this] (in|في|سنة|عام) (19__|20__|${MONTH})
 `)
 export const REPORT_CUES = compileCues(`
-  [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, قال[ت|وا], سمعت, سمعنا, إشاعة
+  [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, قال[ت|وا], (سمعت|سمعنا) <إن*|من|عن>, إشاعة
   (he|she|they|@|somebody|someone) (said|says|say|told), i heard, rumour*, rumor*, apparently, as if
 `)
 export const QUESTION_CUES = compileCues(`
@@ -76,8 +86,9 @@ export const QUESTION_CUES = compileCues(`
 `)
 /** "If nobody objects" is a formula of adoption, not a condition or a negation. */
 export const NO_OBJECTION = defineChoice(`
-  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|فما|كاين|يوجد|أرى|أسمع|هناك|عنده|عندو|عندكم|عندنا|عنا] [أي|حتى|أحد|حد] (اعتراض*|معترض*|مانع|معارض|خلاف)
-  [if] [there's|there are|there is|hearing|seeing] no (objection*|dissent|argument*), [if] (nobody|no one) (objects|disagrees|minds|is against), (nobody's|no one's) (objecting|against)
+  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|عليه[ا]|فما[ش]|كاين[ش]|كاش|يوجد|أشوف|شايف[ة]|أرى|أسمع|هناك|عنده|عندو|عندكم|عندنا|عنا] [أي|حتى|أحد|حد] (اعتراض*|معترض*|مانع|معارض|مخالف|خلاف|تحفظ[ات]$|[ب]يعترض|[ب]يختلف)
+  (إذا|لو|ما دام|طالما) (ما|مفيش|ماكو) [في|فيه|عندكم] (ملاحظ*|تعديل*)
+  [if] [there's|there are|there is|hearing|seeing] no (objection*|dissent|argument*), [if] (nobody|no one) (objects|disagrees|minds|is against), (nobody's|no one's) (objecting|against|arguing|disagreeing)
 `)
 export const NO_OBJECTION_CUES = compileCues(NO_OBJECTION)
 
@@ -90,12 +101,14 @@ export const HOUSEKEEPING_CUES = compileCues(`
 `)
 
 export const VAGUENESS_CUES = compileCues(
-  "i think, kind of, kinda, sort of, you know {the}, i mean, i guess, (it's|was|just|so|and) like, ^like, or (something|whatever), i don't know, dunno"
+  "i [don't] think, kind of, kinda, sort of, you know {the}, i mean, i guess, (it's|was|just|so|and) like, ^like, or (something|whatever), i don't know, dunno"
 )
 
 /** Words that start a new turn or sentence in speech without punctuation. */
 export const TURN_START_CUES = compileCues(`
-  يا @, @ (ممكن|لو سمحت*|[ب]تقدر*|فيك|فيكي|عافاك|ما علي* أمر|أرجو), (طيب|طب|إنزين|خلاص|صافي|عيل|لعد), و(لازم|مطلوب|عايزين|بدنا|خاص), أنا (ه|ح|سأ|راح|رح)*
+  ثانيا, ثالثا, رابعا, خامسا, وأخيرا, أما *, وأنا, ومن (جانبي|جهتي|ناحيتي), أبشر[ي], من عيوني, (أحسنت|مشكور[ة]|شكرا|thanks|thank you) [يا] @, (yes|yeah|yep|sure|okay|fine) i'll, (ولو|وإذا) {سمح*|ممكن|ما|تكرم*} *
+  @ {يوم|يعني|يمكن|تقرير*} [س|ب|ه|ح](ي|ت)___*, @ (أبي|أبغى|نريد|نحتاج|بدي|عايز*), @ (you|you'll|i need|i'll need|i want), وعلى @
+  [أنت|أنتي] يا @ {و*}, @ (ممكن|لو سمحت*|[ب]تقدر*|فيك|فيكي|عافاك|ما علي* أمر|أرجو), (طيب|طب|إنزين|خلاص|صافي|عيل|لعد), و(لازم|مطلوب|عايزين|بدنا|خاص), أنا (ه|ح|سأ|راح|رح)*
   @ (can|could|would|will) you, @ (please|kindly), (okay|right|alright) so, and (i'll|i will|i shall), (and|also) (someone|somebody)
 `)
 /** A cue after one of these is its object, and opens no clause. */

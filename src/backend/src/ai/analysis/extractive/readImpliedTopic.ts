@@ -1,0 +1,102 @@
+import { hasCue } from '#src/pipeline/language/cues.ts'
+import { isArabic, parsePhrase, slicePhrase } from '#src/pipeline/language/phrase.ts'
+import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
+import {
+  ADOPTION_CUES,
+  CLOSURE_CUES,
+  CONSENT_CALL_CUES,
+  DECISION_WORD_CUES,
+  RULING_CUES,
+} from './cues/decisions.ts'
+import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
+import * as cues from './cues/meeting.ts'
+import { hasFigure } from './discussions.ts'
+import { matchCues, matchesAny, sumWeights } from './matching.ts'
+import { isConcise, isHesitant } from './modality.ts'
+import { findCueEnd, quoteTitle, type Announcement } from './topicTitle.ts'
+import type { Utterance } from './utterances.ts'
+
+/** An utterance that may open a topic without announcing it. */
+interface Transition {
+  source: Utterance
+  /** The last utterances of the previous topic, the nearest first. */
+  preceding: readonly Utterance[]
+  /** What is said next, up to an announced topic. */
+  following: readonly Utterance[]
+  /** The meeting has just begun, and has had no topic. */
+  isOpening: boolean
+  /** The speaker who opened the previous topic or the meeting. */
+  chair?: string
+  taskUtterances: ReadonlySet<Utterance>
+}
+
+/** On the scale of `MIN_DECISION_WEIGHT`: at this sum a topic is a little more likely than not. */
+const MIN_TOPIC_WEIGHT = 6
+const MAX_TITLE_STEM_COUNT = 5
+const MIN_DISCUSSION_LENGTH = 2
+const OUTCOME_CUES = [RULING_CUES, CLOSURE_CUES, ADOPTION_CUES, CONSENT_CALL_CUES]
+const LINK_PATTERN = /^(عندنا|لدينا|عنا|عدنا|معانا|لنا|لينا|الي|علي|عن|في|to|is)$/
+
+function isOutcome(utterance: Utterance, { taskUtterances }: Transition): boolean {
+  return taskUtterances.has(utterance) || matchesAny(utterance, ...OUTCOME_CUES)
+}
+
+/** The index after a transition cue and a function word that follows it, as in «بقى عندنا». */
+function findTitleIndex(source: Utterance): number | undefined {
+  const cueEnd = findCueEnd(matchCues(source, cues.TRANSITION_CUES))
+  return cueEnd && LINK_PATTERN.test(source.tokens[cueEnd]?.value ?? '') ? cueEnd + 1 : cueEnd
+}
+
+function scoreTransition(transition: Transition, title: string): number {
+  const { source, preceding, following, taskUtterances } = transition
+  const cueEnd = findTitleIndex(source)
+  const stems = collectStems(title)
+  const mentionsTitle = (utterance: Utterance) => countSharedStems(stems, utterance.stems) > 0
+  const previous = preceding.find(
+    (earlier) => earlier.stems.size > 2 || isOutcome(earlier, transition)
+  )
+  const isShort = source.body.tokens.length <= 3
+  return sumWeights(
+    [cueEnd, 5.5],
+    [matchesAny(source, cues.STATUS_QUESTION_CUES), 2],
+    [source.bodyIndex > 0, -1.5],
+    [stems.size === collectStems(slicePhrase(source, cueEnd ?? source.bodyIndex)).size, 2],
+    [!isArabic(title) || title.includes('ال'), 0.5],
+    [!preceding.some(mentionsTitle), 0],
+    [following.some(mentionsTitle), 1.5],
+    [previous && (previous.isRollCall || isOutcome(previous, transition)), 2],
+    [following.slice(0, 2).some((report) => report.stems.size >= 4 && hasFigure(report)), 3],
+    [following.some((later) => matchesAny(later, ...OUTCOME_CUES)), 0],
+    [following.length <= 3, -2.5],
+    [hasFigure(source), -2.5],
+    [source.isQuestion, -1.5],
+    [taskUtterances.has(source) && !isShort, -4.5],
+    [source.speaker !== transition.chair, -1.5]
+  )
+}
+
+/** «هسه الكهربائيات», "So, the freezer": a new noun phrase at a break, on which the talk stays. */
+export function readImpliedTopic(transition: Transition): Announcement | undefined {
+  const { source, preceding, following, isOpening } = transition
+  if (
+    source.bodyIndex === 0 &&
+    !matchesAny(source, cues.TRANSITION_CUES, cues.STATUS_QUESTION_CUES)
+  )
+    return
+  const isAtBreak =
+    (isOpening || preceding.some((earlier) => isOutcome(earlier, transition))) &&
+    following.slice(MIN_DISCUSSION_LENGTH - 1).some((later) => isOutcome(later, transition))
+  if (!isAtBreak || !isConcise(source) || isHesitant(source)) return
+  if (source.isRollCall && source.folded.includes('@')) return
+  if (matchesAny(source, RULING_CUES, CLOSURE_CUES, DECISION_WORD_CUES, cues.NEXT_MEETING_CUES))
+    return
+  const cueEnd = findTitleIndex(source)
+  const [question] = matchCues(source, cues.STATUS_QUESTION_CUES)
+  const text = [cueEnd, source.bodyIndex, question?.endIndex]
+    .map((startIndex) => (startIndex === undefined ? '' : quoteTitle(source, startIndex, true)))
+    .find((title, position) => collectStems(title).size > 0 || (position === 0 && cueEnd))
+  const stemCount = collectStems(text ?? '').size
+  if (!text || stemCount === 0 || stemCount > MAX_TITLE_STEM_COUNT) return
+  if (stemCount < 3 && hasCue(parsePhrase(text), HOUSEKEEPING_CUES)) return
+  return scoreTransition(transition, text) >= MIN_TOPIC_WEIGHT ? { text, source } : undefined
+}
