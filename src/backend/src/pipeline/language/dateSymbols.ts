@@ -26,7 +26,7 @@ const HIJRI_MONTHS = [
 const ARTICLE = '(ال|لل|بال|هال|عال)'
 /** «الثلاث» and «الأربع» are also numerals, so they are weekdays only beside other words of time. */
 const defineNumeralWeekday = (word: string) =>
-  `[ل](يوم|نهار) ال${word}, (قبل|لحد|لغاية|آخرك) ال${word}$, لل${word}$, ${ARTICLE}${word} <ال(جاي|ياي|صبح|عصر|ظهر)|اللي جاي|بالكثير|بالليل|[ب|ه|ح](ي|ت)(كون|بقى) (عند|جاهز)*>`
+  `[ل](يوم|نهار) ال${word}, (قبل|لحد|لغاية|آخرك|عندك[م]|جاهز[ة]) ال${word}$, لل${word}$, ${ARTICLE}${word} <ال(جاي|ياي|صبح|عصر|ظهر)|اللي جاي|بالكثير|بالليل|[ب|ه|ح](ي|ت)(كون|بقى) (عند|جاهز)*>`
 /** «أحد» is Sunday only with the article: «أحد الأعضاء» is "one of the members". */
 const WEEKDAYS = [
   `sunday, ${ARTICLE}أحد, [ل](يوم|نهار) (الحد|لحد), (ال|لل)حد {الأدنى|الأقصى|الأعلى|من|المسموح|المالي|الائتماني|اليومي|الشهري|السنوي|النظامي|القانوني|ده}`,
@@ -80,7 +80,7 @@ const DATE_WORDS: [symbol: string, cueList: string, number?: number][] = [
   ['DAYS', 'day[s], [ل|ب]يوم, يوما, [ت]أيام, تيام, نهار'],
   // With the article, the word names a calendar period and has no length.
   ['WEEKS', `${ARTICLE}أسبوع`, 0],
-  ['WEEKS', "week[s|'s], [ب]أسبوع, أسابيع, جمعة, سمانة, [ال]سيمان(ة|ات)"],
+  ['WEEKS', "week[s|'s], [ب]أسبوع, أسابيع, جمعة, سمانة, [ال|ل]سيمان(ة|ات)"],
   ['THIS_MONTH', '(بال|فال)شهر {ال(قادم|مقبل|جاي|ياي|ماضي)}, [من] الجاري'],
   ['MONTHS', `${ARTICLE}شهر`, 0],
   ['MONTHS', 'month[s], [ب]شهر, أشهر, [ت]شهور'],

@@ -38,7 +38,7 @@ export function listNameKeys(text: string): string[] {
 
 export const getNameKey = memoizeByWord((word) =>
   word
-    .replace(/^ال(?=...)|'(s|ll)$|(?<=a)h$/g, '')
+    .replace(/^ال(?=...)|'(s|ll)$|(?<=a)h$|(?<=[a-z]{4})ji$/g, '')
     .replace(/(?<=..)ا$/, 'ه')
     .replace(/([a-z])\1/g, '$1')
 )

@@ -49,7 +49,11 @@ export function listVocatives(utterance?: Utterance): string[] {
     return (
       calledNames.includes(name) ||
       (isOpen &&
-        (isClosed || isQuestion || /^(you|انتي?$)/.test(tokens[index + 1]?.value ?? ''))) ||
+        (isClosed ||
+          isQuestion ||
+          /^(you|انتي? |(can|could|would) (i|we|you)$)/.test(
+            slicePhrase(utterance, index + 1, index + 3).folded
+          ))) ||
       (isClosed && followsObject)
     )
   })

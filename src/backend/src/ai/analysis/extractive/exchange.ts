@@ -27,6 +27,8 @@ export interface Acceptance {
 
 const MAX_REPLY_DISTANCE = 2
 const MAX_REPLY_WORD_COUNT = 20
+/** A longer reply has a subject of its own. */
+export const MAX_REPLY_STEM_COUNT = 5
 const TASK_STEMS = collectStems(TASK_WORDS)
 
 export function mentionsWork(utterance: Utterance): boolean {
@@ -79,7 +81,11 @@ export function findAcceptance(
   let affirmation: Acceptance | undefined
   for (const [position, reply] of replies.entries()) {
     if (reply.tokens.length > MAX_REPLY_WORD_COUNT) break
-    if (matchesAny(reply, cues.NEW_MATTER_CUES)) break
+    const previous = replies[position - 1]
+    const followsOtherMatter =
+      previous?.segmentIndexes[0] !== replies[0]?.segmentIndexes[0] &&
+      (previous?.stems.size ?? 0) >= 2
+    if (followsOtherMatter || matchesAny(reply, cues.NEW_MATTER_CUES)) break
     const [speaker] = listSpeaker(reply)
     if (speaker && owners.length > 0 && !keepHeardNameWords(speaker, owners.join(' '))) continue
     if (matchesAny(reply, cues.UNDERTAKING_CUES)) return { reply, weight: 2 }
@@ -104,10 +110,18 @@ export function findAcceptance(
     const isFirstTurn =
       reply.segmentIndexes[0] === replies[0]?.segmentIndexes[0] ||
       matchesAny(replies[position - 1], cues.DEADLINE_QUESTION_CUES)
+    const isUnrelated =
+      reply.stems.size > MAX_REPLY_STEM_COUNT &&
+      countSharedStems(reply.stems, utterance.stems) === 0
+    const awaitsAnswer =
+      utterance.isQuestion ||
+      (matchesAny(utterance, cues.REQUEST_CUES) && !findDeadline(utterance, meetingDate))
+    if (isUnrelated && !isAffirmed && !awaitsAnswer) break
     const isPromised = matchesAny(
       reply,
       cues.ENGLISH_PROMISE_CUES,
       cues.ARABIC_PROMISE_CUES,
+      cues.IMPLICIT_PROMISE_CUES,
       cues.DELIVERY_CUES
     )
     // Without a yes, a day with an hour may be the next meeting, and replaces no spoken deadline.

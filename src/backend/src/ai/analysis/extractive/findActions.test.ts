@@ -24,6 +24,8 @@ describe('promises', () => {
     [['وبطاقات الدخول يا أستاذ فهد', 'أنا هطبع البطاقات يوم الخميس'], 'فهد'],
     [["I'll order the badges on Thursday.", 'Thanks, Anna.'], 'Anna'],
     [["I'll order the badges on Thursday.", "Great, Anna's next."], undefined],
+    [["Anna, I'll order the badges on Thursday."], undefined],
+    [['No, forget that plan, Tom.', "I'll order the badges on Thursday."], undefined],
     [['شكرا يا فهد', 'وأنا هطبع البطاقات يوم الخميس'], undefined],
     [['أنا بنسق مع فهد وأطبع البطاقات يوم الخميس'], undefined],
   ])('takes the owner of %j only from a prompt or thanks', async (lines, owner) => {
@@ -38,6 +40,9 @@ describe('requests and assignments', () => {
     [['حراسة البوابة مسؤولية المقدم فهد قبل الخميس'], 'فهد'],
     [['تكلف إدارة المشتريات بطلب ثلاثة عروض قبل الخميس'], undefined],
     [['The treasurer will renew the insurance by Thursday.'], undefined],
+    [['شكرا هند وفهد سيطبع البطاقات قبل الخميس'], 'فهد'],
+    [['Zorawar, please order the badges by Thursday.'], 'Zorawar'],
+    [['Separately, can you order the badges by Thursday?'], undefined],
     [['thanks tom anna can you order the badges by thursday'], 'anna'],
     [['Anna, can you order the badges by Thursday?', "Sorry, I can't."], undefined],
   ])('reads the owner of %j', async (lines, owner) => {
@@ -47,6 +52,16 @@ describe('requests and assignments', () => {
   it('reads a request without a deadline when the reply only accepts it', async () => {
     const request = 'Anna, could you move the spare chairs to the annexe?'
     expect(await extractFields([request, 'Yes.'])).toEqual([['Anna', undefined]])
+  })
+
+  it('separates a task from the decision that it is attached to', async () => {
+    const { minutes } = await runExtractive([
+      'قررت اللجنة قبول عرض الأثاث على أن يراجع فهد بنود الضمان',
+    ])
+    expect(minutes).toMatchObject({
+      decisions: [{ text: 'قررت اللجنة قبول عرض الأثاث.' }],
+      actions: [{ owner: 'فهد' }],
+    })
   })
 
   it('keeps an object that precedes the owner', async () => {

@@ -10,7 +10,7 @@ import { TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
 import { findDue } from './findDue.ts'
-import { countContentWords, listPreceding, matchCues, matchesAny } from './matching.ts'
+import { countContentWords, listNames, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords, removePreposition } from './quote.ts'
 import type { TaskStatement } from './taskStatement.ts'
@@ -58,6 +58,14 @@ function isOutOfScope({ source, startIndex = 0 }: TaskStatement): boolean {
     matchesAny(source, HOUSEKEEPING_CUES, cues.MEETING_STEP_CUES, cues.WISH_CUES) ||
     hasCue(slicePhrase(source, startIndex), cues.TRAILING_CONDITION_CUES)
   )
+}
+
+/** In «شكرا هند وفهد يطبع الجدول» the first name belongs to the thanks. */
+function omitThanked({ source, owners }: TaskStatement): string[] {
+  const thanked = matchCues(source, cues.THANKED_CUES).flatMap((cue) =>
+    listNames(source, cue).slice(0, 1)
+  )
+  return owners.length > 1 ? owners.filter((name) => !thanked.includes(name)) : owners
 }
 
 /** Whether the task moves the previous one. "You take it instead" keeps the previous wording. */
@@ -136,7 +144,8 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
       !task.reply &&
       matchesAny(following[0], cues.REFUSAL_CUES) &&
       !matchesAny(following[0], cues.EXTENSION_CUES)
-    const [owner, ...otherOwners] = isRefused && utterance.folded.includes('@') ? [] : task.owners
+    const [owner, ...otherOwners] =
+      isRefused && utterance.folded.includes('@') ? [] : omitThanked(task)
     actions.push(
       { ...action, owner, ...readCorrection(exchange, task, actions.at(-1)?.text ?? '') },
       ...otherOwners.map((name) => ({ ...action, owner: name }))

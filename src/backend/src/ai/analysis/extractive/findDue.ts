@@ -2,12 +2,11 @@ import * as cues from './cues/actions.ts'
 import { OBJECTION_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
-import type { Exchange } from './exchange.ts'
+import { MAX_REPLY_STEM_COUNT, type Exchange } from './exchange.ts'
 import { countContentWords, matchesAny } from './matching.ts'
 import type { TaskStatement } from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
-const MAX_REPLY_STEM_COUNT = 5
 const MAX_DATE_REMARK_STEM_COUNT = 3
 
 /** The rest of the turn, and a date that is said alone right after the task. */
@@ -62,7 +61,7 @@ export function findDue(exchange: Exchange, task: TaskStatement) {
     reply,
     task.source,
     exchange.utterance,
-    task.reply,
+    findDeadline(task.source, exchange.meetingDate)?.isResolved ? undefined : task.reply,
     ...listRemarks(exchange, task),
   ]
   const dues = sources.flatMap((source) => {

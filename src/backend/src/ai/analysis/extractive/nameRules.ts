@@ -58,7 +58,7 @@ const canBeName = memoizeByWord(
 
 /** Whether an unlisted word has the form of a verb, or carries an article or a clitic. */
 function isInflected(word: string): boolean {
-  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[هحس]ن...|[بل]....)|..(نا|كم|هم|ها)$|....ك$|...(ing|ed|ly)$/.test(
+  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[هحس]ن...|نن..|نبد|[بل]....)|..(نا|كم|هم|ها)$|....ك$|...(ing|ed|ly)$/.test(
     word
   )
 }
@@ -90,7 +90,10 @@ function isInNameSlot(candidate: NameCandidate): boolean {
       : isCapitalised || !isInflected(word)
   if (isCapitalised ? detectTextDirection(sentence.text) === 'rtl' : isInflected(word)) return false
   if (!sentence.isRollCall)
-    return (isCapitalised || isArabic(word)) && hasCue(context, OWNER_SLOT_CUES)
+    return (
+      (isCapitalised ? !/...(ly|ed|ing)$/.test(word) : isArabic(word)) &&
+      hasCue(context, OWNER_SLOT_CUES)
+    )
 
   const hasFamilyName = canBeFamilyName(followingWords[0])
   const isSubject =
@@ -151,7 +154,13 @@ export function startsName(
     return (
       word.length > 3 || (hasNameCase(candidate) && !/^[بل]$/.test(previous)) || givenKeys.has(word)
     )
-  if (/^(عبد|ابو)$/.test(word)) return followingWords.length > 0
+  // «أبو» before a definite noun names a trade, as in «أبو الغاز».
+  const isTrade =
+    word === 'ابو' &&
+    !sentence.isRollCall &&
+    previous !== 'يا' &&
+    followingWords[0]?.startsWith('ال')
+  if (/^(عبد|ابو)$/.test(word)) return followingWords.length > 0 && !isTrade
   if (/^(ام|بو)$/.test(word)) return isGivenName(followingWords[0] ?? '') && previous !== '@'
 
   const isIntroduced = isTitle(previous) || previous === 'يا'

@@ -5,6 +5,7 @@ import * as cues from './cues/actions.ts'
 import {
   CONCLUSION_CUES,
   MOTION_CUES,
+  OBJECTION_CUES,
   PROCEDURE_CUES,
   RULING_CUES,
   VOTE_CALL_CUES,
@@ -37,7 +38,8 @@ function isOtherSpeechAct({ utterance, following: [next] }: Exchange): boolean {
     next?.segmentIndexes[0] === utterance.segmentIndexes[0] && matchesAny(next, cues.REQUEST_CUES)
   return (
     leadsToRequest ||
-    utterance.isQuestion ||
+    (utterance.isQuestion &&
+      !(mentionsWork(utterance) && matchesAny(next, cues.UNDERTAKING_CUES))) ||
     (matchesAny(utterance, cues.COMPLETION_CUES) && !/^و?[يت]\S+ @/.test(utterance.body.folded)) ||
     matchesAny(utterance, cues.REFUSAL_CUES, cues.PERSONAL_CUES)
   )
@@ -97,6 +99,13 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
     listAddressees(source, requests[0])
   )
   if (!isRequested && names.length === 0) return undefined
+  // "Anna, I'll send it" is the speaker's task.
+  if (
+    !isRequested &&
+    !verb &&
+    findAsserted(source, cues.ENGLISH_PROMISE_CUES, cues.ARABIC_PROMISE_CUES)
+  )
+    return undefined
   // A name and a reply alone are an ordinary conversation, unless the reply takes something on.
   const acceptance = findAcceptance(
     exchange,
@@ -116,16 +125,20 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       [followsDecision(preceding), holder || isArabic(source.folded) ? 1 : 0],
       [isHandover, 2],
       [
-        !isRequested && matchesAny(source, CONDITION_CUES, HEDGE_CUES, RECALL_CUES, RULING_CUES),
+        !isRequested &&
+          matchesAny(source, CONDITION_CUES, HEDGE_CUES, RECALL_CUES, RULING_CUES, OBJECTION_CUES),
         -1,
       ],
       [!isRequested && matchesAny(source, REPORT_CUES), -3]
     )
   const reply = acceptance?.reply
   const afterReply = reply && following[following.indexOf(reply) + 1]
+  const asksForWork = requests.some(
+    ({ endIndex }) => !hasCue(slicePhrase(source, endIndex), cues.NON_TASK_CUES)
+  )
   // "Anna, can you go on?" "Yes." runs the meeting: it has no object, and Anna then keeps talking.
   const isDeferred =
-    requests.some(({ endIndex }) => !hasCue(slicePhrase(source, endIndex), cues.NON_TASK_CUES)) &&
+    asksForWork &&
     names.length > 0 &&
     countContentWords(source, requests[0]?.endIndex) >= 3 &&
     reply !== undefined &&
@@ -138,6 +151,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
     isHandover ||
     (mentionsWork(source) && (isRequested || holder !== undefined || deadline !== undefined)) ||
     (acceptance?.weight === 2 &&
+      (requests.length === 0 || asksForWork) &&
       (isRequested || countContentWords(source) >= 2) &&
       (names.length > 0 ||
         matchesAny(acceptance.reply, cues.VOLUNTEER_CUES) ||

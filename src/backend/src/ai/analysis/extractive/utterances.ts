@@ -7,6 +7,7 @@ import {
   ASSIGNMENT_CUES,
   DELIVERY_CUES,
   FUTURE_TASK_CUES,
+  PROVISO_TASK_CUES,
   UNDERTAKING_CUES,
 } from './cues/actions.ts'
 import { RULING_CUES } from './cues/decisions.ts'
@@ -34,7 +35,14 @@ export interface Utterance extends Omit<Sentence, 'tokens'>, Phrase<NameToken> {
   matchesByCues: Map<RegExp, readonly CueMatch[]>
 }
 
-const ITEM_CUES = [ASSIGNMENT_CUES, FUTURE_TASK_CUES, RULING_CUES, TOPIC_CUES, NEXT_MEETING_CUES]
+const ITEM_CUES = [
+  PROVISO_TASK_CUES,
+  ASSIGNMENT_CUES,
+  FUTURE_TASK_CUES,
+  RULING_CUES,
+  TOPIC_CUES,
+  NEXT_MEETING_CUES,
+]
 const ACCEPTANCE_CUES = [UNDERTAKING_CUES, DELIVERY_CUES]
 const MIN_SPLIT_WORD_COUNT = 8
 /** Unpunctuated speech of this many words probably holds more than one sentence. */

@@ -9,8 +9,8 @@ const ARABIC_NON_TASK = `([س|ب|ه|ح|غ|ك](ي|ت|أ|ن)|ب)${defineChoice(`
   قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, حتاج, كتفي, رأس, ترأس, باشر يوم, رجع من, بدأ <بتقرير|بالبند|بعرض>, متنع, تحفظ, صوت, درى, دري*
 `)}`
 const NON_TASK = defineChoice(`
-  chair, note that, mention, understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge|in touch|on to|onto)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
-  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, stop, leave, keep (it|this) (short|brief), come, miss, just, let {[the] * know} *, draw {up} *, receive, get$
+  check my (calendar|diary|notes), chair, note that, mention, understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge|in touch|on to|onto)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
+  (walk|take|talk|run) (us|you) through, present$, explain, speak {to|with} *, show (us|you), give (us|you) (an|a) [quick|brief] (update|overview), start {the|on} *, begin, go {through|back|and} *, go ... detail, now, abstain, second, vote, move {the} *, move the (motion|recommendation|resolution|amendment), propose, support, approve, accept, stop, leave, keep (it|this) (short|brief), come, miss, just, let {... know} *, draw {up} *, receive, get$
 `)
 const NOT_VERB =
   '{يا|يعني|يوم|يمكن|يلا|يالله|تمام|ترى|تقريبا|تحت|تاني*|تالت*|تلات*|تسع*|تمان*|تقرير*|توه|توها|تبع*}'
@@ -20,9 +20,9 @@ export const NON_TASK_CUES = compileCues(`^[أن] (${NON_TASK}|${ARABIC_NON_TASK
 
 /** The task follows the cue, and `@` is its owner. */
 export const ASSIGNMENT_CUES = compileCues(`
-  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|نحيل|يحال|تحال|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى)[و] من @, (مطلوب|المطلوب|بطلب) من @
+  [س|ب|ه|ح|م|ك](ي|ت|ن|أ)(كلف|فوض|وكل)[و|وا] [المجلس|اللجنة] [*] @ [و @], (كلفنا|كلفت|بكلف|تكليف|بتكليف) @ [و @], (يعهد|نعهد|عهدنا|نحيل|يحال|تحال|يسند|تسند|نسند|أسندنا|نوكل|يوكل|توكل|أوكلنا|يناط|تناط) ... (إلى|ل|ب) @ [مهمة], [ب|م|ك](نطلب|أطلب|يطلب|نرجو|أرجو|يرجى|ننتظر|نأمل)[و] من @, (مطلوب|المطلوب|بطلب) من @
   @ [و @] ${YOU} [هو|هي] [اللي] [${FUTURE}] ${TAKE_ON}, @ (تكفل|تكلف|تعهد|تطوع|التزم)[ت|ي] [لنا|لينا] <ب*>, ${TAKE_ON} [*] @ [و @]
-  @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] (عن|على|<ب*|(ي|ت)___*|عن(ه|ها)>), @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|مهمته|مهمتها|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
+  @ ${YOU} [هو|هي] [*كون] [ال](مسؤول|مسئول|مكلف)[ة] (عن|على|<ب*|(ي|ت)___*|عن(ه|ها)>), @ ${YOU} (عليك|عليكي|عليج|عليه|عليها|مهمتك|(مهمت|مسؤوليت)(ه|و|ها)|مطلوب منك|مطلوب منه|مطلوب منها|خاصك|خاصو|خاصها|يلزمك) {السلام|أمر|نور}
   (^|يجب |يتعين )على @, (مهمة|تكليف|أكشن|action) [item] (ل|على) @, @ ${YOU} لازم, ^خل[ي|وا] @ <(ي|ت)${ARABIC_WORK_VERB}>
   @ [and @] [you] (will|shall|'ll|you'll) [also|then|please] {you|${NON_TASK}}, @ (is|'s|are|you're|you are) (going to|gonna|to|requested to|expected to) {${NON_TASK}|* (on|next|for|this) {the|it|that} *}, (^|and |so |then )@ [and @] to {${NON_TASK}|the|a|my|your|you|@}
   @ (is|'s|you're|you are) [hereby] (tasked (with|to)|(mandated|directed|requested|instructed|delegated|nominated|assigned) to|responsible for|in charge of|charged with|asked to|down for|down to|on the hook for|taking [on]|handling|owning|leading [on]), @ [you] [then] <(have|has) (until|till)>, @ [you] [only] (owns|own|takes|take (up|on|charge of|care of)|take the lead [on|على]|handles|leads on|needs to|has to|must) {${NON_TASK}|a *$|{over|it|that|this} *$}, @ [has] [kindly] (agreed|volunteered|offered|undertakes) to
@@ -31,15 +31,15 @@ export const ASSIGNMENT_CUES = compileCues(`
 
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
-  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) [ال*] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
+  (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, (برقبت|بعهدت|مسؤوليت|مهمت)(ك|ج) [يا] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
   *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (one|a job|a task) for @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ <* [*] [*] [*] [*] ... (sits|rests|stays) with you>, be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (one|a job|a task) for @, (is|that's|it's|one's|are) yours @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ <* [*] [*] [*] [*] ... (sits|rests|stays) with you>, be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|يم) @, ^{... [ب|م|ه|ح|س](أ|ن|ب)(نسق|تواصل|تابع|حكي|تكلم|قعد|جلس|جتمع|تفق|راجع|شتغل)*} ... مع @, ^(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
+  "(عند|على|يم) @, ^{... [ب|م|ه|ح|س](أ|ن|ب)(نسق|تواصل|تابع|حكي|تكلم|قعد|جلس|جتمع|تفق|راجع|شتغل)*} ... مع @, ^{تسلم*|يسلم*|تفضل*}(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
 )
 
 /** The task starts with the last word of the cue. */
@@ -51,6 +51,8 @@ export const PRESENT_TASK_CUES = compileCues(`
 `)
 /** In formal Arabic the verb precedes its subject. */
 export const VERB_FIRST_TASK_CUES = compileCues(`{${ARABIC_NON_TASK}} (س|سوف |على أن )(ي|ت)__* @`)
+/** A task that is attached to a decision. */
+export const PROVISO_TASK_CUES = compileCues('على أن (ي|ت)__* @')
 const ARABIC_OFFICE = defineChoice(`
   [ال](أمين|أمان|مقرر|سكرتير|سكرتاري|إدار|مدير|وكيل|منسق|مشرف|مرشد|محاسب|دائر|وحد|شعب|مصلح)[ة], قسم, مكتب, رئيس[ة] (قسم|وحدة|مصلحة), الشؤون, الموارد
 `)
@@ -62,8 +64,8 @@ export const OFFICE_TASK_CUES = compileCues(`
 
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, الله يجازيك, تكفى, تكفين, بالله, يعيشك
-  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], <(ي|ت)كون[وا] (على مكتبي|عندي|على طاولتي)> *, يرجى, الله (يخليك|يعافيك|يسعدك)
-  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok|all right|alright|free|good) to, see to it [that], why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) i (ask you to|get you to|trouble you to|leave [you to]), (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], (can|could) @
+  (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], لا (تنسى|تنسين) [يا @] <[أن] ت${ARABIC_WORK_VERB}>, <(ي|ت)كون[وا] (على مكتبي|عندي|على طاولتي)> *, يرجى, الله (يخليك|يعافيك|يسعدك)
+  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok|[all] right|alright|free|good) to, see to it [that], why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) (i|we) (ask you to|get you to|trouble you (to|for)), (can|could|may) i leave [you to], (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], @ see that, don't forget to, (can|could) @
   (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect), when (can|could) <... be (ready|done)>, (would|will|could) you$
 `)
 
@@ -78,17 +80,17 @@ export const LEADING_IMPERATIVE_CUES = compileCues(
 )
 
 export const VOLUNTEER_CALL_CUES = compileCues(`
-  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] {${ARABIC_NON_TASK}|يؤيد|يعارض|يعترض} [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
+  (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] {${ARABIC_NON_TASK}|يضمن|يصدق|يؤيد|يعارض|يعترض} [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
   who (can|will|could|wants to|would like to), who's (going to|gonna|{missing|joining|calling|speaking|chairing|coming|paying} <*ing>), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
 `)
 
 const VOLUNTEERING = defineChoice(`
   (خل|سيب|اترك)(ي|و|وا) ... (عليا|عليي), هات* (لي|ليا), (سيبو|خلو|[ا]تركو)لي, على عاتقي, (برقبتي|بعهدتي|بذمتي)$, (خل|سيب|[ا]ترك|حط|عوف)* (علي|عليي|يمي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا|يمي) (هذي|هاي|دي|أنا) {ال*}, (دي|ده|دا|هذي|هذه|هاي|هيدي|هادي) (عليا|عليي|عندي|يمي|شغلتي|شغلي|مهمتي|مسؤوليتي)
-  (leave|put) ... (with me|to me|me down), that's mine, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to
+  (leave|put) ... (with me|to me|me down), {fault*|mistake*|idea*|mug*|pen*|phone*} *'s mine$, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to {${NON_TASK}}
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
 const THANKS = defineChoice(
-  'شكرا, مشكور[ة], تسلم[ي], يسلمو[ا], ممنونت*, ممنونك, أشكرك, نشكرك, يزاك, يعطيك[ي], الله (يحفظك|يعطيك|يجزاك|يقويك|يبارك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
+  'شكرا, مشكور[ة], تسلم[ي|ين], يسلمو[ا], ممنونت*, ممنونك, أشكرك, نشكرك, يزاك, يعطيك[ي], الله (يحفظك|يعطيك|يجزاك|يقويك|يبارك), بارك الله, جزاك, كفو, مرسي, ميرسي, ممنون[ين], عاشت, يعيشك, متشكر[ين|ة], (كثر|يكثر) [الله] خيرك, ما (قصرت|تقصر)[ي|ين], أحسنت[ي], جزيت*, بيض الله, appreciate[d], thanks, thank you, cheers, perfect, great, brilliant'
 )
 export const THANKS_CUES = compileCues(THANKS)
 export const THANKED_CUES = compileCues(
@@ -115,11 +117,11 @@ export const CIRCUMSTANCE_CUES = compileCues(
 
 /** The speaker's own promise. The task starts with the last word of an Arabic cue. */
 export const ENGLISH_PROMISE_CUES = compileCues(`
-  (i'll|i [myself] will|i shall|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
+  (i'll|i [myself] will|i shall|i undertake to|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
   {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي|بنفسي|شخصيا] [${FUTURE}] {${ARABIC_NON_TASK}|{نبعث*|نثبت*} ن__*ت[ه|ها|هم]|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} {حاسب*|حاط*|باعت*|ناسي*}(أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) <_*>
-  ((ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, (أ|ب|ح|ن)${ARABIC_WORK_VERB} <أنا|آني|بنفسي>, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
+  ((س|ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, (أ|ب|ح|ن)${ARABIC_WORK_VERB} <أنا|آني|بنفسي>, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
 `)
 export const COMMITMENT_CUES = compileCues(
   `i'll, i (will|shall), (س|ه|ح)أ___*, ${FUTURE} (أ|ن)__*, أنا (ه|ح)___*`
@@ -130,7 +132,7 @@ export const IMPLICIT_PROMISE_CUES = compileCues(`
 `)
 export const DELIVERY_CUES = compileCues(`
   [س|ب|ه|ح|غ](ي|ت|ب)(كون|بقى)[ون|وا|و] (عند(ك|ج|كم|كن)|عند (حضرتك|سيادتك)|(قدام|أمام)(ك|كم)|أمام (سيادت|سعادت|معالي)*|بين (يدي|أيدي)*|على (مكتب|طاولت|إيميل|بريد)(ك|كم)), [س|ب|ه|ح](ي|ت)[و]صل(ك|كم|كن), [ب|ه|ح](تلقا|تلاقي|تلقون)(ه|ها|هم)
-  you'll (have|get) (it|them|that|the|a), (will|it'll|they'll) be (with you|on your desk|in your inbox*)
+  (you'll|you will) (have|get) (it|them|that|the|a), (will|it'll|they'll) be (with you|on your desk|in your inbox*)
 `)
 /** The verb's object is a pronoun. */
 export const ANAPHORA_CUES = compileCues(
@@ -138,7 +140,7 @@ export const ANAPHORA_CUES = compileCues(
 )
 /** The speaker adds a task of their own, and does not answer the previous one. */
 export const NEW_MATTER_CUES = compileCues(
-  "^و(أنا|آني|ال*), من (جهتي|ناحيتي|طرفي|جانبي), ^and (i|i'll), for my part, meanwhile, in the meantime, separately"
+  "^و(أنا|آني|ال*), ^أما, من (جهتي|ناحيتي|طرفي|جانبي), ^and (i|i'll|the), there's also, for my part, meanwhile, in the meantime, separately"
 )
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
@@ -244,11 +246,11 @@ export const STANDING_DUTY_CUES = compileCues(`
   (@ [ب|ك](ي|ت)|أنا [*] (أ|ب))___* ... (كل (يوم|أسبوع|شهر|سنة|فصل|أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)|من (زمان|سنين|سنوات|أسبوع|شهر|فترة)|كالعادة|دايما|دائما)
 `)
 export const MEETING_STEP_CUES = compileCues(`
-  (next|this|first|last) item, (on|to|at) page, your (phones|hands|seats), sign (your|the attendance), *فتح[ي] (التقرير|الملف|العرض), (update|brief|lead) us, read (out|us|the (minutes|motion|resolution)), (tak|do)* the (minutes|notes), (call|put) [it to] (the|a) (vote|question|roll)
+  (next|this|first|last) item, call ... to order, (on|to|at) page, your (phones|hands|seats), sign (your|the attendance), *فتح[ي] (التقرير|الملف|العرض), (update|brief|lead) us, read (out|us|the (minutes|motion|resolution)), (tak|do)* the (minutes|notes), (call|put) [it to] (the|a) (vote|question|roll)
   [س|ب|ه|ح](ي|ت)(قرأ|تلو|وضح|عرض|شرح|لخص)[ي|ين] (لنا|علينا|لينا), [س](ي|ت)(عرض|ستعرض) (@|تقرير*), فل(ي|ت)تفضل, بعد قليل, [ا](سجل|كتب|ثبت|دون)[ي] ... (في ال|بال)محضر$
 `)
 export const WISH_CUES = compileCues(
-  'one day$, someday, some day, (يا ريت|ياريت|يا ليت|ليت) (الناس|الكل|كل), في يوم من الأيام, يوما ما'
+  '^(ألا|أفلا) (ينبغي|يجب|يلزم), one day$, someday, some day, (يا ريت|ياريت|يا ليت|ليت) (الناس|الكل|كل), في يوم من الأيام, يوما ما'
 )
 export const TRAILING_CONDITION_CUES = compileCues(`
   ^{... (see|ask|check|find|know|confirm|establish)} ... (if|unless) {you|that*|possible|it's (okay|ok|alright)|i|need*|necessary|nobody|no one}

@@ -8,7 +8,7 @@ export const TITLE_SLOT_CUES = compileCues(`
 `)
 export const OWNER_SLOT_CUES = compileCues(`
   (يكلف|نكلف|تكليف|كلفنا) § ب*, ^[و] § (يتولى|تتولى)
-  ^[and|so] § ((can|could|would|will) you|you're going to), ^[and|so] § (will|is to|is going to) ${ENGLISH_WORK_VERB}, (thanks|thank you) §$
+  ^[and|so] § ((can|could|would|will|are) you|you're going to|you are (directed|requested|to)|please _*|kindly|go and), ^[and|so] § (will|is to|is going to) ${ENGLISH_WORK_VERB}, (thanks|thank you) §$
 `)
 /** Too weak alone: the word must also occur in the roll call. */
 export const ADDRESS_SLOT_CUES = compileCues(`
@@ -42,6 +42,7 @@ export const NON_NAME_WORDS = createWordSet(`
   مساعد مشارك زائر جديد جديدة مالي قانوني داخلي خارجي تنفيذي مقيم والد والدة ولي أعضاء إخوان أخوات شباب جماعة زملاء سادة ناس باقي نصاب
   قال قالت طلب طلبت قدم قدمت ذكر ذكرت سأل وصل وصلت داخل داخلة متصل متصلة جاي جاية مسافر مسافرة مريض بعث أرسل بلغ اتصل
   عضوية يمي جنبي حضرتك سعادتك سيادتك اخد اخذ شخصي أيا سهلا عبر وجود وزير وفد سعادة معالي اليوم النهاردة رب ريت ليت سلام نهار عم أخي سيدي ستي ريس فندم باشا طويل بني ابني بنتي حبيبي عزيزي عزيز فاضل محترم كرام
+  meanwhile however otherwise likewise excellent brilliant super cool noted listen look next last tomorrow plus sure colleagues everyone councillors
   sir ma ma'am mate boss team chairman chairperson mayor round around members colleagues chief executive officer president vice chair chairing secretary clerk director manager head lead treasurer finance sales legal today tonight sends sent called taking representing
 `)
 

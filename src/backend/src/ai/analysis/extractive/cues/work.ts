@@ -8,7 +8,7 @@ export const ARABIC_WORK_STEM = defineWordChoice(`
   خاطب راسل كاتب فاتح كلم تصل تواصل خابر هضر نسق فاوض تفاوض ستفسر تابع لاحق زور جيب وفر أمن دبر شتري شري طلب حجز صرف سدد
   كتب صيغ صوغ حرر جهز حضر وجد هيئ زهب رتب نظم صمم رسم ترجم طبع صور نسخ عبي عبئ فرغ لخص وثق أرشف سجل درج جدول
   راجع دقق فحص شيك عاين تأكد تحقق ختبر جرب قارن درس حلل قيس حسب حصر حصي جرد جمع فرز سعر
-  حدث عدل صحح صلح ظبط زبط قاد غير بدل جدد ركب نظف نقل سوي عمل دير نفذ نجز كمل ستكمل خلص تولى تكفل درب حط قفل
+  حدث عدل صحح صلح ظبط زبط قاد غير بدل جدد ركب نظف نقل سوي عمل دير نفذ نجز كمل ستكمل خلص تولى تكفل درب عيد حط قفل
 `)
 const PRONOUN = '(ه|ها|هم|هن|و|ك|كم|كن|ني|نا)'
 const BENEFICIARY = '(ل|لي)(ي|نا|ك|ج|كم|كن|كو|ه|ها|هم)'
@@ -16,12 +16,12 @@ const BENEFICIARY = '(ل|لي)(ي|نا|ك|ج|كم|كن|كو|ه|ها|هم)'
 export const OBJECT_SUFFIX = `(${PRONOUN}[${BENEFICIARY}]|${BENEFICIARY})`
 export const ARABIC_WORK_VERB = `${ARABIC_WORK_STEM}[ي|ين][${OBJECT_SUFFIX}]`
 
-export const ENGLISH_WORK_VERB = `(${defineWordChoice(`
-  send email circulate forward distribute draft redraft write rewrite prepare produce update revise amend review rework check verify confirm
+export const ENGLISH_WORK_VERB = `([re]${defineWordChoice(`
+  send email circulate forward distribute draft write prepare produce update revise amend review rework check verify confirm
   book schedule arrange organise organize order buy fix repair replace renew install cancel call ring phone contact chase ping submit lodge
   share publish post print file collect gather compile collate translate notify inform invite brief finalise finalize investigate research
   sign mail escalate upload document issue obtain reconcile inspect liaise coordinate negotiate change correct test deploy patch
-  audit survey register enrol apply request recruit advertise procure source dispatch redo recheck recalculate
+  audit survey register enrol apply request recruit advertise procure source dispatch redo calculate
 `)}|(put|pull|get) together|(draw|set|type|follow|line|round|mock|work) up|(find|reach|work|sort|figure) out|(look|dig) into|report back|(talk|speak) to (the|them|him|her))`
 
 export const WORK_VERB_CUES = compileCues(
