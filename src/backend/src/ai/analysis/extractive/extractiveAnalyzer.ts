@@ -8,6 +8,7 @@ import { findPeople } from './findPeople.ts'
 import { findPoints } from './findPoints.ts'
 import { findSectionContent } from './findSectionContent.ts'
 import { findTopics } from './findTopics.ts'
+import { cacheCommonMatches } from './speechActs.ts'
 import { createUtterances } from './utterances.ts'
 
 function collectIndexes(...lists: Candidate[][]): Set<number> {
@@ -38,6 +39,7 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
 
   async analyzeMeeting({ segments, template, vocabulary, meetingDate }) {
     const utterances = createUtterances(segments, vocabulary)
+    cacheCommonMatches(utterances)
     const { actions, claimed } = findActions(utterances, meetingDate)
     const { topics, openers } = findTopics(utterances, claimed)
     const { followUps, sources } = findFollowUp(utterances, meetingDate, claimed)

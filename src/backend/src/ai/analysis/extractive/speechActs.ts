@@ -1,6 +1,8 @@
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { NEGATION_CUES, VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
 import * as cues from './cues/decisions.ts'
+import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
+import { NEXT_MEETING_CUES, TOPIC_CUES, TRANSITION_CUES } from './cues/meeting.ts'
 import { readTally } from './findVote.ts'
 import { countWordsOutside, matchCues, matchesAny, memoizeByUtterance } from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
@@ -25,6 +27,34 @@ const FORMULA_CUES = [
   cues.BALLOT_CUES,
   ...VOTE_RESULT_CUES.map(([, resultCues]) => resultCues),
 ]
+const WORDING_CUES = [
+  cues.BODY_ACTION_CUES,
+  cues.CHOICE_CUES,
+  cues.CONCLUSION_CUES,
+  cues.DECIDING_VERB_CUES,
+  cues.DECISION_WORD_CUES,
+  cues.DIRECTIVE_CUES,
+  cues.IMPERSONAL_CUES,
+  cues.JOINT_ACTION_CUES,
+  cues.MOTION_CUES,
+  cues.NEW_STATE_CUES,
+  cues.POLICY_CUES,
+  cues.PROPOSAL_CUES,
+  HOUSEKEEPING_CUES,
+  NEXT_MEETING_CUES,
+  TOPIC_CUES,
+  TRANSITION_CUES,
+]
+
+/**
+ * Fills the cache of `matchCues` with the cues that nearly every utterance is tested for. Running
+ * one large expression on all utterances is faster than alternating expressions.
+ */
+export function cacheCommonMatches(utterances: readonly Utterance[]): void {
+  for (const cueSet of [...FORMULA_CUES, ...WORDING_CUES]) {
+    for (const utterance of utterances) matchCues(utterance, cueSet)
+  }
+}
 
 /** The content words that say what was decided, as opposed to that it was decided. */
 export const countSubjectWords = memoizeByUtterance((utterance) => {
