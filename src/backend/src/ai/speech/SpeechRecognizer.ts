@@ -7,6 +7,7 @@ export const SAMPLES_PER_MS = SAMPLE_RATE / 1000
 
 export interface TimedText extends SourceRange {
   text: string
+  isUnclear?: boolean
 }
 
 export interface RecognitionOptions {

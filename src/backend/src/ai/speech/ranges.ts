@@ -6,6 +6,26 @@ export function getDurationMs({ startMs, endMs }: SourceRange): number {
   return endMs - startMs
 }
 
+/** Negative if the ranges are apart. */
+export function getOverlapMs(first: SourceRange, second: SourceRange): number {
+  return Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs)
+}
+
+/** The gaps before, between and after ordered `ranges`. Without any range there is no gap. */
+export function findGaps(
+  ranges: SourceRange[],
+  durationMs: number,
+  minGapMs: number
+): SourceRange[] {
+  if (ranges.length === 0) return []
+  return [0, ...ranges.map(({ endMs }) => endMs)]
+    .map((startMs, index) => ({
+      startMs,
+      endMs: Math.min(ranges[index]?.startMs ?? Infinity, durationMs),
+    }))
+    .filter((gap) => getDurationMs(gap) >= minGapMs)
+}
+
 export function getFullRange(samples: Float32Array): SourceRange {
   return { startMs: 0, endMs: Math.floor(samples.length / SAMPLES_PER_MS) }
 }

@@ -1,4 +1,5 @@
 import { createSpeakerLabel, type Segment } from '@tadween/domain/records/transcript.ts'
+import { getOverlapMs } from '#src/ai/speech/ranges.ts'
 import type { SpeakerTurn } from '#src/ai/speech/SpeechRecognizer.ts'
 
 /** Labels each segment with the speaker who overlaps it longest, numbered by first appearance. */
@@ -6,8 +7,8 @@ export function assignSpeakers(segments: Segment[], turns: SpeakerTurn[]): Segme
   const labels = new Map<SpeakerTurn['speakerId'], string>()
   return segments.map((segment) => {
     const overlapsMs = new Map<SpeakerTurn['speakerId'], number>()
-    for (const { startMs, endMs, speakerId } of turns) {
-      const overlapMs = Math.min(endMs, segment.endMs) - Math.max(startMs, segment.startMs)
+    for (const { speakerId, ...range } of turns) {
+      const overlapMs = getOverlapMs(range, segment)
       if (overlapMs > 0) overlapsMs.set(speakerId, (overlapsMs.get(speakerId) ?? 0) + overlapMs)
     }
     const [speakerId] = [...overlapsMs].sort((first, second) => second[1] - first[1])[0] ?? []

@@ -1,7 +1,7 @@
-import type { SourceRange } from '@tadween/domain/primitives.ts'
 import type { Segment } from '@tadween/domain/records/transcript.ts'
 import { tokenizeText } from '@tadween/domain/text/normalize.ts'
 import {
+  findGaps,
   getDurationMs,
   getFullRange,
   shiftRange,
@@ -17,18 +17,8 @@ const MIN_GAP_MS = 4500
 /** Fewer words than this in a short gap are what a model makes of noise. */
 const MIN_GAP_WORD_COUNT = 4
 
-function findGaps(fragments: Segment[], windowEndMs: number): SourceRange[] {
-  if (fragments.length === 0) return []
-  return [0, ...fragments.map(({ endMs }) => endMs)]
-    .map((startMs, index) => ({
-      startMs,
-      endMs: Math.min(fragments[index]?.startMs ?? Infinity, windowEndMs),
-    }))
-    .filter((gap) => getDurationMs(gap) >= MIN_GAP_MS)
-}
-
 function markGapsUnclear(fragments: Segment[], durationMs: number): Segment[] {
-  const gaps = findGaps(fragments, durationMs)
+  const gaps = findGaps(fragments, durationMs, MIN_GAP_MS)
   return [...fragments, ...gaps.map((gap) => ({ ...gap, text: '', isUnclear: true }))]
 }
 
@@ -37,7 +27,7 @@ function planRetries(samples: Float32Array, fragments: Segment[]) {
   if (fragments[0]?.isUnclear && range.endMs >= MIN_SPLIT_MS) {
     return { keptFragments: [], ranges: splitAtPause(samples, range) }
   }
-  const ranges = findGaps(fragments, range.endMs)
+  const ranges = findGaps(fragments, range.endMs, MIN_GAP_MS)
   return { keptFragments: fragments, ranges }
 }
 

@@ -31,7 +31,8 @@ export class DecoderBatch {
   private readonly encoderState = new Map<string, RowBuffer>()
   private readonly tokenCache = new Map<string, RowBuffer>()
   private rows: { frameCount: number; tokenCount: number }[] = []
-  private capacity = 0
+  private frameCapacity = 0
+  private tokenCapacity = 0
   tokenCount = 0
 
   constructor(
@@ -44,16 +45,19 @@ export class DecoderBatch {
     }
   }
 
-  clearRows(): void {
+  /** Every new row's encoder state must be padded to `frameCapacity` frames. */
+  clearRows(frameCapacity: number): void {
+    this.frameCapacity = frameCapacity
     this.rows = []
     this.tokenCount = 0
-    this.setCapacity(CAPACITY_STEP)
+    this.setTokenCapacity(CAPACITY_STEP)
   }
 
   addRow(encoderOutputs: InferenceSession.ReturnType, frameCount: number): void {
     for (const [name, { type, data, dims }] of Object.entries(encoderOutputs)) {
+      const maxRowSize = Math.ceil((data.length * MAX_FRAME_COUNT) / this.frameCapacity)
       const buffer = this.encoderState.get(name) ?? {
-        data: new ARRAY_TYPES[type as keyof typeof ARRAY_TYPES](MAX_ROW_COUNT * data.length),
+        data: new ARRAY_TYPES[type as keyof typeof ARRAY_TYPES](MAX_ROW_COUNT * maxRowSize),
         rowShape: [],
       }
       buffer.rowShape = dims.slice(1)
@@ -87,14 +91,19 @@ export class DecoderBatch {
     }
     const tokens = new Int32Array(rows.length * newCount)
     const positions = new Int32Array(tokens.length)
-    const frameMask = new Float32Array(rows.length * MAX_FRAME_COUNT).fill(MASKED_SCORE)
-    this.setCapacity(Math.ceil((tokenCount + newCount) / CAPACITY_STEP) * CAPACITY_STEP)
-    const maskWidth = this.capacity + newCount
+    const frameMask = new Float32Array(rows.length * this.frameCapacity).fill(MASKED_SCORE)
+    this.setTokenCapacity(Math.ceil((tokenCount + newCount) / CAPACITY_STEP) * CAPACITY_STEP)
+    const maskWidth = this.tokenCapacity + newCount
     const tokenMask = new Float32Array(tokens.length * maskWidth).fill(MASKED_SCORE)
 
     rows.forEach((row, rowIndex) => {
       const rowTokens = tokensByRow[rowIndex]!
       const paddingCount = newCount - rowTokens.length
+      // A padding position attends to itself. Fully masked, it would average the stale cache, and
+      // an earlier batch would affect this one through the shared quantisation scale.
+      for (let index = 0; index < paddingCount; index++) {
+        tokenMask[(rowIndex * newCount + index) * maskWidth + this.tokenCapacity + index] = 0
+      }
       rowTokens.forEach((token, tokenIndex) => {
         const offset = rowIndex * newCount + paddingCount + tokenIndex
         tokens[offset] = token
@@ -102,17 +111,17 @@ export class DecoderBatch {
         tokenMask
           .subarray(offset * maskWidth)
           .fill(0, tokenCount - row.tokenCount, tokenCount)
-          .subarray(this.capacity + paddingCount)
+          .subarray(this.tokenCapacity + paddingCount)
           .fill(0, 0, tokenIndex + 1)
       })
       row.tokenCount += rowTokens.length
-      frameMask.subarray(rowIndex * MAX_FRAME_COUNT).fill(0, 0, row.frameCount)
+      frameMask.subarray(rowIndex * this.frameCapacity).fill(0, 0, row.frameCount)
     })
     const outputs = await this.runDecoder({
       tokens: new Tensor(tokens, [rows.length, newCount]),
       positions: new Tensor(positions, [rows.length, newCount]),
       tokenMask: new Tensor(tokenMask, [rows.length, 1, newCount, maskWidth]),
-      frameMask: new Tensor(frameMask, [rows.length, 1, 1, MAX_FRAME_COUNT]),
+      frameMask: new Tensor(frameMask, [rows.length, 1, 1, this.frameCapacity]),
       outputIndexes: new Tensor(Int32Array.of(newCount - 1)),
     })
 
@@ -121,7 +130,7 @@ export class DecoderBatch {
       const entries = outputs[name.replace('past.', 'new.')]!.data as Float32Array
       for (let headIndex = 0; headIndex < rows.length * this.headCount; headIndex++) {
         const entry = entries.subarray(headIndex * entrySize, (headIndex + 1) * entrySize)
-        data.set(entry, (headIndex * this.capacity + tokenCount) * HEAD_SIZE)
+        data.set(entry, (headIndex * this.tokenCapacity + tokenCount) * HEAD_SIZE)
       }
     }
     this.tokenCount += newCount
@@ -136,16 +145,18 @@ export class DecoderBatch {
     const rangeCount = Math.max(...rangesByRow.map((ranges) => ranges.length))
     const shape = [this.rows.length, rangeCount] as const
     const positions = new Int32Array(this.rows.length * rangeCount)
-    const frameMask = new Float32Array(positions.length * MAX_FRAME_COUNT).fill(MASKED_SCORE)
+    const frameMask = new Float32Array(positions.length * this.frameCapacity).fill(MASKED_SCORE)
     rangesByRow.forEach((ranges, rowIndex) => {
       ranges.forEach((range, rangeIndex) => {
-        frameMask.subarray((rowIndex * rangeCount + rangeIndex) * MAX_FRAME_COUNT).fill(0, ...range)
+        frameMask
+          .subarray((rowIndex * rangeCount + rangeIndex) * this.frameCapacity)
+          .fill(0, ...range)
       })
     })
     const indexes = Int32Array.from(Array(rangeCount).keys())
-    const maskWidth = this.capacity + rangeCount
+    const maskWidth = this.tokenCapacity + rangeCount
     const tokenMask = new Float32Array(rangeCount * maskWidth).fill(MASKED_SCORE)
-    for (const index of indexes) tokenMask[index * maskWidth + this.capacity + index] = 0
+    for (const index of indexes) tokenMask[index * maskWidth + this.tokenCapacity + index] = 0
 
     const predictions = listPredictions(
       await this.runDecoder({
@@ -155,7 +166,7 @@ export class DecoderBatch {
         ),
         positions: new Tensor(positions, shape),
         tokenMask: new Tensor(tokenMask, [rangeCount, maskWidth]),
-        frameMask: new Tensor(frameMask, [this.rows.length, 1, rangeCount, MAX_FRAME_COUNT]),
+        frameMask: new Tensor(frameMask, [this.rows.length, 1, rangeCount, this.frameCapacity]),
         outputIndexes: new Tensor(indexes),
       })
     )
@@ -163,17 +174,17 @@ export class DecoderBatch {
   }
 
   /** Attention costs time for every slot of the cache, so the capacity follows the token count. */
-  private setCapacity(capacity: number): void {
-    if (capacity === this.capacity) return
+  private setTokenCapacity(capacity: number): void {
+    if (capacity === this.tokenCapacity) return
     for (const buffer of this.tokenCache.values()) {
       for (let headIndex = this.rows.length * this.headCount - 1; headIndex > 0; headIndex--) {
-        const start = headIndex * this.capacity * HEAD_SIZE
+        const start = headIndex * this.tokenCapacity * HEAD_SIZE
         const end = start + this.tokenCount * HEAD_SIZE
         buffer.data.copyWithin(headIndex * capacity * HEAD_SIZE, start, end)
       }
       buffer.rowShape = [this.headCount, capacity, HEAD_SIZE]
     }
-    this.capacity = capacity
+    this.tokenCapacity = capacity
   }
 
   private runDecoder(inputs: Record<string, Tensor>): Promise<InferenceSession.ReturnType> {
@@ -181,6 +192,7 @@ export class DecoderBatch {
       const rows = buffer.data.subarray(0, this.rows.length * getRowSize(buffer))
       inputs[name] = new Tensor(rows, [this.rows.length, ...buffer.rowShape])
     }
+    inputs.slotCounts = new Tensor('int64', [this.tokenCapacity, inputs.tokens!.dims[1]!])
     return this.session.run(inputs)
   }
 }

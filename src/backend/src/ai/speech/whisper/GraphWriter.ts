@@ -20,16 +20,25 @@ export const DATA_TYPES = {
 }
 
 type ElementType = keyof typeof DATA_TYPES
-type Attributes = Record<string, number | number[] | string>
+/** A value's name, a float scalar or an int64 vector. */
+type Operand = string | number | number[]
+type Attributes = Record<string, number | number[] | string | { float: number }>
 
 /** Larger constants go to a separate file, page-aligned so that the runtime can map them. */
 const PAGE_BYTES = 4096
 const CONTRIB_DOMAIN = 'com.microsoft'
-const CONTRIB_OPERATORS = ['DynamicQuantizeMatMul', 'FusedMatMul', 'Gelu', 'MultiHeadAttention']
+const CONTRIB_OPERATORS = [
+  'DynamicQuantizeMatMul',
+  'FusedMatMul',
+  'Gelu',
+  'MatMulIntegerToFloat',
+  'MultiHeadAttention',
+]
 
 function encodeAttribute([name, value]: [string, Attributes[string]]) {
   if (typeof value === 'string') return { name, type: AttributeType.STRING, s: Buffer.from(value) }
   if (typeof value === 'number') return { name, type: AttributeType.INT, i: BigInt(value) }
+  if ('float' in value) return { name, type: AttributeType.FLOAT, f: value.float }
   return { name, type: AttributeType.INTS, ints: value.map(BigInt) }
 }
 
@@ -79,12 +88,16 @@ export class GraphWriter {
     return name
   }
 
-  /** A number operand is a float scalar and an array operand is an int64 vector. */
-  addNode(
+  addNode(opType: string, operands: Operand[], attributes: Attributes = {}): string {
+    return this.addMultiOutputNode(opType, operands, attributes, ['output']).output
+  }
+
+  addMultiOutputNode<OutputName extends string>(
     opType: string,
-    operands: (string | number | number[])[],
-    attributes: Attributes = {}
-  ): string {
+    operands: Operand[],
+    attributes: Attributes,
+    outputNames: OutputName[]
+  ): Record<OutputName, string> {
     const name = `${opType}${this.nodes.length}`
     const input = operands.map((operand) => {
       if (typeof operand === 'string') return operand
@@ -92,15 +105,16 @@ export class GraphWriter {
         ? this.addConstant('float32', Float32Array.of(operand), [])
         : this.addConstant('int64', BigInt64Array.from(operand, BigInt), [operand.length])
     })
+    const outputs = Object.fromEntries(outputNames.map((key) => [key, `${name}.${key}`]))
     this.nodes.push({
       name,
       opType,
       domain: CONTRIB_OPERATORS.includes(opType) ? CONTRIB_DOMAIN : '',
       input,
-      output: [name],
+      output: Object.values(outputs),
       attribute: Object.entries(attributes).map(encodeAttribute),
     })
-    return name
+    return outputs as Record<OutputName, string>
   }
 
   saveModel(): void {

@@ -1,25 +1,28 @@
 import { join } from 'node:path'
-import { InferenceSession, Tensor } from 'onnxruntime-node'
-import { getFullRange, shiftRange, sliceSamples } from '../ranges.ts'
+import { Tensor, type InferenceSession } from 'onnxruntime-node'
+import { getFullRange } from '../ranges.ts'
 import { type RecognitionOptions, type SpeechRecognizer } from '../SpeechRecognizer.ts'
 import { buildGraphs } from './buildGraphs.ts'
 import { openCheckpoint } from './checkpoint.ts'
 import {
   countFrames,
   countPaddedFrames,
+  LEADING_FRAME_COUNT,
   listProbeRanges,
   mergeRecognitions,
   padSamples,
+  sliceClip,
   type Clip,
 } from './clip.ts'
 import { createPrompt } from './createPrompt.ts'
+import { createSession } from './createSession.ts'
 import { DecoderBatch, MAX_ROW_COUNT, swapRemove } from './DecoderBatch.ts'
 import { HEAD_SIZE, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
 import { Hypothesis } from './Hypothesis.ts'
+import { readLanguageProbe } from './languageProbe.ts'
 import { findLanguageRuns } from './languageRuns.ts'
-import { planSecondAttempt } from './planSecondAttempt.ts'
-import type { Prediction } from './prediction.ts'
-import { LANGUAGE_TOKENS, START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
+import { settleAttempt } from './settleAttempt.ts'
+import { START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
 
 class WhisperRecognizer implements SpeechRecognizer {
   /** Without some silence at the end, the model cuts the last word short. */
@@ -48,67 +51,52 @@ class WhisperRecognizer implements SpeechRecognizer {
     return clips.map(({ recognitions }) => mergeRecognitions(recognitions))
   }
 
-  /** Returns the clips that need another pass: parts in one language, and second attempts. */
+  /** Returns the clips that need another pass: parts, skipped clauses and second attempts. */
   private async recognizeClips(clips: Clip[], options: RecognitionOptions): Promise<Clip[]> {
     const { batch, tokenizer } = this
-    batch.clearRows()
+    const frameCapacity = Math.max(...clips.map(countPaddedFrames))
+    batch.clearRows(frameCapacity)
     for (const clip of clips) {
       options.reportProgress?.()
       const samples = padSamples(clip)
-      const state = await this.encoder.run({ samples: new Tensor(samples, [1, 1, samples.length]) })
+      const state = await this.encoder.run({
+        samples: new Tensor(samples, [1, 1, samples.length]),
+        padding: new Tensor('int64', [0, frameCapacity - countPaddedFrames(clip)]),
+      })
       batch.addRow(state, countPaddedFrames(clip))
     }
 
-    const probesByClip = await batch.probeFrames(START_TOKEN, clips.map(listProbeRanges))
-    const getScore = (prediction: Prediction, token: number) =>
-      prediction.logProbabilities[tokenizer.getOutputIndex(token)]!
-    const arabicLogOdds = probesByClip.map(([, ...sliceProbes]) =>
-      sliceProbes.map(
-        (probe) => getScore(probe, LANGUAGE_TOKENS.ar) - getScore(probe, LANGUAGE_TOKENS.en)
-      )
-    )
-    const runsByClip = clips.map((clip, index) =>
-      clip.languageHint === 'auto'
-        ? findLanguageRuns(clip.samples, arabicLogOdds[index]!)
-        : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
-    )
+    const predictionsByClip = await batch.probeFrames(START_TOKEN, clips.map(listProbeRanges))
     const nextClips: Clip[] = []
-    const hypotheses = clips.map((clip, index) => {
-      const runs = runsByClip[index]!
+    const rows = clips.map((clip, index) => {
+      const probe = readLanguageProbe(tokenizer, predictionsByClip[index]!)
+      const runs =
+        clip.languageHint === 'auto'
+          ? findLanguageRuns(clip.samples, probe.arabicLogOdds)
+          : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
       if (runs.length > 1) {
-        for (const run of runs) {
-          const samples = sliceSamples(clip.samples, run)
-          nextClips.push({ ...clip, samples, offsetMs: run.startMs, languageHint: run.language })
-        }
+        nextClips.push(...runs.map((run) => sliceClip(clip, run, run.language)))
         return undefined
       }
-      const prompt = createPrompt(tokenizer, runs[0]!.language, options.vocabulary, {
+      const { language } = runs[0]!
+      const prompt = createPrompt(tokenizer, language, options.vocabulary, {
         hasStyleExample: !clip.previousAttempt,
       })
-      const noSpeechProbability = Math.exp(
-        getScore(probesByClip[index]![0]!, tokenizer.noSpeechToken)
+      const hypothesis = new Hypothesis(
+        tokenizer,
+        prompt,
+        countFrames(clip),
+        probe.noSpeechProbability
       )
-      return new Hypothesis(tokenizer, prompt, countFrames(clip), noSpeechProbability)
+      return { clip, hypothesis, clipLanguage: { ...probe, language } }
     })
 
-    await this.decodeRows([...hypotheses])
-    clips.forEach((clip, index) => {
-      const attempt = hypotheses[index]?.getRecognition()
-      if (!attempt) return
-      const secondAttempt = planSecondAttempt(clip, attempt, {
-        language: runsByClip[index]![0]!.language,
-        arabicLogOdds: arabicLogOdds[index]!,
-      })
-      if (secondAttempt) {
-        nextClips.push(secondAttempt)
-        return
-      }
-      const recognition =
-        attempt.outcome === 'complete' ? attempt : (clip.previousAttempt ?? attempt)
-      const segments = recognition.segments.map((segment) => shiftRange(segment, clip.offsetMs))
-      clip.recognitions.push({ ...recognition, segments })
-    })
-    return nextClips
+    await this.decodeRows(rows.map((row) => row?.hypothesis))
+    return nextClips.concat(
+      rows.flatMap((row) =>
+        row ? settleAttempt(row.clip, row.hypothesis.getRecognition(), row.clipLanguage) : []
+      )
+    )
   }
 
   /** Decodes in lockstep. An absent or finished row is removed from `rows` and from the batch. */
@@ -121,7 +109,12 @@ class WhisperRecognizer implements SpeechRecognizer {
       }
       if (rows.length === 0) return
       const predictions = await this.batch.appendTokens(rows.map((row) => row!.pendingTokens))
-      predictions.forEach((prediction, index) => rows[index]!.appendBestToken(prediction))
+      predictions.forEach(({ logProbabilities, frameWeights }, index) =>
+        rows[index]!.appendBestToken({
+          logProbabilities,
+          frameWeights: frameWeights.subarray(LEADING_FRAME_COUNT),
+        })
+      )
     }
   }
 }
@@ -134,25 +127,8 @@ export async function loadWhisperRecognizer(
   const checkpoint = openCheckpoint(directory)
   const tokenizer = new WhisperTokenizer(directory, checkpoint.config.vocab_size)
   const graphDirectory = buildGraphs(checkpoint, tokenizer.outputTokenIds, cacheDirectory)
-  const createSession = (fileName: string) =>
-    InferenceSession.create(join(graphDirectory, fileName), {
-      intraOpNumThreads: threadCount,
-      graphOptimizationLevel: 'basic',
-      enableMemPattern: false,
-      extra: {
-        session: {
-          // A decoder step is hundreds of small operations, so threads spin briefly between them.
-          // Unbounded spinning is slower when other processes need the cores.
-          intra_op: { spin_duration_us: '100' },
-          // Smaller work blocks let the other threads cover for one that wakes late.
-          dynamic_block_base: '4',
-          set_denormal_as_zero: '1',
-        },
-      },
-    })
-  const batch = new DecoderBatch(
-    await createSession('decoder.onnx'),
-    checkpoint.config.d_model / HEAD_SIZE
-  )
-  return new WhisperRecognizer(tokenizer, await createSession('encoder.onnx'), batch)
+  const encoder = await createSession(join(graphDirectory, 'encoder.onnx'), threadCount)
+  const decoder = await createSession(join(graphDirectory, 'decoder.onnx'), threadCount)
+  const batch = new DecoderBatch(decoder, checkpoint.config.d_model / HEAD_SIZE)
+  return new WhisperRecognizer(tokenizer, encoder, batch)
 }

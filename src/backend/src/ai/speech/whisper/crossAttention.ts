@@ -1,5 +1,5 @@
 import { DATA_TYPES } from './GraphWriter.ts'
-import { HEAD_SIZE } from './dimensions.ts'
+import { HEAD_SIZE, SCORE_SCALE } from './dimensions.ts'
 import type { LayerWriter } from './LayerWriter.ts'
 
 /**
@@ -18,45 +18,54 @@ const STATE_TYPES = {
 type StateName = keyof typeof STATE_TYPES
 
 /** Two products of a uint8 and a value within this limit cannot saturate an int16. */
-const SIGNED_LIMIT = 64
+const STATE_FORMAT = { type: 'int8', limit: 64, zeroPoint: 0 } as const
 /** The runtime's matrix-vector kernel takes no zero point, so `scoreOffset` cancels this one. */
-const QUERY_ZERO_POINT = 128
+const QUERY_FORMAT = { type: 'uint8', limit: 127, zeroPoint: 128 } as const
+const WEIGHT_FORMAT = { type: 'uint8', limit: 255, zeroPoint: 0 } as const
 
 /**
- * `centered` is the encoder's output less `mean`, its mean over time.
- * `padding` extends the frames to a full window, so that windows of any length share a batch.
+ * Adds every decoder layer's state for `encoded`, the encoder's output. `padding` extends its
+ * frames to those of the batch's longest window.
  */
-export function addCrossAttentionState(
+export function addCrossAttentionStates(
   graph: LayerWriter,
-  { centered, mean, padding }: Record<'centered' | 'mean' | 'padding', string>,
-  name: string
+  encoded: string,
+  padding: string
 ): void {
-  const addState = (stateName: StateName, value: string) =>
-    graph.addOutput(`${name}.${stateName}`, STATE_TYPES[stateName], value)
-  const addQuantizedProjection = (projectionName: string, scaleName: StateName) => {
-    const projection = graph.addLinear(centered, `${name}.${projectionName}`, { hasBias: false })
-    const scale = graph.addQuantizationScale(projection, 1, SIGNED_LIMIT)
-    addState(scaleName, graph.addHeadSplit(scale))
-    return graph.addNode('Pad', [
-      graph.addQuantization(projection, scale, 'int8'),
-      padding,
-      '',
-      [1],
-    ])
-  }
+  const mean = graph.addNode('ReduceMean', [encoded, [1]])
+  const centered = graph.addSharedInput(graph.addNode('Sub', [encoded, mean]))
+  const zeroQueryBytes = new Uint8Array(HEAD_SIZE).fill(QUERY_FORMAT.zeroPoint)
+  const zeroQuery = graph.addConstant('uint8', zeroQueryBytes, [1, HEAD_SIZE])
 
-  // The keys need no mean: softmax ignores a term that is the same for every frame.
-  const keysByChannel = graph.addNode('Transpose', [addQuantizedProjection('k_proj', 'keyScale')], {
-    perm: [0, 2, 1],
-  })
-  const headCount = graph.checkpoint.config.d_model / HEAD_SIZE
-  const keys = graph.addNode('Reshape', [keysByChannel, [1, headCount, HEAD_SIZE, -1]])
-  const zeroQuery = new Uint8Array(HEAD_SIZE).fill(QUERY_ZERO_POINT)
-  const zeroQueryConstant = graph.addConstant('uint8', zeroQuery, [1, HEAD_SIZE])
-  addState('keys', keys)
-  addState('scoreOffset', graph.addNode('MatMulInteger', [zeroQueryConstant, keys]))
-  addState('values', graph.addHeadSplit(addQuantizedProjection('v_proj', 'valueScale')))
-  addState('valueMean', graph.addHeadSplit(graph.addLinear(mean, `${name}.v_proj`)))
+  for (let layerIndex = 0; layerIndex < graph.checkpoint.config.decoder_layers; layerIndex++) {
+    const name = `decoder.layers.${layerIndex}.encoder_attn`
+    const addState = (stateName: StateName, value: string) =>
+      graph.addOutput(`${name}.${stateName}`, STATE_TYPES[stateName], value)
+    /** The stored scale includes `factor`, which saves the decoder a node. */
+    const addQuantizedHeads = (projectionName: string, scaleName: StateName, factor: number) => {
+      const projection = graph.addLinear(centered, [`${name}.${projectionName}`], {
+        hasBias: false,
+      })
+      const heads = graph.addHeadSplit(projection)
+      const magnitude = graph.addNode('ReduceMax', [graph.addNode('Abs', [heads]), [2]])
+      const peak = graph.addNode('Max', [magnitude, 1e-12])
+      addState(scaleName, graph.addNode('Mul', [peak, factor / STATE_FORMAT.limit]))
+      return graph.addNode('Pad', [
+        graph.addQuantization(heads, peak, STATE_FORMAT),
+        padding,
+        '',
+        [2],
+      ])
+    }
+
+    // The keys need no mean: softmax ignores a term that is the same for every frame.
+    const keysByFrame = addQuantizedHeads('k_proj', 'keyScale', SCORE_SCALE / QUERY_FORMAT.limit)
+    const keys = graph.addNode('Transpose', [keysByFrame], { perm: [0, 1, 3, 2] })
+    addState('keys', keys)
+    addState('scoreOffset', graph.addNode('MatMulInteger', [zeroQuery, keys]))
+    addState('values', addQuantizedHeads('v_proj', 'valueScale', 1 / WEIGHT_FORMAT.limit))
+    addState('valueMean', graph.addHeadSplit(graph.addLinear(mean, [`${name}.v_proj`])))
+  }
 }
 
 /** `query` and `heads` are [row, head, position, HEAD_SIZE]. `frameMask` is added to scores. */
@@ -71,21 +80,21 @@ export function addCrossAttention(
     graph.addNode('Mul', [graph.addNode('Cast', [integers], { to: DATA_TYPES.float32 }), scale])
 
   const scaledQuery = graph.addNode('Mul', [query, addState('keyScale')])
-  const queryScale = graph.addQuantizationScale(scaledQuery, -1, QUERY_ZERO_POINT - 1)
+  const queryPeak = graph.addNode('ReduceMax', [graph.addNode('Abs', [scaledQuery]), [-1]])
   const products = graph.addNode('MatMulInteger', [
-    graph.addQuantization(scaledQuery, queryScale, 'uint8', QUERY_ZERO_POINT),
+    graph.addQuantization(scaledQuery, queryPeak, QUERY_FORMAT),
     addState('keys'),
   ])
   const integerScores = graph.addNode('Sub', [products, addState('scoreOffset')])
-  const scores = graph.addNode('Add', [addDequantization(integerScores, queryScale), frameMask])
+  const scores = graph.addNode('Add', [addDequantization(integerScores, queryPeak), frameMask])
   const weights = graph.addNode('Softmax', [scores])
 
-  const weightScale = graph.addNode('Div', [graph.addNode('ReduceMax', [weights, [-1]]), 255])
+  const weightPeak = graph.addNode('ReduceMax', [weights, [-1]])
   const sums = graph.addNode('MatMulInteger', [
-    graph.addQuantization(weights, weightScale, 'uint8'),
+    graph.addQuantization(weights, weightPeak, WEIGHT_FORMAT),
     addState('values'),
   ])
-  const sumScale = graph.addNode('Mul', [weightScale, addState('valueScale')])
+  const sumScale = graph.addNode('Mul', [weightPeak, addState('valueScale')])
   const heads = graph.addNode('Add', [addDequantization(sums, sumScale), addState('valueMean')])
   return { heads, weights }
 }

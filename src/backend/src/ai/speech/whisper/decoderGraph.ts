@@ -1,42 +1,52 @@
 import type { Checkpoint, Weights } from './checkpoint.ts'
 import { addCrossAttention } from './crossAttention.ts'
-import { HEAD_SIZE, MAX_TOKEN_COUNT } from './dimensions.ts'
-import { LayerWriter } from './LayerWriter.ts'
-
-function addQueryHeads(graph: LayerWriter, query: string): string {
-  return graph.addNode('Mul', [graph.addHeadSplit(query), HEAD_SIZE ** -0.5])
-}
+import { SCORE_SCALE } from './dimensions.ts'
+import { LayerWriter, listSelfAttentionProjections } from './LayerWriter.ts'
 
 function addAttentionOutput(graph: LayerWriter, hidden: string, heads: string, name: string) {
   const headsByPosition = graph.addNode('Transpose', [heads], { perm: [0, 2, 1, 3] })
   const merged = graph.addNode('Reshape', [headsByPosition, [0, 0, -1]])
-  return graph.addNode('Add', [hidden, graph.addLinear(merged, `${name}.out_proj`)])
+  return graph.addNode('Add', [hidden, graph.addLinear(merged, [`${name}.out_proj`])])
 }
 
 /**
  * The runtime copies its outputs but not its inputs. The caller therefore owns the cache of past
  * keys and values, and the graph reads it in place and returns only the new entries.
+ * `slotCounts` holds the cache's capacity and the number of new positions.
  */
-function addSelfAttention(graph: LayerWriter, hidden: string, mask: string, layerName: string) {
-  const [query, key, value] = graph.addSelfAttentionInputs(hidden, layerName)
-  const addCache = (name: string, projection: string) => {
-    const newEntries = graph.addHeadSplit(projection)
-    graph.addOutput(`new.${layerName}.${name}`, 'float32', newEntries)
-    return [graph.addInput(`past.${layerName}.${name}`, 'float32'), newEntries] as const
-  }
-  const queryHeads = addQueryHeads(graph, query)
-  const scoreParts = addCache('keys', key).map((keys) =>
-    graph.addNode('FusedMatMul', [queryHeads, keys], { transB: 1 })
+function addSelfAttention(
+  graph: LayerWriter,
+  { hidden, tokenMask, slotCounts }: Record<'hidden' | 'tokenMask' | 'slotCounts', string>,
+  layerName: string
+) {
+  const input = graph.addLayerNorm(hidden, `${layerName}.self_attn_layer_norm`)
+  const projections = graph.addLinear(input, listSelfAttentionProjections(layerName))
+  const heads = graph.addMultiOutputNode(
+    'Split',
+    [graph.addHeadSplit(projections)],
+    { axis: 1, num_outputs: 3 },
+    ['query', 'keys', 'values']
   )
-  const scores = graph.addNode('Concat', scoreParts, { axis: -1 })
-  const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, mask])])
-  const [pastValues, newValues] = addCache('values', value)
-  const capacity = graph.addNode('Shape', [pastValues], { start: 2, end: 3 })
-  const pastWeights = graph.addNode('Slice', [weights, [0], capacity, [-1]])
-  const newWeights = graph.addNode('Slice', [weights, capacity, [2 * MAX_TOKEN_COUNT], [-1]])
+  const addCache = (name: 'keys' | 'values') => {
+    graph.addOutput(`new.${layerName}.${name}`, 'float32', heads[name])
+    return graph.addInput(`past.${layerName}.${name}`, 'float32')
+  }
+  const scoreParts = [addCache('keys'), heads.keys].map((keys) =>
+    graph.addNode('FusedMatMul', [heads.query, keys], { transB: 1, alpha: { float: SCORE_SCALE } })
+  )
+  const scores = graph.addNode('Add', [
+    graph.addNode('Concat', scoreParts, { axis: -1 }),
+    tokenMask,
+  ])
+  const weights = graph.addMultiOutputNode(
+    'Split',
+    [graph.addNode('Softmax', [scores]), slotCounts],
+    { axis: -1 },
+    ['past', 'new']
+  )
   return graph.addNode('Add', [
-    graph.addNode('MatMul', [pastWeights, pastValues]),
-    graph.addNode('MatMul', [newWeights, newValues]),
+    graph.addNode('MatMul', [weights.past, addCache('values')]),
+    graph.addNode('MatMul', [weights.new, heads.values]),
   ])
 }
 
@@ -59,6 +69,7 @@ export function writeDecoderGraph(
 ): void {
   const graph = new LayerWriter(modelPath, checkpoint)
   const tokenMask = graph.addInput('tokenMask', 'float32')
+  const slotCounts = graph.addInput('slotCounts', 'int64')
   const frameMask = graph.addInput('frameMask', 'float32')
   const embeddings = ['tokens', 'positions'].map((name) =>
     graph.addNode('Gather', [
@@ -72,12 +83,12 @@ export function writeDecoderGraph(
 
   for (let layerIndex = 0; layerIndex < layerCount; layerIndex++) {
     const layerName = `decoder.layers.${layerIndex}`
-    const selfHeads = addSelfAttention(graph, hidden, tokenMask, layerName)
+    const selfHeads = addSelfAttention(graph, { hidden, tokenMask, slotCounts }, layerName)
     hidden = addAttentionOutput(graph, hidden, selfHeads, `${layerName}.self_attn`)
 
     const crossName = `${layerName}.encoder_attn`
     const crossInput = graph.addLayerNorm(hidden, `${crossName}_layer_norm`)
-    const query = addQueryHeads(graph, graph.addLinear(crossInput, `${crossName}.q_proj`))
+    const query = graph.addHeadSplit(graph.addLinear(crossInput, [`${crossName}.q_proj`]))
     const { heads, weights } = addCrossAttention(graph, { query, frameMask }, crossName)
     hidden = addAttentionOutput(graph, hidden, heads, crossName)
     if (layerIndex >= Math.floor(layerCount / 2))

@@ -1,7 +1,7 @@
 import type { Checkpoint } from './checkpoint.ts'
-import { addCrossAttentionState } from './crossAttention.ts'
-import { HEAD_SIZE, MAX_FRAME_COUNT } from './dimensions.ts'
-import { LayerWriter } from './LayerWriter.ts'
+import { addCrossAttentionStates } from './crossAttention.ts'
+import { HEAD_SIZE } from './dimensions.ts'
+import { LayerWriter, listSelfAttentionProjections } from './LayerWriter.ts'
 import { addSpectrogram } from './spectrogram.ts'
 
 function addConvolution(graph: LayerWriter, input: string, name: string, stride: number): string {
@@ -10,7 +10,10 @@ function addConvolution(graph: LayerWriter, input: string, name: string, stride:
   return graph.addNode('Gelu', [output])
 }
 
-/** The graph takes one window as `samples` and returns every decoder layer's attention state. */
+/**
+ * The graph takes one window as `samples` and returns every decoder layer's attention state.
+ * `padding` holds the numbers of empty frames to add before and after that state's frames.
+ */
 export function writeEncoderGraph(modelPath: string, checkpoint: Checkpoint): void {
   const { config } = checkpoint
   const graph = new LayerWriter(modelPath, checkpoint)
@@ -26,26 +29,19 @@ export function writeEncoderGraph(modelPath: string, checkpoint: Checkpoint): vo
 
   for (let layerIndex = 0; layerIndex < config.encoder_layers; layerIndex++) {
     const layerName = `encoder.layers.${layerIndex}`
+    const input = graph.addSharedInput(
+      graph.addLayerNorm(hidden, `${layerName}.self_attn_layer_norm`)
+    )
     const attention = graph.addNode(
       'MultiHeadAttention',
-      graph.addSelfAttentionInputs(hidden, layerName),
+      listSelfAttentionProjections(layerName).map((name) => graph.addLinear(input, [name])),
       { num_heads: config.d_model / HEAD_SIZE }
     )
-    const output = graph.addLinear(attention, `${layerName}.self_attn.out_proj`)
+    const output = graph.addLinear(attention, [`${layerName}.self_attn.out_proj`])
     hidden = graph.addFeedForward(graph.addNode('Add', [hidden, output]), layerName)
   }
 
-  hidden = graph.addLayerNorm(hidden, 'encoder.layer_norm')
-  const mean = graph.addNode('ReduceMean', [hidden, [1]])
-  const centered = graph.addNode('Sub', [hidden, mean])
-  const missingFrameCount = graph.addNode('Sub', [[MAX_FRAME_COUNT], frameCount])
-  const padding = graph.addNode('Concat', [[0], missingFrameCount], { axis: 0 })
-  for (let layerIndex = 0; layerIndex < config.decoder_layers; layerIndex++) {
-    addCrossAttentionState(
-      graph,
-      { centered, mean, padding },
-      `decoder.layers.${layerIndex}.encoder_attn`
-    )
-  }
+  const encoded = graph.addLayerNorm(hidden, 'encoder.layer_norm')
+  addCrossAttentionStates(graph, encoded, graph.addInput('padding', 'int64'))
   graph.saveModel()
 }

@@ -1,5 +1,4 @@
 import type { InferenceSession } from 'onnxruntime-node'
-import { MAX_FRAME_COUNT } from './dimensions.ts'
 
 export interface Prediction {
   /** Indexed like the tokenizer's `outputTokenIds`. */
@@ -14,7 +13,8 @@ export function listPredictions(outputs: InferenceSession.ReturnType): Predictio
     const { data, dims } = outputs[name]!
     return (data as Float32Array).subarray(index * dims.at(-1)!, (index + 1) * dims.at(-1)!)
   }
-  return Array.from({ length: outputs.frameWeights!.size / MAX_FRAME_COUNT }, (_, index) => ({
+  const { size, dims } = outputs.logProbabilities!
+  return Array.from({ length: size / dims.at(-1)! }, (_, index) => ({
     logProbabilities: getVector('logProbabilities', index),
     frameWeights: getVector('frameWeights', index),
   }))
