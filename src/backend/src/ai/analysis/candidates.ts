@@ -90,6 +90,11 @@ export interface Candidates {
   followUps: FollowUpCandidate[]
 }
 
+/** A comparator that sorts items by their first segment. */
+export function compareSegmentOrder(first: Candidate, second: Candidate): number {
+  return (first.segmentIndexes[0] ?? 0) - (second.segmentIndexes[0] ?? 0)
+}
+
 /** Concatenates `parts` in order. Without parts it returns empty candidates. */
 export function mergeCandidates(...parts: Partial<Candidates>[]): Candidates {
   return {

@@ -1,4 +1,4 @@
-import { mergeCandidates, type Candidates } from '../candidates.ts'
+import { compareSegmentOrder, mergeCandidates, type Candidates } from '../candidates.ts'
 import type { AnalysisRequest, MeetingAnalyzer } from '../MeetingAnalyzer.ts'
 import {
   askModel,
@@ -115,7 +115,7 @@ function listOverviewLines(
   return [...topics, ...decisions, ...points]
     .map(({ text, segmentIndexes }) => ({ text: sanitizeText(text), segmentIndexes }))
     .filter(({ text }) => (tokenCount += estimateTokenCount(`1000 ${text}\n`)) <= maxTokenCount)
-    .sort((first, second) => (first.segmentIndexes[0] ?? 0) - (second.segmentIndexes[0] ?? 0))
+    .sort(compareSegmentOrder)
 }
 
 export function createAbstractiveAnalyzer(model: LanguageModel): MeetingAnalyzer {

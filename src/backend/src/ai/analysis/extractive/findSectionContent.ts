@@ -3,7 +3,7 @@ import { compilePhrases, hasCue } from '#src/pipeline/language/cues.ts'
 import { isTitle } from '#src/pipeline/language/names.ts'
 import { createPhrase, parsePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems, listContentWords } from '#src/pipeline/language/stems.ts'
-import { mergeCandidates, type Candidates } from '../candidates.ts'
+import { compareSegmentOrder, mergeCandidates, type Candidates } from '../candidates.ts'
 import { listFillableSections } from '../fillableSections.ts'
 import { isQuotedIn, type Discussion } from './discussions.ts'
 import { findFieldValues } from './findFieldValues.ts'
@@ -66,7 +66,7 @@ function findContent(section: CustomSection, meeting: Meeting): Partial<Candidat
       return stems.size >= 2 && !isAnnouncement && !isAttendance && (takesQuestions || !isQuestion)
     })
     .slice(0, MAX_QUOTES_PER_SECTION)
-    .sort((first, second) => (first.segmentIndexes[0] ?? 0) - (second.segmentIndexes[0] ?? 0))
+    .sort(compareSegmentOrder)
     .map((utterance) => ({
       sectionId: section.id,
       text: quoteSentence(utterance),
