@@ -71,7 +71,7 @@ export function addHeardValues(copiedItem: Item, heardItem: Item): Item {
   return {
     ...copiedItem,
     sourceRange,
-    needsReview,
+    needsReview: needsReview || copiedItem.needsReview,
     cells: { ...copiedItem.cells, ...(update && { update }) },
   }
 }

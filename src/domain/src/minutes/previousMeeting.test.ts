@@ -1,5 +1,7 @@
-import { expect, it } from 'vitest'
+import { describe, expect, it } from 'vitest'
 import { createHeardItem, createMinutes, editValue, listTexts } from '../../test/minutes.ts'
+import { hasFlaggedItem } from '../document/options.ts'
+import { DEFAULT_BRANDING } from '../records/branding.ts'
 import { createTaskFromAction } from '../rules/taskFromAction.ts'
 import { editField } from './edits.ts'
 import { mergeMinutes } from './mergeMinutes.ts'
@@ -10,6 +12,7 @@ import {
   listFollowUpRows,
 } from './previousMeeting.ts'
 import { computeQuorum } from './quorum.ts'
+import { confirmReviewEntry, listReviewEntries } from './review.ts'
 import { listRowCells } from './sectionValues.ts'
 
 const previous = [
@@ -115,6 +118,48 @@ it.each([
     { status: 'in_progress', update: 'A draft is ready' },
     {},
   ])
+})
+
+describe('a follow-up row copied from an unreviewed action', () => {
+  const unreviewed = createMinutes({
+    recordingId: previous.recordingId,
+    actions: [{ ...previous.actions[0], needsReview: true }, previous.actions[1]],
+  })
+  const next = continueFromPreviousMeeting(createMinutes(), unreviewed, [])
+  const listFlags = ({ sections }) => sections['follow-up'].rows.map((row) => row.needsReview)
+
+  it.each([
+    ['draft', 'en', true],
+    ['draft', 'ar', true],
+    ['approved', 'en', undefined],
+    ['approved', 'ar', undefined],
+  ])('from %s minutes into %s has needsReview %s', (approvalStatus, language, expected) => {
+    const minutes = continueFromPreviousMeeting(
+      createMinutes({ language }),
+      { ...unreviewed, approvalStatus },
+      []
+    )
+    expect(listFlags(minutes)).toEqual([expected, undefined])
+  })
+
+  it.each([
+    ['an update is heard', mergeMinutes(next, generatedMinutes)],
+    ['it is copied again', continueFromPreviousMeeting(createMinutes(), next, [])],
+  ])('keeps needsReview when %s', (_, minutes) => {
+    expect(listFlags(minutes)).toEqual([true, undefined])
+  })
+
+  it.each(['board-of-directors', 'team-meeting'])(
+    'causes the export warning of %s until it is confirmed',
+    (templateId) => {
+      const minutes = { ...next, templateId }
+      const template = getMinutesTemplate(minutes)
+      const source = { minutes, template, branding: DEFAULT_BRANDING }
+      expect(hasFlaggedItem(source, 'needsReview')).toBe(true)
+      const confirmed = listReviewEntries(template, minutes).reduce(confirmReviewEntry, minutes)
+      expect(hasFlaggedItem({ ...source, minutes: confirmed }, 'needsReview')).toBe(false)
+    }
+  )
 })
 
 it('removes what was copied, except what the user edited, when the link is removed', () => {

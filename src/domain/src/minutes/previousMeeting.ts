@@ -75,9 +75,17 @@ function listRoster(previous: Minutes): Item[] {
     }))
 }
 
-function createCopiedRow({ id, cells, needsTranslation }: Omit<Item, 'valueOrigin'>): Item {
+/** Approving `previous` counts as reviewing all of its items. */
+function createCopiedRow(row: Omit<Item, 'valueOrigin'>, previous: Minutes): Item {
+  const { id, cells, needsReview, needsTranslation } = row
   const filledCells = Object.entries(cells ?? {}).filter(([, value]) => value)
-  return { id, valueOrigin: 'computed', needsTranslation, cells: Object.fromEntries(filledCells) }
+  return {
+    id,
+    valueOrigin: 'computed',
+    needsReview: previous.approvalStatus === 'approved' ? undefined : needsReview,
+    needsTranslation,
+    cells: Object.fromEntries(filledCells),
+  }
 }
 
 function getProgressCells({ owner, status, progress }: Task, language: Language) {
@@ -96,8 +104,9 @@ export function listFollowUpRows(previous: Minutes, tasks: readonly Task[] = [])
     .map((row) => ({ ...row, cells: { ...row.cells, status: '', update: '' } }))
   const actionRows = previous.actions
     .filter(hasText)
-    .map(({ id, text, owner = '', needsTranslation }) => ({
+    .map(({ id, text, owner = '', needsReview, needsTranslation }) => ({
       id: getTaskId(previous.recordingId, id),
+      needsReview,
       needsTranslation,
       cells: { decision: text, owner },
     }))
@@ -105,7 +114,7 @@ export function listFollowUpRows(previous: Minutes, tasks: readonly Task[] = [])
   return [...carriedRows, ...actionRows].map((row) => {
     const task = tasksById.get(row.id)
     const cells = { ...row.cells, ...(task && getProgressCells(task, previous.language)) }
-    return createCopiedRow({ ...row, cells })
+    return createCopiedRow({ ...row, cells }, previous)
   })
 }
 
@@ -146,7 +155,9 @@ export function continueFromPreviousMeeting(
 ): Minutes {
   if (minutes.approvalStatus === 'approved') return minutes
   const source =
-    !previous || previous.language === minutes.language ? previous : copyForTranslation(previous)
+    !previous || previous.language === minutes.language
+      ? previous
+      : { ...copyForTranslation(previous), approvalStatus: previous.approvalStatus }
   let result = copyStandingFields(minutes, source)
   result = replaceCopiedItems(result, 'attendees', source ? listRoster(source) : [])
   result = replaceCopiedItems(
@@ -158,7 +169,7 @@ export function continueFromPreviousMeeting(
     result = replaceCopiedItems(
       result,
       id,
-      source ? listItems(source, id).map(createCopiedRow) : []
+      source ? listItems(source, id).map((row) => createCopiedRow(row, source)) : []
     )
   }
   return result
