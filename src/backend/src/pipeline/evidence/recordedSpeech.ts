@@ -1,5 +1,6 @@
 import type { Segment } from '@tadween/domain/records/transcript.ts'
 import type { Cues } from '@tadween/domain/templates/types.ts'
+import { interpolateTimeMs } from '../interpolateTimeMs.ts'
 import { compileCues, compilePhrases, hasCue } from '../language/cues.ts'
 import { parsePhrase } from '../language/phrase.ts'
 import { listContentWords } from '../language/stems.ts'
@@ -27,16 +28,13 @@ const DECLARATION_WORD_COUNT = 4
 const SEGMENT_PART_PATTERN = /\S.{0,599}$|\S.{200,598}[.!?؟،](?!\S)|\S.{0,599}(?!\S)|\S{1,600}/gs
 
 function splitLongSegment(segment: Segment): Segment[] {
-  const { text, startMs, endMs } = segment
-  const parts = [...text.matchAll(SEGMENT_PART_PATTERN)]
+  const parts = [...segment.text.matchAll(SEGMENT_PART_PATTERN)]
   if (parts.length < 2) return [segment]
-  const getTimeMs = (offset: number) =>
-    Math.round(startMs + ((endMs - startMs) * offset) / text.length)
   return parts.map(({ 0: part, index }) => ({
     ...segment,
     text: part,
-    startMs: getTimeMs(index),
-    endMs: getTimeMs(index + part.length),
+    startMs: interpolateTimeMs(segment, index),
+    endMs: interpolateTimeMs(segment, index + part.length),
   }))
 }
 

@@ -1,5 +1,6 @@
 import type { Segment } from '@tadween/domain/records/transcript.ts'
 import { getDurationMs } from '#src/ai/speech/ranges.ts'
+import { interpolateTimeMs } from '../interpolateTimeMs.ts'
 
 const MAX_SENTENCE_MS = 14_000
 const MAX_PAUSE_MS = 2500
@@ -44,12 +45,10 @@ export function joinFragments(fragments: Segment[]): Segment {
 
 /** Shares the fragment's time among its sentences by their length in characters. */
 function splitAtSentenceEnds(fragment: Segment): Segment[] {
-  const getTimeMs = (offset: number) =>
-    fragment.startMs + Math.round((getDurationMs(fragment) * offset) / fragment.text.length)
   let offset = 0
   return fragment.text.split(SENTENCE_BOUNDARY).map((sentence) => ({
-    startMs: getTimeMs(offset),
-    endMs: getTimeMs((offset += sentence.length)),
+    startMs: interpolateTimeMs(fragment, offset),
+    endMs: interpolateTimeMs(fragment, (offset += sentence.length)),
     text: sentence.trim(),
   }))
 }
