@@ -102,7 +102,7 @@ export const DATE_RULES: readonly DateRule[] = [
   },
   { pattern: `WEEKDAY (${LINK}${DAY}|ORDINAL (?!thing |شي|حاجه ))`, resolve: resolveBareDay },
   {
-    pattern: `((?<=^|(by|on|before|until|till|for|due|than|deadline|say|that|that's|is|it) )${LINK}|(?<=(by|before|till) ))ORDINAL (?!(?!(at|please|then|and|so|if|latest|itself|okay|ok|yeah|but|sir|madam|thanks|i|i'll|we|we'll|you|to|for|with|without|works|suits|would|should) )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
+    pattern: `((?<=^|(by|on|before|until|till|up to|for|due|than|deadline|say|that|that's|is|it) )${LINK}|(?<=(by|before|till) ))ORDINAL (?!(?!(at|please|then|and|so|if|latest|itself|okay|ok|yeah|but|sir|madam|thanks|i|i'll|we|we'll|you|to|for|with|without|works|suits|would|should) )[a-z])(?!WEEKS |MONTHS |DAYS |YEARS )`,
     resolve: resolveBareDay,
   },
   { pattern: `(?<!NUMBER )(DAYS |ب?تاريخ )NUMBER (MONTHS (NEXT )?)?`, resolve: resolveBareDay },

@@ -42,10 +42,24 @@ export function createPhrase<PhraseToken extends Token>(
   return { tokens, folded: tokens.map((token) => token.value).join(' ') }
 }
 
+/** Contractions that are no other word without their apostrophe. */
+const CONTRACTIONS = new Map(
+  "i'm i've you'll you're you've we've they'll they're that's there's it'll don't doesn't didn't can't won't isn't haven't"
+    .split(' ')
+    .map((contraction) => [contraction.replace("'", ''), contraction])
+)
+/** After one of these, or at the start, "ill" is "I'll". */
+const CLAUSE_LEAD_PATTERN = /^(and|so|then|yes|yeah|yep|sure|okay|ok|fine|right|)$/
+
+function foldWord(word: string): string {
+  const value = foldSpelling(word).replaceAll(' ', '')
+  return CONTRACTIONS.get(value) ?? value
+}
+
 /** `WORD_PATTERN` is slow, and the chunks between spaces repeat. */
 const parseChunk = memoizeByWord((chunk) =>
   Array.from(chunk.matchAll(WORD_PATTERN), (match) => ({
-    value: foldSpelling(match[0]).replaceAll(' ', ''),
+    value: foldWord(match[0]),
     start: match.index,
     end: match.index + match[0].length,
   })).filter((token) => token.value)
@@ -55,8 +69,14 @@ export function parsePhrase(text: string): Phrase {
   const tokens: Token[] = []
   let offset = 0
   for (const chunk of text.split(' ')) {
-    for (const { value, start, end } of parseChunk(chunk))
-      tokens.push({ value, start: offset + start, end: offset + end })
+    for (const { value, start, end } of parseChunk(chunk)) {
+      const isContraction = value === 'ill' && CLAUSE_LEAD_PATTERN.test(tokens.at(-1)?.value ?? '')
+      tokens.push({
+        value: isContraction ? "i'll" : value,
+        start: offset + start,
+        end: offset + end,
+      })
+    }
     offset += chunk.length + 1
   }
   return createPhrase(tokens)

@@ -2,7 +2,8 @@ import * as cues from './cues/actions.ts'
 import { OBJECTION_CUES, RULING_CUES } from './cues/decisions.ts'
 import { REPORT_CUES } from './cues/discourse.ts'
 import { hasFormula } from './speechActs.ts'
-import { findAcceptance, hasDeadline, mentionsWork, type Exchange } from './exchange.ts'
+import { hasDeadline, mentionsWork, type Exchange } from './exchange.ts'
+import { findAcceptance } from './findAcceptance.ts'
 import {
   countContentWords,
   countWordsOutside,
@@ -20,7 +21,7 @@ function readAssignment(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source } = exchange
   if (!source.folded.includes('@'))
     return findAsserted(source, cues.OFFICE_TASK_CUES) && !matchesAny(source, cues.HABIT_CUES)
-      ? { source, owners: [] }
+      ? { kind: 'assignment', source, owners: [] }
       : undefined
   const assignment = findAsserted(source, cues.ASSIGNMENT_CUES)
   const handover =
@@ -34,6 +35,7 @@ function readAssignment(exchange: Exchange): TaskStatement | undefined {
   if (isHesitant(source) && !mentionsWork(source) && !/ work/.test(source.folded)) return undefined
   const owners = listNames(source, cue)
   return {
+    kind: 'assignment',
     source,
     startIndex: assignment?.endIndex ?? (future && future.endIndex - 1),
     owners,
@@ -64,6 +66,7 @@ function readUnownedTask({
     )
     if (
       weight < MIN_TASK_WEIGHT ||
+      matchesAny(utterance, cues.NEEDED_AMOUNT_CUES) ||
       matchesAny(following[0], OBJECTION_CUES) ||
       matchesAny(utterance, RULING_CUES)
     )
@@ -75,13 +78,27 @@ function readUnownedTask({
       (obligation ? 1 : 2)
   const source = containsTaskText ? utterance : preceding[0]
   if (!source) return undefined
+  // «ثبتيها» records a decision as often as a task.
+  if (
+    !unowned &&
+    !obligation &&
+    !mentionsWork(source) &&
+    !matchesAny(source, cues.OBLIGATION_CUES, cues.PASSIVE_OBLIGATION_CUES)
+  )
+    return undefined
   const startIndex = unowned?.endIndex
   const endsAtRecord =
     source === utterance &&
     record &&
     countContentWords(source, startIndex, record.startIndex) >
       Math.max(1, countContentWords(source, record.endIndex))
-  return { source, startIndex, endIndex: endsAtRecord ? record.startIndex : undefined, owners: [] }
+  return {
+    kind: 'unowned',
+    source,
+    startIndex,
+    endIndex: endsAtRecord ? record.startIndex : undefined,
+    owners: [],
+  }
 }
 
 export function readTask(exchange: Exchange): TaskStatement | undefined {

@@ -8,9 +8,11 @@ import {
   DEADLINE_TAIL_CUES,
   EVENT_DATE_CUES,
   EXCLUDED_DATE_CUES,
+  MEETING_LIMIT_CUES,
   TIME_LIMIT_CUES,
-} from './cues/actions.ts'
-import { countContentWords } from './matching.ts'
+} from './cues/deadlines.ts'
+import { NEXT_MEETING_CUES } from './cues/meeting.ts'
+import { countContentWords, matchCues } from './matching.ts'
 import { findTrailingIndex } from './quote.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -22,13 +24,43 @@ export interface Deadline {
   /** How firmly the words set a time limit: from a bare weekday, which may be past, to "by" a date. */
   weight: number
   hasTime?: boolean
+  /** The date's first token. Absent when only a time of day is spoken. */
+  startIndex?: number
+  /** The date may belong to another task or to the next meeting, which run-on speech does not separate. */
+  isAmbiguous?: boolean
   /** Where the utterance can be cut to leave out a deadline that ends it. */
   cutIndex?: number
+}
+
+interface DateMention {
+  startIndex: number
+  resolvedDate?: string
 }
 
 function scoreDate({ isBareWeekday, isSpecific }: SpokenDate, isToday: boolean): number {
   if (isToday) return 0
   return isSpecific && !isBareWeekday ? 1.5 : 0.5
+}
+
+function isAmbiguousDate(utterance: Utterance, date: DateMention, dates: DateMention[]): boolean {
+  const followsMeetingCue = matchCues(utterance, NEXT_MEETING_CUES).some(
+    ({ startIndex }) =>
+      startIndex < date.startIndex &&
+      !hasCue(slicePhrase(utterance, startIndex - 2, startIndex + 1), MEETING_LIMIT_CUES)
+  )
+  const isSeparatedByName = ({ startIndex }: DateMention) =>
+    slicePhrase(
+      utterance,
+      Math.min(startIndex, date.startIndex),
+      Math.max(startIndex, date.startIndex)
+    ).folded.includes('@')
+  return (
+    followsMeetingCue ||
+    dates.some(
+      (other) =>
+        other.resolvedDate && other.resolvedDate !== date.resolvedDate && isSeparatedByName(other)
+    )
+  )
 }
 
 /** Of several dates, one after "by" or «قبل» wins, and then the last, which corrects the others. */
@@ -49,6 +81,8 @@ function readDeadline(utterance: Utterance, meetingDate: string): Deadline | und
         countContentWords(utterance, endIndex, findTrailingIndex(utterance, DEADLINE_TAIL_CUES)) ===
         0
       return {
+        startIndex,
+        resolvedDate,
         spokenDate: text.slice(date.start, date.end),
         isResolved: resolvedDate !== undefined,
         isToday: resolvedDate === meetingDate,
@@ -61,7 +95,8 @@ function readDeadline(utterance: Utterance, meetingDate: string): Deadline | und
           (date.isSpecific ? 4 : 0) + (resolvedDate === meetingDate ? 0 : 2) + (isLimit ? 1 : 0),
       }
     })
-  const deadline = deadlines.sort((first, second) => first.rank - second.rank).at(-1)
+  const best = deadlines.sort((first, second) => first.rank - second.rank).at(-1)
+  const deadline = best && { ...best, isAmbiguous: isAmbiguousDate(utterance, best, deadlines) }
   const time =
     deadline || hasCue(utterance, TIME_LIMIT_CUES) ? findSpokenTimes(text).at(-1) : undefined
   if (!time) return deadline

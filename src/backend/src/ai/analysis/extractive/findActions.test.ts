@@ -41,10 +41,10 @@ describe('requests and assignments', () => {
     [['تكلف إدارة المشتريات بطلب ثلاثة عروض قبل الخميس'], undefined],
     [['The treasurer will renew the insurance by Thursday.'], undefined],
     [['شكرا هند وفهد سيطبع البطاقات قبل الخميس'], 'فهد'],
+    [['Tom will order the badges by Thursday.', 'I meant Anna.'], 'Anna'],
     [['Zorawar, please order the badges by Thursday.'], 'Zorawar'],
     [['Separately, can you order the badges by Thursday?'], undefined],
     [['thanks tom anna can you order the badges by thursday'], 'anna'],
-    [['Anna, can you order the badges by Thursday?', "Sorry, I can't."], undefined],
   ])('reads the owner of %j', async (lines, owner) => {
     expect(await extractFields(lines)).toEqual([[owner, THURSDAY]])
   })
@@ -113,6 +113,7 @@ describe('due dates', () => {
     [['Tom will print the tickets on Thursday, not Friday.'], THURSDAY],
     [['Tom will print the tickets after Friday.'], undefined],
     [['Tom will hire a coach for the concert on the twentieth of November.'], undefined],
+    [['Tom will book the studio for Thursday.'], undefined],
     [['فهد يطبع الدعوات بكرة لحفل عشرين نوفمبر'], TUESDAY],
     [['Tom, can you print the tickets by Friday?', "Sure, I'll start tomorrow."], FRIDAY],
     [

@@ -1,67 +1,32 @@
-import { hasCue } from '#src/pipeline/language/cues.ts'
-import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { ActionCandidate } from '../candidates.ts'
 import { readTask } from './actionRules.ts'
 import * as cues from './cues/actions.ts'
 import { CONCLUSION_CUES } from './cues/decisions.ts'
-import { HOUSEKEEPING_CUES, MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
+import { MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
 import { TOPIC_CUES } from './cues/meeting.ts'
-import { findDeadline } from './deadlines.ts'
-import { followsExcuse, followsRefusal, mentionsWork, type Exchange } from './exchange.ts'
+import {
+  followsExcuse,
+  followsRefusal,
+  isCounterOffer,
+  mentionsWork,
+  type Exchange,
+} from './exchange.ts'
 import { findDue } from './findDue.ts'
+import { isOutOfScope } from './isOutOfScope.ts'
+import { isTentative } from './isTentative.ts'
 import { countContentWords, listNames, listPreceding, matchCues, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
-import { quoteWords, removePreposition } from './quote.ts'
+import { quoteWords } from './quote.ts'
+import { quoteTask } from './quoteTask.ts'
 import type { TaskStatement } from './taskStatement.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
 const EXCHANGE_LENGTH = 5
-/** Verbs whose object takes «ب», as in «يكلف فهد بإعداد الجدول». */
-const PREPOSITIONAL_VERB = /كلف|كليف|تكفل|[يت]قوم|لتزم|عهد|فوض/
-
-/** In «والإعلان، هند تصممه» the object precedes the owner, so the quote starts with the utterance. */
-function findQuoteStart({ source, startIndex = 0 }: TaskStatement, meetingDate: string): number {
-  const nameIndex = source.tokens.findIndex(({ name }) => name)
-  if (nameIndex < 0 || nameIndex >= startIndex || countContentWords(source, 0, nameIndex) === 0)
-    return startIndex
-  const lacksObject =
-    hasCue(slicePhrase(source, startIndex), cues.ANAPHORA_CUES) ||
-    countContentWords(source, startIndex, findDeadline(source, meetingDate)?.cutIndex) < 2
-  return lacksObject ? 0 : startIndex
-}
-
-function quoteTask(task: TaskStatement, meetingDate: string): string {
-  const { source, endIndex } = task
-  const startIndex = findQuoteStart(task, meetingDate)
-  const cutIndexes = [
-    endIndex,
-    findDeadline(source, meetingDate)?.cutIndex,
-    matchCues(source, cues.REASSIGNMENT_CUES)[0]?.startIndex,
-  ].filter(
-    (index): index is number =>
-      index !== undefined && countContentWords(source, startIndex, index) >= 2
-  )
-  const cutIndex = Math.min(source.tokens.length, ...cutIndexes)
-  if (countContentWords(source, startIndex, cutIndex) < 2) return quoteWords(source)
-  const quote = quoteWords(source, startIndex, cutIndex)
-  const lead = source.tokens.slice(Math.max(0, startIndex - 5), startIndex)
-  const hasPreposition =
-    /^ب(?!دلا? )/.test(quote) && lead.some(({ value }) => PREPOSITIONAL_VERB.test(value))
-  return hasPreposition ? removePreposition(quote) : quote
-}
-
-/** Habits, steps of the meeting itself and work that waits on a condition have the form of a task. */
-function isOutOfScope({ source, startIndex = 0 }: TaskStatement): boolean {
-  return (
-    source.isRollCall ||
-    matchesAny(source, HOUSEKEEPING_CUES, cues.MEETING_STEP_CUES, cues.WISH_CUES) ||
-    hasCue(slicePhrase(source, startIndex), cues.TRAILING_CONDITION_CUES)
-  )
-}
 
 /** In «شكرا هند وفهد يطبع الجدول» the first name belongs to the thanks. */
-function omitThanked({ source, owners }: TaskStatement): string[] {
+function listOwners({ kind, source, reply, owners }: TaskStatement): string[] {
+  if (kind !== 'promise' && source.folded.includes('@') && isCounterOffer(reply)) return []
   const thanked = matchCues(source, cues.THANKED_CUES).flatMap((cue) =>
     listNames(source, cue).slice(0, 1)
   )
@@ -72,19 +37,22 @@ function omitThanked({ source, owners }: TaskStatement): string[] {
 function readCorrection(
   exchange: Exchange,
   { source, startIndex, owners }: TaskStatement,
-  previousText: string
+  previous?: ActionCandidate
 ) {
   const { utterance, sinceLastTask } = exchange
+  const previousText = previous?.text ?? ''
   const sharedCount = countSharedStems(source.stems, collectStems(previousText))
   const isAnaphoric =
     startIndex === undefined || (countContentWords(source, startIndex) < 3 && !mentionsWork(source))
+  const givesOwner =
+    !!sinceLastTask && sharedCount > 0 && matchesAny(exchange.preceding[0], cues.UNOWNED_TASK_CUES)
   const isMoved =
     (followsRefusal(exchange) && (sharedCount > 0 || isAnaphoric || !mentionsWork(source))) ||
     (!!sinceLastTask?.length && sharedCount >= 2 && matchesAny(utterance, CONCLUSION_CUES)) ||
     (followsExcuse(exchange) && sharedCount > 0) ||
     (!!sinceLastTask?.length && sharedCount > 0 && countContentWords(source, startIndex) === 1)
   const isCorrection =
-    owners.length > 0 && (isMoved || matchesAny(utterance, cues.REASSIGNMENT_CUES))
+    givesOwner || (owners.length > 0 && (isMoved || matchesAny(utterance, cues.REASSIGNMENT_CUES)))
   const keepsWording = isCorrection && sinceLastTask && (isAnaphoric || !mentionsWork(source))
   return keepsWording ? { isCorrection, text: previousText } : { isCorrection }
 }
@@ -92,6 +60,7 @@ function readCorrection(
 /** Also returns the utterances that state the actions, so that none is read as a decision too. */
 export function findActions(utterances: readonly Utterance[], meetingDate: string) {
   const actions: ActionCandidate[] = []
+  const tentativeActions = new Set<ActionCandidate>()
   const claimed = new Set<Utterance>()
   utterances.forEach((utterance, index) => {
     if (claimed.has(utterance)) return
@@ -112,7 +81,14 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     const lastTask = preceding[lastTaskPosition]
     const sinceLastTask =
       lastTask && claimed.has(lastTask) ? preceding.slice(0, lastTaskPosition) : undefined
-    const exchange = { utterance, preceding, following, meetingDate, sinceLastTask }
+    const exchange = {
+      utterance,
+      preceding,
+      following,
+      meetingDate,
+      chair: utterances[0]?.speaker,
+      sinceLastTask,
+    }
     const task = readTask(exchange)
     if (!task || claimed.has(task.source)) return
     const due = findDue(exchange, task)
@@ -121,13 +97,7 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
       countSharedStems(collectStems(text), utterance.stems) > 0
     if (isRecap && actions.slice(-MAX_RECAP_ITEM_COUNT).some(isRepeated))
       return void claimed.add(utterance)
-    const isDated = due?.isResolved && !due.isToday
-    if (!isDated && isOutOfScope(task)) return
-    if (
-      matchesAny(task.source, cues.STANDING_DUTY_CUES) &&
-      !matchesAny(task.source, cues.REQUEST_CUES)
-    )
-      return
+    if (isOutOfScope(task, due)) return
 
     const sources = [task.source, utterance, task.reply, due?.source].filter((source) => !!source)
     for (const source of sources) claimed.add(source)
@@ -135,21 +105,30 @@ export function findActions(utterances: readonly Utterance[], meetingDate: strin
     const action = {
       text: quoteTask(task, meetingDate),
       segmentIndexes: listSegmentIndexes(...sources),
-      spokenDue: due?.spokenDate,
+      spokenDue: due?.isAmbiguous ? undefined : due?.spokenDate,
       priority: cues.PRIORITY_CUES.find(([, priorityCues]) =>
         [task.source, remark].some((source) => matchesAny(source, priorityCues))
       )?.[0],
     }
-    const isRefused =
-      !task.reply &&
-      matchesAny(following[0], cues.REFUSAL_CUES) &&
-      !matchesAny(following[0], cues.EXTENSION_CUES)
-    const [owner, ...otherOwners] =
-      isRefused && utterance.folded.includes('@') ? [] : omitThanked(task)
+    const correction = readCorrection(exchange, task, actions.at(-1))
+    if (isTentative(exchange, task, due, correction.isCorrection)) {
+      tentativeActions.add(action)
+      return void actions.push(action)
+    }
+    const [owner, ...otherOwners] = listOwners(task)
     actions.push(
-      { ...action, owner, ...readCorrection(exchange, task, actions.at(-1)?.text ?? '') },
+      { ...action, owner, ...correction },
       ...otherOwners.map((name) => ({ ...action, owner: name }))
     )
   })
-  return { actions, claimed }
+  // A tentative action only passes its deadline to the correction that replaces it.
+  return {
+    actions: actions.filter(
+      (action, index) =>
+        !tentativeActions.has(action) ||
+        actions[index + 1]?.isCorrection ||
+        actions[index + 1]?.isCancellation
+    ),
+    claimed,
+  }
 }

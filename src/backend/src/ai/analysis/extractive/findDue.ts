@@ -1,23 +1,35 @@
-import * as cues from './cues/actions.ts'
+import { NEW_MATTER_CUES, REFUSAL_CUES } from './cues/actions.ts'
+import {
+  DEADLINE_QUESTION_CUES,
+  EXTENSION_CUES,
+  FIRST_STEP_CUES,
+  TIME_LIMIT_CUES,
+} from './cues/deadlines.ts'
 import { OBJECTION_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
-import { findDeadline } from './deadlines.ts'
+import { findDeadline, type Deadline } from './deadlines.ts'
 import { MAX_REPLY_STEM_COUNT, type Exchange } from './exchange.ts'
 import { countContentWords, matchesAny } from './matching.ts'
 import type { TaskStatement } from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
+export interface Due extends Deadline {
+  source: Utterance
+}
+
+type TaskUtterances = Pick<TaskStatement, 'source' | 'reply'>
+
 const MAX_DATE_REMARK_STEM_COUNT = 3
 
 /** The rest of the turn, and a date that is said alone right after the task. */
-function listRemarks({ following, meetingDate }: Exchange, { source, reply }: TaskStatement) {
+function listRemarks({ following, meetingDate }: Exchange, { source, reply }: TaskUtterances) {
   const replyIndex = reply ? following.indexOf(reply) : -1
   const remarks: Utterance[] = []
   for (const remark of following.slice(replyIndex + 1, replyIndex + 3)) {
     if (
       remark.folded.includes('@') ||
-      (remark.isQuestion && !reply && !matchesAny(remark, cues.DEADLINE_QUESTION_CUES)) ||
-      matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, cues.REFUSAL_CUES, cues.NEW_MATTER_CUES)
+      (remark.isQuestion && !reply && !matchesAny(remark, DEADLINE_QUESTION_CUES)) ||
+      matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, REFUSAL_CUES, NEW_MATTER_CUES)
     )
       break
     const continuesTurn =
@@ -38,9 +50,7 @@ function listRemarks({ following, meetingDate }: Exchange, { source, reply }: Ta
 function findExtension({ following, meetingDate }: Exchange): Utterance | undefined {
   const index = following
     .slice(0, 2)
-    .findIndex(
-      (remark) => findDeadline(remark, meetingDate) && matchesAny(remark, cues.EXTENSION_CUES)
-    )
+    .findIndex((remark) => findDeadline(remark, meetingDate) && matchesAny(remark, EXTENSION_CUES))
   const isInterrupted = following
     .slice(0, index + 1)
     .some((remark) => matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES))
@@ -50,11 +60,10 @@ function findExtension({ following, meetingDate }: Exchange): Utterance | undefi
   return matchesAny(answer, OBJECTION_CUES) ? undefined : following[index]
 }
 
-export function findDue(exchange: Exchange, task: TaskStatement) {
+export function findDue(exchange: Exchange, task: TaskUtterances): Due | undefined {
   // A date in a long reply, or for a first step, does not replace the one that the task sets.
   const isDigression =
-    (task.reply?.stems.size ?? 0) > MAX_REPLY_STEM_COUNT ||
-    matchesAny(task.reply, cues.FIRST_STEP_CUES)
+    (task.reply?.stems.size ?? 0) > MAX_REPLY_STEM_COUNT || matchesAny(task.reply, FIRST_STEP_CUES)
   const reply = isDigression ? undefined : task.reply
   const sources = [
     findExtension(exchange),
@@ -71,7 +80,7 @@ export function findDue(exchange: Exchange, task: TaskStatement) {
       deadline?.hasTime &&
       source === task.reply &&
       isDigression &&
-      !matchesAny(source, cues.TIME_LIMIT_CUES)
+      !matchesAny(source, TIME_LIMIT_CUES)
     return deadline && !isMeetingDate ? [{ ...deadline, source }] : []
   })
   // A limit that the task sets outranks a "today" in the reply, which may be about a first step.

@@ -2,21 +2,23 @@ import { detectTextDirection } from '@tadween/domain/text/direction.ts'
 import { hasCue } from '#src/pipeline/language/cues.ts'
 import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
 import { isGivenName } from '#src/pipeline/language/givenNames.ts'
-import { memoizeByWord } from '#src/pipeline/language/memoizeByWord.ts'
 import { getNameKey, isTitle } from '#src/pipeline/language/names.ts'
-import { NUMBER_WORDS } from '#src/pipeline/language/numberWords.ts'
 import { isArabic } from '#src/pipeline/language/phrase.ts'
-import { ATTENDANCE_CUES } from '#src/pipeline/language/procedureCues.ts'
 import {
   ADDRESS_SLOT_CUES,
   AMBIGUOUS_NAMES,
-  NON_NAME_WORDS,
   OWNER_SLOT_CUES,
-  RANK_CUES,
   ROLL_CALL_SLOT_CUES,
   SUBJECT_SLOT_CUES,
   TITLE_SLOT_CUES,
 } from './cues/names.ts'
+import {
+  canBeFamilyName,
+  canBeName,
+  hasAttendanceCue,
+  isInflected,
+  isTitleOrRank,
+} from './nameWords.ts'
 import type { Sentence } from './sentences.ts'
 
 export interface KnownNames {
@@ -35,38 +37,6 @@ export interface NameCandidate {
   precedingWords: string[]
   followingWords: string[]
   sentence: Sentence
-}
-
-function hasAttendanceCue(words: string[]): boolean {
-  return ATTENDANCE_CUES.some(([, cues]) => hasCue({ folded: words.join(' ') }, cues))
-}
-
-export function isTitleOrRank(word = ''): boolean {
-  return isTitle(word) || hasCue({ folded: word }, RANK_CUES)
-}
-
-const canBeName = memoizeByWord(
-  (word) =>
-    /^\p{L}{3}|^[a-z]{2}/u.test(word) &&
-    !/day$/.test(word) &&
-    !isFunctionWord(word) &&
-    !isTitleOrRank(word) &&
-    !NUMBER_WORDS.has(word) &&
-    ![word, word.replace(/^[وف]?(ال)?/, '')].some((form) => NON_NAME_WORDS.has(form)) &&
-    !hasAttendanceCue([word])
-)
-
-/** Whether an unlisted word has the form of a verb, or carries an article or a clitic. */
-function isInflected(word: string): boolean {
-  return /^(ال|بال|لل|و|[هحسب]?[يت]...|[هحس]ن...|نن..|نبد|[بل]....)|..(نا|كم|هم|ها)$|....ك$|...(ing|ed|ly)$/.test(
-    word
-  )
-}
-
-function canBeFamilyName(word = ''): boolean {
-  return (
-    canBeName(word) && (/^(ال|ب[نو])/.test(word) || AMBIGUOUS_NAMES.has(word) || !isInflected(word))
-  )
 }
 
 /** In text that uses capitals, a Latin name has one. */

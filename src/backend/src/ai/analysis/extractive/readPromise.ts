@@ -83,8 +83,7 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
     [hasCue(slicePhrase(utterance, verbIndex), cues.FOLLOW_THROUGH_CUES), 3],
     [hasDeadline(utterance, meetingDate), 1],
     [
-      findDeadline(utterance, meetingDate) ??
-        findDue(exchange, { source: utterance, owners: [] })?.isResolved,
+      findDeadline(utterance, meetingDate) ?? findDue(exchange, { source: utterance })?.isResolved,
       2,
     ],
     [mentionsWork(utterance), 1],
@@ -122,8 +121,9 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
     !hasLeadingObject &&
     countContentWords(prompt) >= 2
   )
-    return { source: prompt, reply: utterance, owners }
+    return { kind: 'promise', source: prompt, reply: utterance, owners }
   return {
+    kind: 'promise',
     source: utterance,
     startIndex: isHandover || hasLeadingObject ? undefined : verbIndex,
     reply: thanks && countContentWords(thanks) <= 3 ? thanks : undefined,

@@ -14,7 +14,6 @@ import { CONDITION_CUES, HEDGE_CUES, RECALL_CUES, REPORT_CUES } from './cues/dis
 import { TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline } from './deadlines.ts'
 import {
-  findAcceptance,
   followsExcuse,
   followsRefusal,
   hasDeadline,
@@ -22,6 +21,7 @@ import {
   mentionsWork,
   type Exchange,
 } from './exchange.ts'
+import { findAcceptance } from './findAcceptance.ts'
 import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
 import {
@@ -98,7 +98,9 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
     holder ? listNames(source, holder) : [],
     listAddressees(source, requests[0])
   )
-  if (!isRequested && names.length === 0) return undefined
+  if (names.length === 0 && (!isRequested || matchesAny(source, cues.END_DATE_QUESTION_CUES)))
+    return undefined
+  if (!isRequested && !holder && matchesAny(source, OBJECTION_CUES)) return undefined
   // "Anna, I'll send it" is the speaker's task.
   if (
     !isRequested &&
@@ -164,6 +166,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
     ...(call ? [] : (exchange.sinceLastTask ?? preceding).slice(0, 2)),
   ]
   return {
+    kind: 'request',
     source,
     startIndex: findTaskStart(source, call, verb),
     owners: selectOwners(

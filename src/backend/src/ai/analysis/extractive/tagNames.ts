@@ -4,11 +4,11 @@ import { NON_NAME_WORDS } from './cues/names.ts'
 import {
   collectAddressedKeys,
   continuesName,
-  isTitleOrRank,
   startsName,
   type KnownNames,
   type NameCandidate,
 } from './nameRules.ts'
+import { isTitleOrRank } from './nameWords.ts'
 import type { Sentence } from './sentences.ts'
 
 export interface NameToken extends Token {

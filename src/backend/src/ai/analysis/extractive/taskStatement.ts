@@ -3,6 +3,7 @@ import { matchesAny } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 export interface TaskStatement {
+  kind: 'assignment' | 'request' | 'promise' | 'unowned'
   /** The utterance that words the task, between these token indexes. */
   source: Utterance
   startIndex?: number

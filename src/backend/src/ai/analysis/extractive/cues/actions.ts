@@ -6,7 +6,7 @@ const YOU = '[أنت|أنتي|نتا|نتي|حضرتك]'
 const FUTURE = '(راح|رح|غادي|غادية|باش|سوف|بده|بدو|بدها)'
 /** Verbs of speaking in the meeting, of perception and of state, which assign no work. */
 const ARABIC_NON_TASK = `([س|ب|ه|ح|غ|ك](ي|ت|أ|ن)|ب)${defineChoice(`
-  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, حتاج, كتفي, رأس, ترأس, باشر يوم, رجع من, بدأ <بتقرير|بالبند|بعرض>, متنع, تحفظ, صوت, درى, دري*
+  قول*, كول, عتذر*, تفضل*, شرح*, حدثنا, كلمنا, حكي(لنا|لكم), حكي (لنا|لكم|عن), عرض (لنا|علينا|لكم|عليكم), عرف*, سمع*, قصد*, عتقد*, ظن*, ذكر*, تذكر*, حب*, بغى, بي, ريد*, رى, شاركنا, نضم, تأخر*, غيب, سافر, كون, ساد*, قترح*, وافق*, تفق, شكر*, ستاهل*, سلم$, عطيك*, قدر*, ستأذن*, زعل, فرح, نبسط, توقع, فضل, داوم, خاف, خشى, تمنى, فهم, حتاج, فكر, كتفي, رأس, ترأس, باشر يوم, رجع من, بدأ <بتقرير|بالبند|بعرض>, متنع, تحفظ, صوت, درى, دري*
 `)}`
 const NON_TASK = defineChoice(`
   check my (calendar|diary|notes), chair, note that, mention, understand, appreciate, enjoy, notice, live with, get a (shock|surprise), confirm (that|the * (is|was|*s)), assure, be {(doing|working|thinking|sending|preparing|handling|taking|leading|sharing|looking|responsible|in charge|in touch|on to|onto)} *, know, tell (us|you), remember, recall, say, think, like, love, hate, want, agree, disagree, see, join, need, probably, never, not, have to, kill me, correct me, admit, bet, try$
@@ -32,19 +32,19 @@ export const ASSIGNMENT_CUES = compileCues(`
 /** The task precedes the cue, or is the one just discussed. */
 export const HANDOVER_CUES = compileCues(`
   (من مسؤولية|برقبة|بذمة|مسؤولية|على عاتق|من نصيب|بعهدة|في عهدة) @, (برقبت|بعهدت|مسؤوليت|مهمت)(ك|ج) [يا] @, @ ... (مسؤوليت|مسئوليت|مهمت|برقبت|بعهدت|بذمت|على عاتق|في عهدت)(ك|كم|ج), ([س|ه|ح|ب](ي|ت)|ب)(تولاه|تولاها|مسكه|مسكها|ستلمه|ستلمها|اخذها|اخذه) @, @ [${FUTURE}] [س|ه|ح|ب](ي|ت)(تولاه|تولاها|مسكه|مسكها|ستلمها|اخذها)
-  *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
-  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, (one|a job|a task) for @, (is|that's|it's|one's|are) yours @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ <* [*] [*] [*] [*] ... (sits|rests|stays) with you>, be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
+  *(خل|خلي|حول|نقل|عطي|سند)(ها|ه|وها) [على|عند|ل|إلى|مع] @, (موكول[ة]|مسند[ة]|منوط[ة]) (إلى|ل|ب) @, (ي|ت)ؤول ... إلى @, (براس|برأس)(ك|ج) [يا] @, @ (صار|صارت) (عند|علي)(ك|ج), (تروح|يروح|تنتقل|ينتقل|تصير|يصير|بتصير|تبقى) (على|عند|ل|إلى|مع) @
+  (goes|go|moves|passes|falls|assigned|reassigned) to @, (is|that's|it's|one's|sits|stays) (on|with) @, are on @, @ ... falls to you, (one|a job|a task) for @, (is|that's|it's|one's|are) yours @, @ your (homework|task|action|job) is, (give|assign|hand|leave) (it|that|this) [one] [over] (to|with) @, @ ... (that's|it's|is|are|one's) (yours|on you), @ that's you, i meant @$, (أقصد|قصدي) @$, @ <* [*] [*] [*] [*] ... (sits|rests|stays) with you>, be *ed by @, (owner|lead) is @, is @ 's <due|by>, @ 's (bucket|plate|job|task|action|responsibility|court)
   @ ... (ده|دي|هذا|هذي|هاي) (بتاعك|بتاعتك|شغلك|شغلتك|مالتك|حقتك|تبعك|ديالك|متاعك)
 `)
 
 /** Too common to be an assignment, unless with a deadline, an acceptance or a correction. */
 export const WEAK_HANDOVER_CUES = compileCues(
-  "(عند|على|يم) @, ^{... [ب|م|ه|ح|س](أ|ن|ب)(نسق|تواصل|تابع|حكي|تكلم|قعد|جلس|جتمع|تفق|راجع|شتغل)*} ... مع @, ^{تسلم*|يسلم*|تفضل*}(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) @, (عليك|عندك|عليكي|عليج) [يا] @"
+  `(عند|على|يم) @, ^{... [ب|م|ه|ح|س](أ|ن|ب)(نسق|تواصل|تابع|حكي|تكلم|قعد|جلس|جتمع|تفق|راجع|شتغل)*} ... مع @, ^{تسلم*|يسلم*|تفضل*}(ي|ت)(عد|___*) @, @ (you've|'s) got, (ي|ت)___*(ه|ها|هم) ${YOU} @, (عليك|عندك|عليكي|عليج) [يا] @`
 )
 
 /** The task starts with the last word of the cue. */
 export const FUTURE_TASK_CUES = compileCues(`
-  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*} (س|ه|ح|غ|غا)(ي|ت)__*|(ع|ش|با)(ي|ت)${ARABIC_WORK_VERB})
+  @ [و @] ${YOU} [هو|هي] [اللي] (${FUTURE} {${ARABIC_NON_TASK}} (ي|ت)__*|{${ARABIC_NON_TASK}|هيك|هيدا|هيدي|حتى|حيث|حين|ستة|ستين|هيئة|حياك*|سيد*|سيار*|سيب(ك|ي|و|ه|نا)*} (س|ه|ح|غ|غا)(ي|ت)__*|(ع|ش|با)(ي|ت)${ARABIC_WORK_VERB})
 `)
 export const PRESENT_TASK_CUES = compileCues(`
   @ [و @] ${YOU} [هو|هي|كمان|بعد|برضو|أيضا] [اللي] ${NOT_VERB} {${ARABIC_NON_TASK}} ([ب](ي|ت)|{بال*|بو*|بن*|باقي|بدون|بخير|بتاع*|بعد*|بكر*|بصراح*} ب_)__*, @ (can|should) {be|have|know|you|we|i|tell|say|see|confirm|correct|explain} *, @ (is|'s) {going|joining|coming|leaving|being|nodding|saying|asking} *ing
@@ -65,7 +65,7 @@ export const OFFICE_TASK_CUES = compileCues(`
 export const REQUEST_CUES = compileCues(`
   [هل|واش] ([ب]تقدر|بتلحق|تكدر|تنجم|تروم|تستطيع)[ي|ين|و|وا|ون], يمديك, (فيك|فيكي) {الخير|البركة}, [هل] [أ](يمكنك|يمكنكم|بإمكانك|بإمكانكم) [أن], هل (يمكن|لك|لكم) أن, هل (تتكرم|تتفضل)*, (لو|إذا) ممكن, ممكن [حضرتك|يا @|لو سمحت*] <ت*>, هلا <___*ت*>, (يا ريت|ياريت|ليتك|يا ليت|ياليت|حبذا) [لو], لو (سمحت|سمحتي|تكرمت|تكرمتي|تتكرم), إذا (سمحت|سمحتي|بتريد), من فضلك, عافاك, الله يجازيك, تكفى, تكفين, بالله, يعيشك
   (ما|لا) (عليك|عليج|عليكي) أمر, لا هنت, (بلا|بدون|من غير) (زحمة|أمر) [عليك], أبيك, أبيج, أبغاك, أبغيك, أبغيج, باغ(ن|ي)ك, أباك, أريدج, نبيك, نبغاك, أريدك, (أبا|أريد|نريد|أبغى|نبغى|أبي|نبي|بدي|بدنا|عايز*|عاوز*|محتاج*|داير*|نحتاج|أحتاج|أطلب|نحب|بغيت|بغينا|نأمل|آمل|ننتظر|أنتظر|مستني*) (منك*|منج|من (حضرتك|سيادتك|سعادتك)), عليك الله, (بدي|بدنا) (ياك|ياكي|إياك), (عايز|عاوز|محتاج|داير)(ك|اك|ينك|اكي), بغيتك, بغيناك, نحبك, أرجو [منك] [أن], لا (تنسى|تنسين) [يا @] <[أن] ت${ARABIC_WORK_VERB}>, <(ي|ت)كون[وا] (على مكتبي|عندي|على طاولتي)> *, يرجى, الله (يخليك|يعافيك|يسعدك)
-  (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok|[all] right|alright|free|good) to, see to it [that], why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) (i|we) (ask you to|get you to|trouble you (to|for)), (can|could|may) i leave [you to], (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], @ see that, don't forget to, (can|could) @
+  @ you might {be|have|not|want|like|remember|recall|know|think|as}, (can|could|would|will|might) you [please|maybe|just|also|possibly|kindly|perhaps] [be able to|mind], (are|would) you [be] (able|happy|willing|okay|ok|[all] right|alright|free|good) to, see to it [that], why don't you, do you want to <take|${ENGLISH_WORK_VERB}>, any chance [of|you could|you can], do you (mind|think you could), i (need|want) you to, (i'd|i would) like you to, (can|could|may) (i|we) (ask you to|get you to|trouble you (to|for)), (can|could|may) i leave [you to], (i'd|i would) be grateful if you [could|would], (be|good) enough to, if you (could|can|would$), please {don't|do not|note|go|continue|press|stand|be|take a seat}, kindly, i (need|want) (a|an|the|that|those|your), make sure [you], @ see that, don't forget to, (can|could) @
   (كم|جم|قديش|شحال|شكد|شقد|قداش) (يبغى|يبغا|يبا|يبي|بد|تحتاج|محتاج|يلزم|خاص)* [لك|وقت] [يا @] [عشان|حتى|باش], (متى|إمتى|إيمتى|وقتاش|شوكت) <[ب|ه|ح](ي|ت)(خلص|جهز|سلم|عطي|بعت|رسل|طلع)*>, [ب|ه|ح](ي|ت)(خلص|جهز|سلم)* (متى|إمتى|إيمتى), [ب|ه|ح](ي|ت)اخذ (منك|معك|معاك) (كم|قد|قديش), how (soon|quickly) (can|could) you, how long (do|will|would) you need to, when (can|will) (i|we) (see|have|get|expect), when (can|could) <... be (ready|done)>, (would|will|could) you$
 `)
 
@@ -79,14 +79,19 @@ export const LEADING_IMPERATIVE_CUES = compileCues(
   `^[ا]${ARABIC_WORK_VERB} <... يا @>, ^[ا]${ARABIC_WORK_STEM}[ي]ل(ي|نا|ه|ها|هم) <... @>`
 )
 
+/** With nobody addressed, "when does it end?" asks for a fact. */
+export const END_DATE_QUESTION_CUES = compileCues(
+  '(متى|إمتى|إيمتى|وقتاش|شوكت) [ب|ه|ح]يخلص, [ب|ه|ح]يخلص (متى|إمتى|إيمتى)'
+)
+
 export const VOLUNTEER_CALL_CUES = compileCues(`
   (مين|من|منو|شكون) [اللي] [ممكن|يقدر|بيقدر|فيه|${FUTURE}] {${ARABIC_NON_TASK}|يضمن|يصدق|يؤيد|يعارض|يعترض} [س|ه|ح|ب|غ|غا|ع|ش]ي__*, منو الب__*
   who (can|will|could|wants to|would like to), who's (going to|gonna|{missing|joining|calling|speaking|chairing|coming|paying} <*ing>), (can|could|would) (someone|somebody|anyone|anybody), any volunteer[s] [to|for]
 `)
 
 const VOLUNTEERING = defineChoice(`
-  (خل|سيب|اترك)(ي|و|وا) ... (عليا|عليي), هات* (لي|ليا), (سيبو|خلو|[ا]تركو)لي, على عاتقي, (برقبتي|بعهدتي|بذمتي)$, (خل|سيب|[ا]ترك|حط|عوف)* (علي|عليي|يمي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|نتكلف|آخذ*) أنا, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا|يمي) (هذي|هاي|دي|أنا) {ال*}, (دي|ده|دا|هذي|هذه|هاي|هيدي|هادي) (عليا|عليي|عندي|يمي|شغلتي|شغلي|مهمتي|مسؤوليتي)
-  (leave|put) ... (with me|to me|me down), {fault*|mistake*|idea*|mug*|pen*|phone*} *'s mine$, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to {${NON_TASK}}
+  (خل|سيب|اترك)(ي|و|وا) ... (عليا|عليي), هات* (لي|ليا), (سيبو|خلو|[ا]تركو)لي, على عاتقي, (برقبتي|بعهدتي|بذمتي)$, {خلاص|خلص*|خلال|خلف*}(خل|سيب|[ا]ترك|حط|عوف|دعو)* (علي|عليي|يمي|عليا|عليه أني|عندي|لي), ازهل*, (خل|سيب|اترك)*لي أنا, (أتولى|أتكفل|بتكفل|نتكلف|آخذ*) [(في|ب|بي)(ه|ها)] أنا, هات(ه|ها) عندي, (أنا|آني) نتلهى, هات(ه|ها|وه|وها) أنا, أنا (لها|أتولا*|أتولى|أتكفل|بتكفل|نتكلف|آخذها|باخدها), (عندي|علي|عليا|يمي) (هذي|هاي|دي|أنا) {ال*}, (دي|ده|دا|هذي|هذه|هاي|هيدي|هادي) (عليا|عليي|عندي|يمي|شغلتي|شغلي|مهمتي|مسؤوليتي)
+  (leave|put) ... (with me|to me|me down), give (it|that) (to me|here), {fault*|mistake*|idea*|mug*|pen*|phone*} *'s mine$, (i'll|i will|i can) (take|own|handle|pick up) (the|on|care), i don't mind *ing, i volunteer, (i'm|i am) happy to {${NON_TASK}}
 `)
 export const VOLUNTEER_CUES = compileCues(VOLUNTEERING)
 const THANKS = defineChoice(
@@ -107,12 +112,12 @@ export const AFFIRMATION_CUES = compileCues(`
   ^(aye|no worries|yes|yeah|ya|yep|sure|okay|ok|of course|certainly|absolutely|definitely|no problem|not a problem|fine|alright|all right|got it|noted|done|gladly)
 `)
 export const REFUSAL_CUES = compileCues(`
-  better not, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|هلحق|بلحق|نقدرش|أتمكن|عندي وقت), مقدرش, ما نقدروش, اعذرني, اعفيني, صعب [علي], للأسف, إجازتي, (أنا|عندي|@) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
-  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time)
+  better not, not (ours|(our|my) (job|department|area|remit)), (مش|مو|مب|ماشي|ليس[ت]) [من] (شغل|شغلت|اختصاص|مسؤوليت|صلاحيت)(ي|نا), ليتني, wish i could, (ما|مش|لا|لن|مو) [راح|رح] (أقدر|بقدر|هقدر|حقدر|أكدر|أستطيع|فيني|يمديني|قادر[ة]|فاضي[ة]|ألحق|ألحك|يصلح|هلحق|بلحق|نقدرش|أتمكن|عندي[ش] (وقت|صلاحية|خبرة)), مقدرش, ما نقدروش, اعذرني, اعفيني, اعفني, اعفوني, ما (عم|قاعد[ة]) [أ|ب]لحق, صعب [علي], للأسف, إجازتي, (أنا|عندي|@) ... (مسافر[ة]|إجازة|بإجازة|مشغول[ة]|مضغوط[ة]|سفر|غرقان[ة]|مزنوق[ة]|منتدب[ة]|مجاز[ة]|دورة|مأمورية|كونجي)
+  i (can't|cannot|won't|couldn't), i'm (afraid|away|out|off|swamped|on leave|on vacation|on holiday|on jury duty|travel*|slammed|buried|tied up|not), i am (on leave|away|not), i'd rather not, ^no {problem|worries}, (don't|do not) have (the|time|access)
 `)
 
 export const CIRCUMSTANCE_CUES = compileCues(
-  "أنا, آني, عندي, راني, تراني, i'm, i am, i've got, i have, my"
+  "أنا, آني, عندي, راني, تراني, حقي, حقتي, تبعي, بتاعي, بتاعتي, ديالي, متاعي, مالتي, i'm, i am, i've got, i have, my"
 )
 
 /** The speaker's own promise. The task starts with the last word of an Arabic cue. */
@@ -120,7 +125,7 @@ export const ENGLISH_PROMISE_CUES = compileCues(`
   (i'll|i [myself] will|i shall|i undertake to|i'm going to|i am going to|i'm gonna|i can|let me) [also|then|personally] {${NON_TASK}}
 `)
 export const ARABIC_PROMISE_CUES = compileCues(`
-  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}} أ__*, (أنا|آني) [@] [اللي|بنفسي|شخصيا] [${FUTURE}] {${ARABIC_NON_TASK}|{نبعث*|نثبت*} ن__*ت[ه|ها|هم]|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} {حاسب*|حاط*|باعت*|ناسي*}(أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) <_*>
+  {${ARABIC_NON_TASK}|سأل*|ساع(ة|ت*|ات)|سابق*|ساد*|سائ*|سامع*|سامح*|ساكن*|ساكت*|ساري*|ساخن*|ساح*|سابع*} سأ__*, (راح|رح|سوف) {${ARABIC_NON_TASK}|ال____*} أ__*, (أنا|آني) [@] [اللي|بنفسي|شخصيا] [${FUTURE}] {${ARABIC_NON_TASK}|{نبعث*|نثبت*} ن__*ت[ه|ها|هم]|ال*|بصراحة|أصلا|بقول|بشوف|أشوف|بعرف|بال*|بس|هنا|حاسس|حاضر*|آسف*} {حاسب*|حاط*|باعت*|ناسي*}(أ|ب|ه|ح|ن|غن)___*, (خلوني|خليني|دعوني|سيبوني) [أنا] أ___*, أكفيكم, (أتعهد|ألتزم|نتعهد|نلتزم) <_*>
   ((س|ه|ح|ش|ب)أ|ه|غن|غان)${ARABIC_WORK_VERB}, (أ|ب|ح|ن)${ARABIC_WORK_VERB} <أنا|آني|بنفسي>, من (جهتي|ناحيتي|طرفي|جانبي) [${FUTURE}] {${ARABIC_NON_TASK}|ال*} (أ|ب|ه|ح|ن)___*
 `)
 export const COMMITMENT_CUES = compileCues(
@@ -131,8 +136,9 @@ export const IMPLICIT_PROMISE_CUES = compileCues(`
   (we'll|we will) (send|email|get|give|forward) you, (we'll|we will) (revert|get back to you|come back to you)
 `)
 export const DELIVERY_CUES = compileCues(`
-  [س|ب|ه|ح|غ](ي|ت|ب)(كون|بقى)[ون|وا|و] (عند(ك|ج|كم|كن)|عند (حضرتك|سيادتك)|(قدام|أمام)(ك|كم)|أمام (سيادت|سعادت|معالي)*|بين (يدي|أيدي)*|على (مكتب|طاولت|إيميل|بريد)(ك|كم)), [س|ب|ه|ح](ي|ت)[و]صل(ك|كم|كن), [ب|ه|ح](تلقا|تلاقي|تلقون)(ه|ها|هم)
-  (you'll|you will) (have|get) (it|them|that|the|a), (will|it'll|they'll) be (with you|on your desk|in your inbox*)
+  [س|ب|ه|ح|غ](ي|ت|ب)(كون|بقى)[ون|وا|و] (عند(ك|ج|كم|كن)|عند (حضرتك|سيادتك)|(قدام|أمام)(ك|كم)|أمام (سيادت|سعادت|معالي)*|بين (يدي|أيدي)*|على (مكتب|طاولت|إيميل|بريد)(ك|كم)), [س|ب|ه|ح](ي|ت)[و]صل(ك|كم|كن), [ب|ه|ح](تلقا|تلاقي|تلقون|تجدون)(ه|ها|هم)
+  (يمي|عندي|عليا|عليي) ... [ب|ه|ح](ي|ت)(خلص|كون (جاهز|خالص|حاضر)*)
+  (you'll|you will) (have|get) (it|them|that|the|a), will reach you from (me|my), (will|it'll|they'll) be (with you|on your desk|in your inbox*)
 `)
 /** The verb's object is a pronoun. */
 export const ANAPHORA_CUES = compileCues(
@@ -145,7 +151,7 @@ export const NEW_MATTER_CUES = compileCues(
 /** Work that is done after a meeting, so that a promise of it counts without a deadline. */
 export const FOLLOW_THROUGH_CUES = compileCues(`
   ^{share|check|confirm|call|write|sign|review|update (you|us)|brief you} ${ENGLISH_WORK_VERB}, ^(e mail|write (up|to)|raise|(check|confirm|take [it|this] up) with|(speak|talk) (to|with)|get (in touch|back to|on to|onto))
-  ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|كمل|لخص|حلل|قارن|طلب|طلع|وصل|نزل|حضر|صحح|عمل|جيب|غير|سجل|سلم|قفل|وجد|علق|نقل|خلص|ودي|حسب|جرب|حط)}${ARABIC_WORK_VERB}, ^(أتعهد|ألتزم), ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|لخص|طلع|كمل)*}${ARABIC_WORK_STEM}(${OBJECT_SUFFIX}| (لكم|ليكم))
+  ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|كمل|لخص|حلل|قارن|طلب|طلع|وصل|نزل|حضر|صحح|عمل|جيب|غير|سجل|سلم|قفل|وجد|علق|نقل|خلص|ودي|حسب|جرب|حط|دير|سوي|تكفل|صدر)*}${ARABIC_WORK_VERB}, ^(أتعهد|ألتزم), ^[س|ب|ه|ح|غ|ش][أ|ن]{(قدم|لخص|طلع|كمل)*}${ARABIC_WORK_STEM}(${OBJECT_SUFFIX}| (لكم|ليكم))
 `)
 
 export const UNOWNED_TASK_CUES = compileCues(`
@@ -165,47 +171,16 @@ export const OBLIGATION_CUES = compileCues(`
   (wants|want) {*thing} *ing, to be done, ^(يبقى|بقي) (استكمال|تحديث|إعداد|إرسال)
 `)
 
+export const NEEDED_AMOUNT_CUES = compileCues(
+  'need [about|another] * [*] (per cent|percent|%|thousand|million)'
+)
+
 export const REASSIGNMENT_CUES = compileCues(`
   (بدل|بدال|بدلا من|بدلا عن|عوض|عوضا عن|مكان|بمكان|بلاصة|فبلاصة|مب|مو|مش|ماشي|وليس) @, (بدله|بدلها|بداله|بدالها|بدالك|بدلك|بدلا (منه|منها|منك|عنه|عنها|عنك)|عوضه|مكانك), *(عفي|عفى|شيل|سحب)* [من|عن] @
-  instead {of}, instead of @, (rather than|in place of|not) @, take[s] [it|that] over, reassign*, off the hook, off (your|his|her) plate
+  instead {of}, i meant @$, (أقصد|قصدي) @$, instead of @, (rather than|in place of|not) @, take[s] [it|that] over, reassign*, off the hook, off (your|his|her) plate
 `)
 export const CANCELLATION_CUES = compileCues(`
   *(لغي|لغاء|شطب)* (المهمة|مهمة|التكليف|تكليف), (cancel|drop|scrap|strike) (that|the) [*] [*] (action|task)
-`)
-
-export const DEADLINE_LEAD_CUES = compileCues(`
-  [في|ب]موعد[ه|ها|ك], الموعد, ميعاد, آخر [مهلة|موعد|أجل], صباح, مساء, من [هنا], لنهار, ليوم, لين, غايته, حدك, ماكسيموم, (مع|عند)(ك|كم), أقصى [حد|شي|حاجة], أقصاها, أقصاه, [ب]حد أقصى, كحد أقصى, ذلك, قبل, [ل]حد, لغاية, حتى, بحلول, [ب]تاريخ, يوم, نهار, في, آخرك, (لا|ما) (ي|ت)(تجاوز|تعدى|تأخر) [عن], ال, deadline, الديدلاين
-  by, before, on [or], for, until, due, no later than, this, latest, the, close of (business|play), first thing, end of day, eod
-`)
-
-export const DEADLINE_QUESTION_CUES = compileCues(`
-  ^[*] [*] [ل|إلى |لحد |لين ](متى|إمتى|إيمتى|ميتين|وقتاش|شوكت|فوقاش) [*] [*]$, ^[*] (by|for|till|until) when$, ^[*] when [by|for]$, when (do|would) you (need|want|like), what's (the|my) deadline, ^[*] how soon$
-`)
-
-/** The date after one of these is not the deadline. */
-export const EXCLUDED_DATE_CUES = compileCues(
-  '(not|instead of|rather than|after|مو|مش|مب|وليس|بدل|بدال|بدلا من|بعد|عقب) [on|this|the|يوم]$'
-)
-/** The date after one of these belongs to an event that the task is about. */
-export const EVENT_DATE_CUES = compileCues(`
-  (for|about) (the|our|their) {[*] (meeting|board|committee|council)} [*] * on [the]$, (tell|inform|notify|remind|announce)* ... that {the$}_*
-  (ل|عن |بخصوص )(حفل|حفلة|رحلة|زيارة|اختبار|امتحان|ورشة|فعالية) [يوم]$, (اللي|المقرر|المقررة) [في] [يوم]$, *(بلغ|خبر|خطر)* [*] [*] [ب](أن|أنه|إنو) ال*
-`)
-export const EXTENSION_CUES = compileCues(`
-  (خل|خلي|خلوها|نخلي|اجعل|لنجعل|مد|مدد)(ه|ها) {علي*|عند*}, (أمهل|مهل)*ني, (الأسلم|أضمن|أريح|أنسب), ضيق, (ما|مش) [ب|ه][أ]لحق
-  make it, (can|could|may) (i|we) (have|say|push|do), is (tight|better|safer|more realistic), *'s (tight|better|safer), would be (better|safer|easier)
-`)
-export const FIRST_STEP_CUES = compileCues(
-  '[س|ب|ه|ح][أ|ن](بدأ|بدي|بتدي|بلش|باشر|شرع), start[ed], begin, get (going|cracking)'
-)
-
-export const DEADLINE_TAIL_CUES = compileCues(
-  '[الأمر|الموضوع|هذا|هو] (عاجل|مستعجل|ضروري), بالكثير, كحد أقصى, على أبعد تقدير, at the latest, latest, itself, eod'
-)
-
-export const TIME_LIMIT_CUES = compileCues(`
-  قبل, لحد, لغاية, بحلول, خلال, غضون, [ب]ظرف, أقصاه, أقصى, بالكثير, مهلة, آخر[ك], نهاية, يتجاوز, جاهز[ة], الديدلاين
-  by, before, due, within, later than, latest, deadline, ready
 `)
 
 export const PRIORITY_CUES: [Priority, RegExp][] = [
@@ -238,23 +213,6 @@ export const COMPLETION_CUES = compileCues(`
 export const HABIT_CUES = compileCues(`
   كل (يوم|أسبوع|شهر|سنة|عام|صباح|فصل|مرة|ترم), دايما, دائما, عادة, كالعادة, بالعادة, متعود[ة|ين], يوميا, من (زمان|سنين), أصلا, كده كده
   always, usually, normally, routinely, anyway, (every|each) (day|morning|week|month|quarter|term|year|*day)
-`)
-
-/** The work is already someone's routine. */
-export const STANDING_DUTY_CUES = compileCues(`
-  @ (always|usually|normally), for years, (every|each) * (anyway|as usual|as always), @ {will|to} *s ... (every|each) (day|week|month|quarter|term|year|*day)
-  (@ [ب|ك](ي|ت)|أنا [*] (أ|ب))___* ... (كل (يوم|أسبوع|شهر|سنة|فصل|أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت)|من (زمان|سنين|سنوات|أسبوع|شهر|فترة)|كالعادة|دايما|دائما)
-`)
-export const MEETING_STEP_CUES = compileCues(`
-  (next|this|first|last) item, call ... to order, (on|to|at) page, your (phones|hands|seats), sign (your|the attendance), *فتح[ي] (التقرير|الملف|العرض), (update|brief|lead) us, read (out|us|the (minutes|motion|resolution)), (tak|do)* the (minutes|notes), (call|put) [it to] (the|a) (vote|question|roll)
-  [س|ب|ه|ح](ي|ت)(قرأ|تلو|وضح|عرض|شرح|لخص)[ي|ين] (لنا|علينا|لينا), [س](ي|ت)(عرض|ستعرض) (@|تقرير*), فل(ي|ت)تفضل, بعد قليل, [ا](سجل|كتب|ثبت|دون)[ي] ... (في ال|بال)محضر$
-`)
-export const WISH_CUES = compileCues(
-  '^(ألا|أفلا) (ينبغي|يجب|يلزم), one day$, someday, some day, (يا ريت|ياريت|يا ليت|ليت) (الناس|الكل|كل), في يوم من الأيام, يوما ما'
-)
-export const TRAILING_CONDITION_CUES = compileCues(`
-  ^{... (see|ask|check|find|know|confirm|establish)} ... (if|unless) {you|that*|possible|it's (okay|ok|alright)|i|need*|necessary|nobody|no one}
-  ^{... *(شوف|سأل|تأكد|عرف|تحقق|ستفسر|شيك)*} ... (إذا|لو|في حال) {سمح*|تكرم*|ممكن|أمكن|بتريد|تقدر*|ما|بد*|تب*|حب*|تحب*|لزم|احتاج*}
 `)
 
 export const PERSONAL_CUES = compileCues(
