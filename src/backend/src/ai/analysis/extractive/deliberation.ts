@@ -1,6 +1,7 @@
 import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/decisions.ts'
+import { NEXT_MEETING_CUES } from './cues/meeting.ts'
 import { isComplement } from './isComplement.ts'
 import { listPreceding, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
@@ -17,6 +18,7 @@ import {
 import type { Utterance } from './utterances.ts'
 
 export interface MeetingOutline {
+  utterances: readonly Utterance[]
   /** The first words, in which the body that meets is named. */
   opening: string
   /** In utterances. */
@@ -26,12 +28,16 @@ export interface MeetingOutline {
 /** A statement that may be a decision, and how the meeting received it. */
 export interface Deliberation {
   statement: Utterance
+  /** The statement's index among the meeting's utterances. */
+  index: number
   /** The rest of the statement's sentence, where the recogniser cut it. */
   complement?: Utterance
   /** What was said since the last task or the start of the topic, the nearest first. */
   preceding: Utterance[]
   /** What was said up to the next task or the end of the topic. */
   following: Utterance[]
+  /** What was said next in the topic, tasks included. */
+  later: Utterance[]
   /** The first of `following`, which react to the statement and bring no new subject. */
   responses: Utterance[]
   /** The formula that adopts the statement: among `responses`, or after the debate on a motion. */
@@ -42,6 +48,8 @@ export interface Deliberation {
   /** Statements between the responses and the next task or topic. Absent when neither follows. */
   remainingCount?: number
   precedesTask: boolean
+  /** The speaker turns to a person by name next, as when giving a task that was not recognised. */
+  precedesAddress: boolean
 }
 
 /** How many utterances around a statement are read. It bounds the debate on a motion. */
@@ -49,6 +57,13 @@ const CONTEXT_LENGTH = 12
 const MAX_RESPONSE_COUNT = 6
 const MAX_REMARK_COUNT = 3
 const MAX_NEW_WORD_COUNT = 3
+const RECENT_LENGTH = 3
+const ADDRESS_PATTERN = /^((و|and|و?انتي?) )?(و?يا )?@ /
+
+/** The statement and the utterances that lead up to it. */
+export function listRecent({ statement, preceding }: Deliberation): Utterance[] {
+  return [statement, ...preceding.slice(0, RECENT_LENGTH)]
+}
 
 /** A vote, an assent or a bare reaction, as opposed to a reply that words the decision itself. */
 function isResponse(reply: Utterance, statement: Utterance): boolean {
@@ -97,10 +112,11 @@ function takeUntil(utterances: Utterance[], isEnd: (utterance: Utterance) => boo
 export function listDeliberations(
   topic: readonly Utterance[],
   claimed: ReadonlySet<Utterance>,
-  isLastTopic: boolean,
   meeting: MeetingOutline
 ): Deliberation[] {
   const isClaimed = (utterance?: Utterance) => utterance !== undefined && claimed.has(utterance)
+  const startIndex = topic[0] ? meeting.utterances.indexOf(topic[0]) : 0
+  const isLastTopic = startIndex + topic.length === meeting.utterances.length
   let complement: Utterance | undefined
   return topic.flatMap((statement, index) => {
     if (claimed.has(statement) || statement === complement) return []
@@ -118,12 +134,15 @@ export function listDeliberations(
       following.slice(0, MAX_RESPONSE_COUNT),
       (reply) => !isResponse(reply, statement)
     )
+    const sequel = later[responses.length]
     const adoption = findAdoption(statement, following, responses)
     return {
       statement,
+      index: startIndex + index,
       complement,
       preceding: takeUntil(earlier, isClaimed),
       following,
+      later,
       responses,
       adoption,
       remainingCount:
@@ -132,7 +151,11 @@ export function listDeliberations(
           : following.length - responses.length,
       topic,
       meeting,
-      precedesTask: isClaimed(later[responses.length]),
+      precedesTask: isClaimed(sequel),
+      precedesAddress:
+        sequel !== undefined &&
+        sequel.speaker === statement.speaker &&
+        ADDRESS_PATTERN.test(sequel.folded),
     }
   })
 }

@@ -2,7 +2,7 @@ import { collapseNumbers } from '#src/pipeline/language/spokenNumbers.ts'
 import type { TopicCandidate } from '../candidates.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES } from './cues/meeting.ts'
-import { matchesAny } from './matching.ts'
+import { matchesAny, memoizeByUtterance } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 /** What was said under one topic, without small talk. */
@@ -24,11 +24,9 @@ export function countStems(utterances: readonly Utterance[]): Map<string, number
   return counts
 }
 
-export function hasFigure(utterance: Utterance): boolean {
-  return collapseNumbers(utterance).tokens.some(
-    ({ number = 0, isOrdinal }) => number > 1 && !isOrdinal
-  )
-}
+export const hasFigure = memoizeByUtterance((utterance) =>
+  collapseNumbers(utterance).tokens.some(({ number = 0, isOrdinal }) => number > 1 && !isOrdinal)
+)
 
 export function isQuotedIn({ segmentIndexes }: Utterance, quotedIndexes: ReadonlySet<number>) {
   return segmentIndexes.some((index) => quotedIndexes.has(index))

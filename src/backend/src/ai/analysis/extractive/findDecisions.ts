@@ -1,28 +1,31 @@
-import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
+import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import type { DecisionCandidate } from '../candidates.ts'
 import {
   ADDITION_CUES,
   DECIDING_VERB_CUES,
   OUTCOME_CUES,
   REFERENCE_CUES,
-  REVERSAL_CUES,
   SECOND_THOUGHT_CUES,
 } from './cues/decisions.ts'
-import { MAX_RECAP_ITEM_COUNT, RECAP_CUES } from './cues/discourse.ts'
-import { listDeliberations, type Deliberation } from './deliberation.ts'
+import { listDeliberations, listRecent, type Deliberation } from './deliberation.ts'
 import { findVote } from './findVote.ts'
 import { matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteDecision } from './quoteDecision.ts'
+import { removeSuperseded } from './removeSuperseded.ts'
 import { MIN_DECISION_WEIGHT, scoreDecision } from './scoreDecision.ts'
-import { countSubjectWords, hasFormula, isProposed, statesCourseOfAction } from './speechActs.ts'
+import {
+  countSubjectWords,
+  hasFormula,
+  isProposed,
+  isRetraction,
+  statesCourseOfAction,
+} from './speechActs.ts'
 import { listSegmentIndexes, type Utterance } from './utterances.ts'
 
-/** How many utterances before a decision its vote and a reversal may be. */
+/** How many utterances before a decision its vote may be. */
 const VOTE_DISTANCE = 5
-const REVERSAL_DISTANCE = 3
 const OPENING_LENGTH = 3
-const MIN_ADDITION_WEIGHT = 12
 
 type ScoredDeliberation = Deliberation & { weight: number }
 
@@ -35,31 +38,29 @@ function splitTopics(utterances: readonly Utterance[], openers: ReadonlySet<Utte
   return topics
 }
 
-function listRecent({ statement, preceding }: Deliberation): Utterance[] {
-  return [statement, ...preceding.slice(0, REVERSAL_DISTANCE)]
+function isReconsidering(utterance: Utterance): boolean {
+  return isRetraction(utterance) || matchesAny(utterance, SECOND_THOUGHT_CUES)
 }
 
 /** One exchange yields one decision, unless each has a formula or the later one adds a subject. */
-function isSameExchange(earlier: ScoredDeliberation, later: ScoredDeliberation): boolean {
+function isSameExchange(earlier: Deliberation, later: Deliberation): boolean {
   if (!earlier.following.includes(later.statement)) return false
-  if (
-    earlier.responses.includes(later.statement) &&
-    !matchesAny(later.statement, REVERSAL_CUES, SECOND_THOUGHT_CUES)
-  )
-    return true
+  if (earlier.responses.includes(later.statement) && !isReconsidering(later.statement)) return true
   const isReconsidered = listRecent(later).some(
-    (recent) =>
-      earlier.following.includes(recent) && matchesAny(recent, REVERSAL_CUES, SECOND_THOUGHT_CUES)
+    (recent) => earlier.following.includes(recent) && isReconsidering(recent)
   )
   if (isReconsidered) return false
   if (earlier.adoption && [later.statement, later.adoption].includes(earlier.adoption)) return true
   const isAddition =
     matchesAny(later.statement, ADDITION_CUES) &&
     countSharedStems(earlier.statement.stems, later.statement.stems) <= 1
-  if (isAddition && Math.min(earlier.weight, later.weight) >= MIN_ADDITION_WEIGHT) return false
+  if (isAddition) return false
   // A ruling that directly follows the adoption of a proposal restates that proposal.
   const isRestated = earlier.following[earlier.responses.length] === later.statement
-  const isEarlierExplicit = hasFormula(earlier.statement) || (earlier.adoption && !isRestated)
+  const isEarlierExplicit =
+    hasFormula(earlier.statement) ||
+    findVote([earlier.statement]).vote !== undefined ||
+    (earlier.adoption && !isRestated)
   return !isEarlierExplicit || !(later.adoption ?? hasFormula(later.statement))
 }
 
@@ -97,7 +98,6 @@ function createDecision(deliberation: Deliberation): DecisionCandidate {
     (neighbour) => countSubjectWords(neighbour) <= 1
   )
   const { vote, sources: voteSources } = findVote([...sources, ...voteReports])
-  const recent = listRecent(deliberation)
   return {
     text,
     segmentIndexes: listSegmentIndexes(...sources, ...voteSources),
@@ -105,8 +105,7 @@ function createDecision(deliberation: Deliberation): DecisionCandidate {
       sources.some((source) => findAsserted(source, cues))
     )?.[0],
     vote,
-    isCorrection: recent.some((utterance) => findAsserted(utterance, REVERSAL_CUES)),
-    isRevision: recent.some((utterance) => matchesAny(utterance, SECOND_THOUGHT_CUES)),
+    isRevision: listRecent(deliberation).some(isReconsidering),
   }
 }
 
@@ -122,18 +121,12 @@ export function findDecisions(
     .map((utterance) => utterance.folded)
     .join(' ')
   const topics = splitTopics(utterances, openers)
-  const meeting = { opening, meanTopicLength: utterances.length / topics.length }
-  const deliberations = topics.flatMap((topic, index) =>
-    selectDecisions(listDeliberations(topic, claimed, index === topics.length - 1, meeting))
+  const meeting = { opening, meanTopicLength: utterances.length / topics.length, utterances }
+  const deliberations = topics.flatMap((topic) =>
+    selectDecisions(listDeliberations(topic, claimed, meeting))
   )
   const decisions: DecisionCandidate[] = []
-  for (const deliberation of deliberations) {
-    const isRecap =
-      listRecent(deliberation).some((recent) => matchesAny(recent, RECAP_CUES)) &&
-      decisions
-        .slice(-MAX_RECAP_ITEM_COUNT)
-        .some(({ text }) => countSharedStems(collectStems(text), deliberation.statement.stems) >= 2)
-    if (isRecap) continue
+  for (const deliberation of removeSuperseded(deliberations, utterances)) {
     // The vote and the reversal of one decision say nothing of the next.
     const lastCitedIndex = Math.max(-1, ...(decisions.at(-1)?.segmentIndexes ?? []))
     const preceding = deliberation.preceding.filter(

@@ -22,6 +22,22 @@ describe('topics', () => {
   })
 
   it.each([
+    ['Staff parking.', ['Roof', 'Staff parking']],
+    ['Noted.', ['Roof']],
+  ])("reads a heading, but no acknowledgement, from the chair's %j", async (text, expected) => {
+    const { agenda } = await extractMinutes([
+      { speaker: 'Hana Saleh', text: 'First item, the roof.' },
+      { speaker: 'Hana Saleh', text: 'Tom will call the roofer by Friday.' },
+      { speaker: 'Hana Saleh', text },
+      { speaker: 'Omar Reed', text: 'Sixty cars compete for forty parking spaces daily.' },
+      { speaker: 'Lena Hart', text: 'The plot next door is empty.' },
+      { speaker: 'Omar Reed', text: 'Its rent is low.' },
+      { speaker: 'Hana Saleh', text: 'The committee approves renting the plot.' },
+    ])
+    expect(listTexts(agenda)).toEqual(expected)
+  })
+
+  it.each([
     ['موضوعنا الثاني مواقف الموظفين', 'مواقف الموظفين'],
     ['الشكوى الثانية مواقف الموظفين', 'مواقف الموظفين'],
     ['بقى عندنا مواقف الموظفين', 'مواقف الموظفين'],

@@ -30,7 +30,9 @@ function readAnnouncedTopic(utterance: Utterance, next?: Utterance): Announcemen
   const startIndex = findCueEnd(matches) ?? 0
   const hasTitle = countContentWords(utterance, startIndex) > 0
   const source = hasTitle ? utterance : next
-  if (!source || !isConcise(source) || (!hasTitle && source.isQuestion)) return
+  if (!source || !isConcise(source)) return
+  if (!hasTitle && (source.isQuestion || countContentWords(utterance, 0, first.startIndex) > 1))
+    return
   return { text: quoteTitle(source, hasTitle ? startIndex : 0), source }
 }
 

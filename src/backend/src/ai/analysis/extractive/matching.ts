@@ -31,15 +31,19 @@ export function countContentWords(utterance: Utterance, startIndex = 0, endIndex
   return listContentWords(slicePhrase(utterance, startIndex, endIndex)).length
 }
 
-/** Counts the content words of the utterance's body that no match of `cueSets` covers. */
-export function countWordsOutside(utterance: Utterance, ...cueSets: RegExp[]): number {
+/** The tokens of the utterance's body that no match of `cueSets` covers. */
+export function omitCues(utterance: Utterance, ...cueSets: RegExp[]): Phrase {
   const matches = cueSets.flatMap((cues) => matchCues(utterance, cues))
   const tokens = utterance.tokens.filter(
     (_, index) =>
       index >= utterance.bodyIndex &&
       !matches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex)
   )
-  return listContentWords({ tokens, folded: '' }).length
+  return { tokens, folded: '' }
+}
+
+export function countWordsOutside(utterance: Utterance, ...cueSets: RegExp[]): number {
+  return listContentWords(omitCues(utterance, ...cueSets)).length
 }
 
 export function listNames(utterance: Utterance | undefined, match?: CueMatch): string[] {
@@ -50,6 +54,10 @@ export function listNames(utterance: Utterance | undefined, match?: CueMatch): s
 /** Up to `count` utterances before `index`, the nearest first. */
 export function listPreceding(utterances: readonly Utterance[], index: number, count: number) {
   return utterances.slice(Math.max(0, index - count), index).reverse()
+}
+
+export function isSameSegment(first?: Utterance, second?: Utterance): boolean {
+  return first !== undefined && first.segmentIndexes.at(-1) === second?.segmentIndexes[0]
 }
 
 /** Whether punctuation separates the token at `index` from the one before it. */

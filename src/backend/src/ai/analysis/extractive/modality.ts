@@ -2,6 +2,7 @@ import { findCues, hasCue, type CueMatch } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
 import {
+  ADOPTION_CUES,
   CONSENT_CALL_CUES,
   FINALITY_CUES,
   MOTION_CUES,
@@ -25,6 +26,7 @@ import type { Utterance } from './utterances.ts'
 const MAX_CONCISE_WORD_COUNT = 26
 const MIN_BALLOT_WORD_COUNT = 3
 const MIN_QUESTION_WORD_COUNT = 4
+const ANSWER_PATTERN = /^(لا [^يتن ]\S{2,}نا|no (we|i|let's|that's)('\w+)?)$/
 
 /** How many words before a cue each kind of marker governs. */
 const SCOPES: [RegExp, number][] = [
@@ -53,7 +55,8 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
   const turn = findPrecedingCue(RESUMPTION_CUES)
   const isResult =
     (turn && turn.startIndex >= (call?.endIndex ?? MIN_QUESTION_WORD_COUNT)) ||
-    (call && startIndex - call.endIndex >= MIN_BALLOT_WORD_COUNT)
+    (call &&
+      (startIndex - call.endIndex >= MIN_BALLOT_WORD_COUNT || findPrecedingCue(ADOPTION_CUES)))
   if (utterance.isQuestion && (!isResult || /[?؟]/.test(utterance.text))) return false
   const formula = (call && finality) ?? findPrecedingCue(NO_OBJECTION_CUES)
   const isTherefore =
@@ -62,7 +65,12 @@ export function isAsserted(utterance: Utterance, { startIndex, endIndex }: CueMa
   const getPreceding = (count: number) =>
     slicePhrase(utterance, Math.max(scopeStart, startIndex - count), startIndex)
 
+  // «لا» negates no verb in the perfect, and "no" no pronoun: there they answer the last speaker.
+  const isAnswer = ANSWER_PATTERN.test(
+    slicePhrase(utterance, Math.max(0, startIndex - 1), startIndex + 1).folded
+  )
   const isNegated =
+    !isAnswer &&
     !followsPunctuation(utterance, startIndex) &&
     finality?.endIndex !== startIndex &&
     (hasCue(getPreceding(1), NEGATION_CUES) ||

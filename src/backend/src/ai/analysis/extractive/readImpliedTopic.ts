@@ -1,4 +1,5 @@
 import { hasCue } from '#src/pipeline/language/cues.ts'
+import { isFunctionWord } from '#src/pipeline/language/functionWords.ts'
 import { isArabic, parsePhrase, slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { collectStems, countSharedStems } from '#src/pipeline/language/stems.ts'
 import {
@@ -6,12 +7,13 @@ import {
   CLOSURE_CUES,
   CONSENT_CALL_CUES,
   DECISION_WORD_CUES,
+  REVERSAL_CUES,
   RULING_CUES,
 } from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import * as cues from './cues/meeting.ts'
 import { hasFigure } from './discussions.ts'
-import { matchCues, matchesAny, sumWeights } from './matching.ts'
+import { matchCues, matchesAny, omitCues, sumWeights } from './matching.ts'
 import { isConcise, isHesitant } from './modality.ts'
 import { findCueEnd, quoteTitle, type Announcement } from './topicTitle.ts'
 import type { Utterance } from './utterances.ts'
@@ -30,15 +32,26 @@ interface Transition {
   taskUtterances: ReadonlySet<Utterance>
 }
 
-/** On the scale of `MIN_DECISION_WEIGHT`: at this sum a topic is a little more likely than not. */
-const MIN_TOPIC_WEIGHT = 6
+/** Fitted like `MIN_DECISION_WEIGHT`, and likewise 2 above the sum at which the odds are even. */
+const MIN_TOPIC_WEIGHT = 14
 const MAX_TITLE_STEM_COUNT = 5
+const MAX_HEADING_WORD_COUNT = 3
 const MIN_DISCUSSION_LENGTH = 2
 const OUTCOME_CUES = [RULING_CUES, CLOSURE_CUES, ADOPTION_CUES, CONSENT_CALL_CUES]
 const LINK_PATTERN = /^(عندنا|لدينا|عنا|عدنا|معانا|لنا|لينا|الي|علي|عن|في|to|is)$/
 
 function isOutcome(utterance: Utterance, { taskUtterances }: Transition): boolean {
   return taskUtterances.has(utterance) || matchesAny(utterance, ...OUTCOME_CUES)
+}
+
+/** A sentence that is only a short noun phrase, as in "Ticket prices." */
+function isHeading(utterance: Utterance): boolean {
+  const { tokens } = omitCues(utterance, cues.TRAILING_TRANSITION_CUES)
+  return (
+    tokens.length <= MAX_HEADING_WORD_COUNT &&
+    tokens.every(({ value }) => value !== '@' && (value === 'the' || !isFunctionWord(value))) &&
+    (!isArabic(utterance.folded) || tokens.slice(0, 2).some(({ value }) => value.startsWith('ال')))
+  )
 }
 
 /** The index after a transition cue and a function word that follows it, as in «بقى عندنا». */
@@ -57,21 +70,23 @@ function scoreTransition(transition: Transition, title: string): number {
   )
   const isShort = source.body.tokens.length <= 3
   return sumWeights(
-    [cueEnd, 5.5],
+    [cueEnd, 6.5],
     [matchesAny(source, cues.STATUS_QUESTION_CUES), 2],
-    [source.bodyIndex > 0, -1.5],
-    [stems.size === collectStems(slicePhrase(source, cueEnd ?? source.bodyIndex)).size, 2],
-    [!isArabic(title) || title.includes('ال'), 0.5],
-    [!preceding.some(mentionsTitle), 0],
-    [following.some(mentionsTitle), 1.5],
-    [previous && (previous.isRollCall || isOutcome(previous, transition)), 2],
-    [following.slice(0, 2).some((report) => report.stems.size >= 4 && hasFigure(report)), 3],
-    [following.some((later) => matchesAny(later, ...OUTCOME_CUES)), 0],
-    [following.length <= 3, -2.5],
-    [hasFigure(source), -2.5],
-    [source.isQuestion, -1.5],
+    [stems.size === collectStems(slicePhrase(source, cueEnd ?? source.bodyIndex)).size, 1.5],
+    [!isArabic(title) || title.includes('ال'), 1.5],
+    [following.some(mentionsTitle), 0.5],
+    [previous && (previous.isRollCall || isOutcome(previous, transition)), 1.5],
+    [following.slice(0, 2).some((report) => report.stems.size >= 4 && hasFigure(report)), 1.5],
+    [following.slice(1).some((later) => isOutcome(later, transition)), 3.5],
+    [isHeading(source), 2.5],
+    [source.speaker && source.speaker === transition.chair, 1.5],
+    [isHeading(source) && matchesAny(source, cues.TRAILING_TRANSITION_CUES), 3.5],
+    [preceding.slice(0, 3).some((earlier) => taskUtterances.has(earlier)), 2],
+    [following[0] && isOutcome(following[0], transition), -3],
+    [(following[0]?.stems.size ?? 0) >= 4, 2.5],
+    [following.length <= 3, -3.5],
     [taskUtterances.has(source) && !isShort, -4.5],
-    [source.speaker !== transition.chair, -1.5]
+    [source.speaker !== transition.chair, -4.5]
   )
 }
 
@@ -80,15 +95,29 @@ export function readImpliedTopic(transition: Transition): Announcement | undefin
   const { source, preceding, following, isOpening } = transition
   if (
     source.bodyIndex === 0 &&
+    !isHeading(source) &&
     !matchesAny(source, cues.TRANSITION_CUES, cues.STATUS_QUESTION_CUES)
   )
     return
-  const isAtBreak =
-    (isOpening || preceding.some((earlier) => isOutcome(earlier, transition))) &&
-    following.slice(MIN_DISCUSSION_LENGTH - 1).some((later) => isOutcome(later, transition))
-  if (!isAtBreak || !isConcise(source) || isHesitant(source)) return
+  const isAtBreak = isOpening || preceding.some((earlier) => isOutcome(earlier, transition))
+  if (
+    !isAtBreak ||
+    following.length < MIN_DISCUSSION_LENGTH ||
+    !isConcise(source) ||
+    isHesitant(source)
+  )
+    return
   if (source.isRollCall && source.folded.includes('@')) return
-  if (matchesAny(source, RULING_CUES, CLOSURE_CUES, DECISION_WORD_CUES, cues.NEXT_MEETING_CUES))
+  if (
+    matchesAny(
+      source,
+      RULING_CUES,
+      CLOSURE_CUES,
+      DECISION_WORD_CUES,
+      REVERSAL_CUES,
+      cues.NEXT_MEETING_CUES
+    )
+  )
     return
   const cueEnd = findTitleIndex(source)
   const [question] = matchCues(source, cues.STATUS_QUESTION_CUES)

@@ -1,13 +1,11 @@
 import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/decisions.ts'
-import * as discourse from './cues/discourse.ts'
-import { TOPIC_CUES } from './cues/meeting.ts'
-import type { Deliberation } from './deliberation.ts'
+import { listRecent, type Deliberation } from './deliberation.ts'
 import { hasFigure } from './discussions.ts'
-import { readTally } from './findVote.ts'
 import { isVoid } from './isVoid.ts'
-import { matchesAny, sumWeights } from './matching.ts'
-import { findAsserted, isConcise, isHesitant, startsWithTherefore } from './modality.ts'
+import { countContentWords, isSameSegment, matchesAny, sumWeights } from './matching.ts'
+import { findAsserted, startsWithTherefore } from './modality.ts'
+import { scoreCounterEvidence } from './scoreCounterEvidence.ts'
 import {
   countSubjectWords,
   hasBodyAsSubject,
@@ -16,20 +14,28 @@ import {
   isAssent,
   isCall,
   isProposed,
+  isRetraction,
   statesCourseOfAction,
 } from './speechActs.ts'
+import type { Utterance } from './utterances.ts'
 
-/** The weights are about twice the log odds of a logistic regression, which are even at this sum. */
-export const MIN_DECISION_WEIGHT = 10
-/** In utterances. In longer talk on one topic, or with no agenda, weak signs occur by chance. */
-const MAX_CHAIRED_TOPIC_LENGTH = 60
+/**
+ * The weights are twice the log odds of a logistic regression, whose odds are even at a sum of 10.
+ * The threshold is higher because the fit overrates cues that were written on the same meetings.
+ */
+export const MIN_DECISION_WEIGHT = 12
+/** An explicit statement reaches the threshold by its wording, so its position adds little. */
+const EXPLICIT_POSITION_FACTOR = 0.25
 /** Every topic has a last remark, so position counts only beside this much other evidence. */
-const MIN_DIRECT_WEIGHT = 2
-const OPINION_LEAD_IN = /^(يعني|والله|بصراحه|بس|تري) /
+const MIN_DIRECT_WEIGHT = 1
+const MIN_REPLACEMENT_WORD_COUNT = 3
 
 /** Such a statement is a decision wherever it stands, unless there is evidence against it. */
 function isExplicit({ statement, responses, adoption }: Deliberation): boolean {
-  if (findAsserted(statement, cues.RULING_CUES, cues.CLOSURE_CUES, cues.REVERSAL_CUES)) return true
+  if (findAsserted(statement, cues.RULING_CUES, cues.CLOSURE_CUES)) return true
+  const reversal = findAsserted(statement, cues.REVERSAL_CUES)
+  if (reversal && countContentWords(statement, reversal.endIndex) >= MIN_REPLACEMENT_WORD_COUNT)
+    return true
   if (!adoption) return false
   return responses.includes(adoption)
     ? isProposed(statement)
@@ -46,22 +52,23 @@ function scoreWording(deliberation: Deliberation): number {
       findAsserted(previous, cues.ANNOUNCEMENT_CUES, cues.REVERSAL_CUES))
   const isConclusion = matchesAny(statement, cues.CONCLUSION_CUES) || startsWithTherefore(statement)
   return sumWeights(
-    [isExplicit(deliberation), 11],
-    [findAsserted(statement, cues.RULING_CUES), 3],
-    [findAsserted(statement, cues.DECISION_WORD_CUES), 3],
-    [hasBodyAsSubject(statement, deliberation.meeting.opening), 3.5],
+    [isExplicit(deliberation), 12],
+    [findAsserted(statement, cues.RULING_CUES), 4.5],
+    [findAsserted(statement, cues.DECISION_WORD_CUES), 2.5],
+    [hasBodyAsSubject(statement, deliberation.meeting.opening), 4],
     [isAnnounced, 4.5],
-    [findAsserted(statement, cues.ADOPTION_CUES, cues.CHOICE_CUES), 2.5],
-    [hasVerb(statement) && matchesAny(statement, cues.FINALITY_CUES), 2],
+    [findAsserted(statement, cues.ADOPTION_CUES, cues.CHOICE_CUES), 2],
+    [hasVerb(statement) && matchesAny(statement, cues.FINALITY_CUES), 1.5],
     [isConclusion, 1],
-    [isConclusion && hasVerb(statement), 1.5],
+    [listRecent(deliberation).some(isRetraction), 1],
+    [findAsserted(statement, cues.ASSENT_CUES), 2.5],
     [matchesAny(statement, cues.DIRECTIVE_CUES), 1.5],
-    [matchesAny(statement, cues.POLICY_CUES), 3.5],
-    [hasVerb(statement) && matchesAny(statement, cues.TERM_CUES), 2.5],
-    [matchesAny(statement, cues.NEW_STATE_CUES), 0.5],
-    [matchesAny(statement, cues.IMPERSONAL_CUES), 0.5],
-    [isCall(statement), 0.5],
-    [statesCourseOfAction(statement), 0.5]
+    [matchesAny(statement, cues.POLICY_CUES), 4],
+    [hasVerb(statement) && matchesAny(statement, cues.TERM_CUES), 4],
+    [matchesAny(statement, cues.NEW_STATE_CUES), 1],
+    [matchesAny(statement, cues.RESTRICTION_CUES), 2.5],
+    [isCall(statement), 1.5],
+    [findAsserted(statement, cues.JOINT_ACTION_CUES, cues.NEW_STATE_CUES), 1]
   )
 }
 
@@ -69,94 +76,45 @@ function scoreReception(deliberation: Deliberation): number {
   const { statement, preceding, following, responses, adoption } = deliberation
   const [reply] = following
   const hasAssent = responses.some(isAssent) || (reply && findAsserted(reply, cues.ASSENT_CUES))
-  const followsResult = preceding.some(
-    (previous) =>
-      previous.segmentIndexes.at(-1) === statement.segmentIndexes[0] &&
-      countSubjectWords(previous) <= 2 &&
-      (isCall(previous) ||
-        hasFormula(previous) ||
-        isAssent(previous) ||
-        matchesAny(previous, cues.BALLOT_CUES))
-  )
-  const hasVote = [...preceding.slice(0, 2), ...responses].some(
-    (utterance) => isCall(utterance) || readTally(utterance)
-  )
+  const mentionsEveryone = [
+    statement,
+    ...preceding.slice(0, 2).filter((earlier) => isSameSegment(earlier, statement)),
+    ...following.slice(0, 2).filter((later) => countSubjectWords(later) <= 2),
+  ].some((utterance) => matchesAny(utterance, cues.EVERYONE_CUES))
   return sumWeights(
-    [adoption && adoption === reply, 1],
+    [mentionsEveryone, 2],
+    [adoption && adoption === reply, 2.5],
     [adoption ?? responses.find((response) => findAsserted(response, cues.ASSENT_CUES)), 1.5],
-    [(adoption ?? hasAssent) && statesCourseOfAction(statement), 2.5],
-    [followsResult, 2],
-    [hasVote, 0.5]
+    [(adoption ?? hasAssent) && statesCourseOfAction(statement), 2]
   )
 }
 
 /** A chaired topic runs from a report, through a debate, to an outcome and its tasks. */
 function scorePosition(deliberation: Deliberation): number {
-  const { statement, preceding, responses, adoption, remainingCount } = deliberation
-  const hasOtherReply =
-    !adoption &&
-    responses.some((response) => countSubjectWords(response) > 0 && !isAssent(response))
-  const isOnTopic = [...preceding, ...deliberation.topic.slice(0, 1)].some(
-    (earlier) => earlier !== statement && countSharedStems(earlier.stems, statement.stems) > 0
-  )
+  const { statement, preceding } = deliberation
+  const [opener] = deliberation.topic
+  const countRepeated = (earlier?: Utterance) =>
+    earlier && earlier !== statement ? countSharedStems(earlier.stems, statement.stems) : 0
+  const repeatedCount = preceding.reduce((count, earlier) => count + countRepeated(earlier), 0)
   return sumWeights(
-    [remainingCount === 0 && !hasOtherReply, 1.5],
-    [remainingCount !== undefined && remainingCount <= 2, 2.5],
-    [deliberation.precedesTask, 1],
-    [preceding.length >= 3, 1.5],
-    [isOnTopic, 3.5],
-    [statement.bodyIndex > 0 && !OPINION_LEAD_IN.test(statement.folded), 1],
-    [hasFigure(statement), 1.5],
+    [statement.speaker && statement.speaker === opener?.speaker, 2],
+    [deliberation.precedesAddress && !deliberation.precedesTask, 3],
+    [deliberation.precedesTask, 2],
+    [preceding.length >= 2, 3.5],
+    [repeatedCount >= 1, 2.5],
+    [repeatedCount >= 2, 2.5],
+    [countRepeated(opener) > 0, 2],
+    [hasFigure(statement), 1],
     [countSubjectWords(statement) >= 5 || deliberation.complement, 2]
-  )
-}
-
-function scoreCounterEvidence(deliberation: Deliberation): number {
-  const { statement, preceding, following, responses, adoption, topic } = deliberation
-  const [previous] = preceding
-  const isImplicit = !adoption && !hasFormula(statement)
-  const isFromChair = statement.speaker === topic[0]?.speaker
-  const isChallenged = following
-    .slice(0, 2)
-    .some((reply) => matchesAny(reply, cues.OBJECTION_CUES, cues.SECOND_THOUGHT_CUES))
-  const isConfirmedByTask =
-    deliberation.precedesTask &&
-    (adoption ?? matchesAny(statement, cues.FINALITY_CUES, cues.DECISION_WORD_CUES))
-  const isUnchaired =
-    Math.max(topic.length, deliberation.meeting.meanTopicLength) > MAX_CHAIRED_TOPIC_LENGTH &&
-    !isConfirmedByTask &&
-    !findAsserted(statement, cues.RULING_CUES, cues.CLOSURE_CUES) &&
-    !matchesAny(statement, cues.MOTION_CUES)
-  const isPast =
-    matchesAny(statement, discourse.RECALL_CUES, discourse.PAST_CUES) &&
-    !matchesAny(statement, cues.FINALITY_CUES)
-  const precedesRuling = following
-    .slice(responses.length)
-    .some((later) => later !== adoption && hasFormula(later))
-  const opensDebate = preceding.length <= 2 && (deliberation.remainingCount ?? 0) >= 2
-  const isComment =
-    previous && isProposed(previous) && !hasVerb(statement) && !hasFormula(statement)
-  return sumWeights(
-    [isUnchaired, 5.5],
-    [isPast, 3.5],
-    [isChallenged && !adoption, 6],
-    [!isConcise(statement) || isHesitant(statement), 5],
-    [matchesAny(statement, TOPIC_CUES), 2],
-    [isComment, 3],
-    [isImplicit && !isFromChair && !responses.some(isAssent), 2.5],
-    [previous?.isQuestion && !isCall(previous), 1.5],
-    [!hasFormula(statement) && precedesRuling, 1],
-    [isImplicit && preceding.some(hasFormula), 1],
-    [matchesAny(statement, cues.RESERVATION_CUES), 2],
-    [!hasFormula(statement) && statement.folded.includes('@'), 3.5],
-    [opensDebate && !adoption && !isChallenged, 3.5]
   )
 }
 
 /** Adds up how the statement is worded, how the meeting received it and where it stands. */
 export function scoreDecision(deliberation: Deliberation): number {
-  const weight = scoreWording(deliberation) + scoreReception(deliberation)
-  if (weight < MIN_DIRECT_WEIGHT || isVoid(deliberation)) return 0
-  const positionWeight = isExplicit(deliberation) ? 0 : scorePosition(deliberation)
-  return weight + positionWeight - scoreCounterEvidence(deliberation)
+  const directWeight = scoreWording(deliberation) + scoreReception(deliberation)
+  if (directWeight < MIN_DIRECT_WEIGHT) return 0
+  const positionFactor = isExplicit(deliberation) ? EXPLICIT_POSITION_FACTOR : 1
+  const weight = directWeight + positionFactor * scorePosition(deliberation)
+  if (weight < MIN_DECISION_WEIGHT || isVoid(deliberation)) return 0
+  return weight - scoreCounterEvidence(deliberation)
 }

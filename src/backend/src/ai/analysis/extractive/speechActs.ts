@@ -1,10 +1,18 @@
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { NEGATION_CUES, VOTE_RESULT_CUES } from '#src/pipeline/language/procedureCues.ts'
+import { collectStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/decisions.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES, TRANSITION_CUES } from './cues/meeting.ts'
+import { RETRACTION_CUES } from './cues/nonDecisions.ts'
 import { readTally } from './findVote.ts'
-import { countWordsOutside, matchCues, matchesAny, memoizeByUtterance } from './matching.ts'
+import {
+  countWordsOutside,
+  matchCues,
+  matchesAny,
+  memoizeByUtterance,
+  omitCues,
+} from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -20,6 +28,7 @@ const FORMULA_CUES = [
   cues.ASSENT_CUES,
   cues.PRAISE_CUES,
   cues.REVERSAL_CUES,
+  RETRACTION_CUES,
   cues.SECOND_THOUGHT_CUES,
   cues.ANNOUNCEMENT_CUES,
   ...CALL_CUES,
@@ -62,6 +71,10 @@ export const countSubjectWords = memoizeByUtterance((utterance) => {
     readTally(utterance) && !matchesAny(utterance, cues.RULING_CUES, cues.CLOSURE_CUES)
   return isTally ? 0 : countWordsOutside(utterance, ...FORMULA_CUES)
 })
+
+export function collectSubjectStems(utterance: Utterance): Set<string> {
+  return collectStems(omitCues(utterance, ...FORMULA_CUES))
+}
 
 export const hasFormula = memoizeByUtterance(
   (utterance) =>
@@ -111,6 +124,20 @@ export function hasBodyAsSubject(utterance: Utterance, opening: string): boolean
   })
 }
 
+export const isRetraction = memoizeByUtterance(
+  (utterance) =>
+    findAsserted(utterance, cues.REVERSAL_CUES) !== undefined ||
+    (!utterance.isQuestion && matchesAny(utterance, RETRACTION_CUES))
+)
+
+export const isConcluding = memoizeByUtterance(
+  (utterance) =>
+    !utterance.isQuestion &&
+    (hasFormula(utterance) ||
+      matchesAny(utterance, cues.CONCLUSION_CUES) ||
+      findAsserted(utterance, cues.DECISION_WORD_CUES) !== undefined)
+)
+
 /** A call for votes, consent or objections. */
 export function isCall(utterance: Utterance): boolean {
   return matchesAny(utterance, ...CALL_CUES)
@@ -131,7 +158,11 @@ export function hasSubject(utterance: Utterance): boolean {
       pattern.test(slicePhrase(utterance, endIndex).folded)
     )
   return (
-    hasObject(cues.RULING_CUES, /^(\S+ )?(علي|on) @/) ||
+    hasObject(cues.RULING_CUES, /^((\S+ )?(علي|on) )?@/) ||
+    (wordCount === 1 &&
+      utterance.body.folded.startsWith('the ') &&
+      !matchesAny(utterance, cues.REFERENCE_CUES) &&
+      matchesAny(utterance, cues.CLOSURE_CUES)) ||
     (wordCount === 1 && hasObject(cues.CLOSURE_CUES, DEFINITE_OBJECT))
   )
 }

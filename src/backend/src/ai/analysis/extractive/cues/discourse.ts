@@ -7,7 +7,7 @@ export const BODY = defineChoice(`
 
 /** Words that announce the conclusion of a discussion. */
 export const CONCLUSION = defineChoice(`
-  خلاص, خلص {${BODY}}, إذن, أجل, عجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, وعليه, لكان, بناء (عليه|على ذلك), لذلك, لذا, بالمحصلة, (عشان|علشان|مشان) (كذا|كده|كدا|هيك|جذي)
+  خلاص, خلص {${BODY}}, إذن, أجل, عجل, عيل, لعد, يبقى, صافي, معناها, معناتها, معناته, مالا, إمالا, عجب <ن*>, وعليه, لكان, بناء (عليه|على ذلك), لذلك, لذا, بالمحصلة, (عشان|علشان|مشان) (كذا|كده|كدا|هيك|جذي)
   then, khalas, in that case, therefore, accordingly
 `)
 
@@ -25,7 +25,7 @@ export const LEAD_IN_CUES = compileCues(`
   و, طيب, طب, تمام, ماشي [الحال], زين, إنزين, أوكي, أوك, ديل, حسنا, واخا, باهي, مزيان, منيح, كويس, حلو, ممتاز, جميل, عظيم, خوش, سمح, ناهي, مليح, واضح, صحيح, صح
   بقى, فهو, فهي, نعم, أيوه, أيوا, أيا, هيه, إيه, إي, آه, يعني, والله, بصراحة, طبعا, يلا, يالله, المهم, عموما, بس, ترى, على فكرة, بسم الله [الرحمن الرحيم], شكرا, يا (جماعة|إخوان|شباب), هلأ, هسة, دابا, الحين, دحين, دلوقتي, توا, الآن
   okay, ok, kay, so, and, but, well, right, all right, alright, fine, good, great, lovely, perfect, excellent, yes, yeah, yep, oh, wow, um, uh, erm, mm, hmm
-  now, anyway, also, honestly, basically, actually, look, i mean, you know, thanks, thank you, no worries, fair enough, very (well|good)
+  grand, aye, ta, cheers, righto, noted, now, anyway, also, honestly, basically, actually, look, i mean, you know, thanks, thank you, no worries, fair enough, very (well|good)
 `)
 
 export const TRAILING_CUES = compileCues(`
@@ -49,7 +49,7 @@ export const CONTINUATION_CUES = compileCues(`
 
 /** Each of the following voids a cue that comes after it in the same clause. */
 export const CONDITION_CUES = compileCues(`
-  لو {من|سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين|هيك|كذا|كده|قرارنا|خلاص|خلص}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
+  لو {من|سمحت|سمحتي|سمحتم|سمحتوا|تكرمت|تكرمتي|ممكن|تسمح|تقدر|تقدرين}, لولا, لوكان, (إذا|إيلا|إلا كان|إن كان) {سمحت|سمحتي|سمحتم|ممكن|بتريد|تقدر|تقدرين|هيك|كذا|كده|كدا|جذي|كذي|هيج|هكا|قرارنا|خلاص|خلص}, في حال[ة], بحال, لما, متى ما, لنفترض, نفرض, على فرض, كون
   if {you (can|could|would|don't mind)|possible}, unless, suppose, supposing, assuming, once, whether, until, had we, were we, should (the|they|it|that), in case, when, before we
 `)
 export const HEDGE_CUES = compileCues(`
@@ -69,13 +69,13 @@ export const RECALL_CUES = compileCues(`
 export const HABIT_CUES = compileCues(
   '[بال|في ال]عادة, دائما, دايما, ديما, usually, normally, typically, (we|they) always'
 )
-export const PAST_CUES = compileCues('was, were, كان[ت|وا]')
+export const PAST_CUES = compileCues('was, were, كان[ت|وا], ^(أنا|آني) ___*ت[ه|ها]')
 /** "Voted in 2023": a date right after the verb says when something was decided. */
 export const DATED_CUES = compileCues(`
   ^[that|it|this] (in|في|سنة|عام) (19__|20__|${MONTH})
 `)
 export const REPORT_CUES = compileCues(`
-  [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, قال[ت|وا], (سمعت|سمعنا) <إن*|من|عن>, إشاعة
+  [ي|ت|بي|بت|كي]قول(ون|وا|و), يقول, بيقول, يكول[ون], قال[ت|وا], (سمعت|سمعنا) <إن*|من|عن>, إشاعة
   (he|she|they|@|somebody|someone) (said|says|say|told), i heard, rumour*, rumor*, apparently, as if
 `)
 export const QUESTION_CUES = compileCues(`
@@ -86,9 +86,9 @@ export const QUESTION_CUES = compileCues(`
 `)
 /** "If nobody objects" is a formula of adoption, not a condition or a negation. */
 export const NO_OBJECTION = defineChoice(`
-  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|عليه[ا]|فما[ش]|كاين[ش]|كاش|يوجد|أشوف|شايف[ة]|أرى|أسمع|هناك|عنده|عندو|عندكم|عندنا|عنا] [أي|حتى|أحد|حد] (اعتراض*|معترض*|مانع|معارض|مخالف|خلاف|تحفظ[ات]$|[ب]يعترض|[ب]يختلف)
+  [إذا|لو|ما دام|مادام|طالما|بما أن*] (ما|لا|مفيش|مافي|مافيش|ماكو|محد|ماحد|محدش|ليس|دون|بدون|حتى) [أحد|حد|حدا|واحد] [في|فيه|بش|شي|عليه[ا]|فما[ش]|كاين[ش]|كاش|يوجد|أشوف|شايف[ة]|أرى|أسمع|هناك|عنده|عندو|عندكم|عندنا|عنا] [أي|حتى|أحد|حد] (اعتراض*|معترض*|[م]مانع|[م]عارض|[م]خالف|خلاف|تحفظ[ات]$|[ب]يعترض|[ب]يختلف)
   (إذا|لو|ما دام|طالما) (ما|مفيش|ماكو) [في|فيه|عندكم] (ملاحظ*|تعديل*)
-  [if] [there's|there are|there is|hearing|seeing] no (objection*|dissent|argument*), [if] (nobody|no one) (objects|disagrees|minds|is against), (nobody's|no one's) (objecting|against|arguing|disagreeing)
+  [if] [there's|there are|there is|hearing|seeing] no (objection*|dissent|argument*), [if] (nobody|no one) (objects|disagrees|minds|[is] against), (nobody's|no one's) (objecting|against|arguing|disagreeing)
 `)
 export const NO_OBJECTION_CUES = compileCues(NO_OBJECTION)
 

@@ -13,7 +13,7 @@ const ENGLISH_LINK =
   '[on (the|our|my) (agenda|list)|of business] [for] [today|tonight] [then] [which] [is]'
 
 const NOW = '(الآن|الحين|دحين|ذلحين|هلأ|هلق*|هسة|هسا|هسع|دلوقت[ي]|دابا|توا|تو|درك|دروك|بقى)'
-const REMAINS = '(باقي|بقي|يبقى|تبقى|بقات|فاضل|فضل|ضل|ضايل|عاد|مازال|بقى|الفاضل)[ت|ة|لنا]'
+const REMAINS = '(باقي|بقي|يبقى|تبقى|بقات|بقت|فاضل|فضل|ضل|ضايل|عاد|مازال|بقى|الفاضل)[ت|ة|لنا]'
 const WITH_US = '(عندنا|لدينا|لنا|لينا|عنا|عدنا|معانا)'
 const WE = '[خلونا|خلينا|خل] [ل|س|ب|ه|ح|م|غ]ن'
 const ADVERB = `[${NOW}|أولا|[ب]الأول|مباشرة|طوالي|على طول|بسرعة|[جدول] أعمالنا|جدول الأعمال|اجتماعنا|جلستنا]`
@@ -25,17 +25,17 @@ export const TOPIC_CUES = compileCues(`
   (ال|بال|لل|فال|عال|ال )${GENERIC_NOUN} (ال${ORDINAL}|(اللي |الذي |ال)(بعد|عقب|ورا|يلي)(ه|و|ها)|[رقم] ${NUMBER}) ${ARABIC_LINK}, [ب|ل]${ORDINAL} ${GENERIC_NOUN} ${ARABIC_LINK}, [ب|ل](بند|موضوع|محور|نقطت|فقرت|ملف)نا ال${ORDINAL} ${ARABIC_LINK}, ${ORDINAL} ال(بنود|نقاط|مواضيع|موضوعات|محاور|فقرات) ${ARABIC_LINK}, بند [رقم] ${NUMBER}
   ${WE_MOVE} {لو|لما|لأن*|لا|لك*} (إلى|على|في|حق|ل|<ل*|عال*>), ${WE_START} {بسم|باسم|ب[ي]ه[ا]|بس|بعد*|بدري|بكير|بكر*} (في|بي|<ب*>)
   ^(أولا|أخيرا), ^[*] (ثانيا|ثالثا|رابعا|خامسا|سادسا), ^يلي(ه|ها| ذلك) [${ITEM}], ^اللي (بعد|عقب)(ه|و|ها)
-  ^${REMAINS} ([${WITH_US}] ${ITEM}|${WITH_US} <ال*>), ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ((خلونا|خلينا) ... |${NOW} [ب|م])ن(تكلم|حكي|حجي|تحدث|هضر)[و] ${ADVERB} (عن|في|على|<بال*>), (فيما|في ما|بما|^ما) يستجد [من أعمال] [${WITH_US}], [ل|س|ب|ه|ح|م]نناقش
+  ^${REMAINS} ([${WITH_US}] ${ITEM}|${WITH_US} <ال*>), ^(فيما|في ما) (يتعلق|يخص), ^[أما] (بالنسبة|بخصوص), ((خلونا|خلينا) ... |^(بدنا|بغينا|نبي|نبغى|عايزين) |${NOW} [ب|م])ن(تكلم|حكي|حجي|تحدث|هضر)[و] [أول] ${ADVERB} (عن|في|على|<ب___*>), (فيما|في ما|بما|^ما) يستجد [من أعمال] [${WITH_US}], [ل|س|ب|ه|ح|م]نناقش
   [agenda] item [number] ${NUMBER} ${ENGLISH_LINK}, (agenda point [number]|^(agenda|[agenda] number|point [number]|نمرة|نمبر)) ${NUMBER} ${ENGLISH_LINK}, ${ENGLISH_ORDINAL} [agenda] (item['s]|topic['s]|point|matter|report <is>|agenda|order of business|up|on the (agenda|list)) ${ENGLISH_LINK}, (^|okay |so |the )${ENGLISH_ORDINAL} (thing|one|piece|bit) [i've got|i have] {i|we|you|that|tomorrow|in|on {the|my|our} *|was|of|(mon|tues|wednes|thurs|fri|sun)day} ${ENGLISH_LINK}
   (moving|(let's|let us|we|we'll) (move|proceed)) (on [to]|onto|to|along [to]), we now (go|move|come|turn) to, (أبدأ|أبتدي|ببلش) <بال*|ب___*ات>, (turning|(let's|let us|let me|i'd like to|we'll) turn|we turn|^we come|coming|^switching|switching gears) [now|first|next] to, (brings|takes) us [on] to [number ${NUMBER}], (let's|let us|we'll|we will|shall we|^we|we (can|could)|i want to|i'd like to) (start [off]|begin|kick [things] off|open|get (going|started)|finish|wrap up) (with|بال), (kick|start) us off with, starting with, ^[under] (old|new|unfinished) business, ^next we have, let's (talk about|discuss), ^(on to|onto|finally|(first|second|third|last)ly|next is|first is|last but not least)
 `)
 /** Cues that announce a topic only at a break in the meeting. The topic follows the cue. */
 export const TRANSITION_CUES = compileCues(`
   ^[*] [*] ${NOW} {[ب|م]نشوف}, ^${REMAINS} [${WITH_US}], ^بعد ${WITH_US}, ^وصلنا (إلى|<ل*>), ^[*] [*] {الجلسة|الاجتماع|الدورة|السنة|الفصل|الربع|الأسبوع|الدور} ال___* ال(أول|أولى|ثاني|ثانية|ثالث|ثالثة|رابع|رابعة) {ل*}, ^رقم ${NUMBER}, ^(أمامنا|${WITH_US}) (أولا|كمان|أيضا|بعد), (أول|ثاني|آخر|ختام)ها, ^[ال|ب|بال|في ال](بداية|ختام) [مع], (أول|آخر) ما (ن* (به|فيه)|${WITH_US}), (مقدمة|رأس) جدول *
-  ^[تعالوا] ${WE}___* ${ADVERB} (<ب[ال]|بال*|لل*|عال*>|لي), ^${WE}___* (أولا|الأول), (خلونا|خلينا) في, نستمع [أولا|الآن] إلى, (فين|وين|أين) وصلنا [في], يبق إلا, ^أما, ^(عندنا|أمامنا) ... ${ITEM}, ^بعد (ذلك|داك|ده|كده|هيك) [${WITH_US}], ^(بعدين|بعدها|بعده <ال*>|وراها|عقبها|في الآخر|ختاما) [${WITH_US}]
+  ^[تعالوا] ${WE}___* ${ADVERB} (<ب[ال]|بال*|لل*|عال*>|لي), ^${WE}___* (أولا|الأول), (خلونا|خلينا) في, نستمع [أولا|الآن] إلى, (فين|وين|أين) وصلنا [في], يبق إلا, ^أما, ^(عندنا|أمامنا) ... ${ITEM}, ^بعد (ذلك|داك|ده|كده|هيك) [${WITH_US}], ^(بعدين|بعدها|(بعده|عقبه) <ال*>|ثم|وراها|عقبها|في الآخر|ختاما) [${WITH_US}]
   ^... [ل|ب](موضوع|مسألة|سالفة|حكاية|قصة|ملف|بند) {ثاني|آخر}, ${GENERIC_NOUN} (ثاني|ثانية|آخر|أخرى|أخير|أخيرة), ^[ال]${ORDINAL}, ^[${NOW}] [ب|م]ن(شوف|بص|سير|مشي|رجع|حكي|تكلم|اخذ)[و] ${ADVERB} [على|في|لي|عن]
   (عطينا|عطنا|احكيلنا|احكي لنا|حدثنا|حدثينا|قول[ي] لنا|قولنا|قوليلنا|خبرنا|خبرينا|طمنا|طمنينا|(أ|ن)سمع [أول]) [عن|على]
-  ^... now [then|for|to|we have], ^(first|second|third|next|last) {year|time|week|month|quarter|term|*day} [off] [on (the|your|our|my) *] [is|was|we'll take] [a|an], (switching|shifting|changing) (gears|tack), (that|which) [just] leaves [us with], top of the (agenda|list) [is], (big|main) (one|item|business) [today|tonight] is, ^(two|three|four|five) {of|*s|point|hundred|thousand|percent|in|for|to}, we'll take up, ^then there's, (other|remaining|more|last) (matter|item|thing|topic|business) ${ENGLISH_LINK}, lot ${NUMBER}, (question|matter|subject) of
+  ^... now [then|for|to|we have], ^(first|second|third|next|last) {year|time|week|month|quarter|term|*day} [off] [on (the|your|our|my) *] [is|was|we'll take] [a|an], (switching|shifting|changing) (gears|tack), (that|which) [just] leaves [us with], top of the (agenda|list) [is], (big|main) (one|item|business) [today|tonight] is, ^(two|three|four|five) {of|*s|point|hundred|thousand|percent|in|for|to} [is], we'll take up, ^then there's, ^and then, (other|remaining|more|last) (matter|item|thing|topic|business) ${ENGLISH_LINK}, lot ${NUMBER}, (question|matter|subject) of
   (let's|let us) (do|take [up]|get (into|to)|go to|jump to|dive into|look at), where are we (on|with), (tell|take|walk|talk|run|update|brief) us (about|through|on)
 `)
 /** A question or invitation that opens a subject named beside it. */
@@ -43,9 +43,13 @@ export const STATUS_QUESTION_CUES = compileCues(`
   (وش|شو|إيش|إيه|شنو|كيف|شلون|ما|واش) (صار|حصل|[ال]وضع*|[ال]أخبار*|عندنا في|[ال]خبر*|سالف*|قص*|حكاي*|الجديد), شخبار*, شصار, (أخبار*|عامل[ة]) إيه, (فين|وين|أين|لوين) وصل*, وصل* (لفين|لوين|لإيه), [ا]تفضل[ي]
   where are we, how (is|are|did), how's, what's (the (latest|status|story)|happening), [any] (update|news), over to you, give us
 `)
+/** The topic precedes the cue, as in "the accounts first". */
+export const TRAILING_TRANSITION_CUES = compileCues(
+  `(${NOW}|أولا|first|next|now|to (start|begin) [with])$`
+)
 /** «نقدر نبدأ بشعبة واحدة» starts a piece of work, not a topic. */
 export const MODAL_CUES = compileCues(
-  '([ب|م]نقدر*|ممكن|نضطر|فينا|لازم|يمكن|أن|قبل ما|بعد ما|لما|لو|إذا|حتى|عشان|أين|دي|ده|هي|كان[ت]|might|if|when|until)$'
+  "([ب|م]نقدر*|ممكن|نضطر|فينا|لازم|يمكن|أن|قبل ما|بعد ما|لما|لو|إذا|حتى|عشان|أين|دي|ده|هي|كان[ت]|يجوز|بجوز|might|if|when|until|was|were|that's)$, ^(لو|إذا) {سمحت*|ما|ماكو|مفيش} *"
 )
 export const OTHER_BUSINESS_CUES = compileCues(
   '[في|ب]ما يستجد [من] [أعمال], any (other|general) business, aob'
