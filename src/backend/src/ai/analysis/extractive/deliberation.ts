@@ -1,7 +1,6 @@
 import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/decisions.ts'
-import { NEXT_MEETING_CUES } from './cues/meeting.ts'
 import { isComplement } from './isComplement.ts'
 import { listPreceding, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'

@@ -24,6 +24,7 @@ const MAX_CHAIRED_TOPIC_LENGTH = 60
 /** In utterances, at the start and the end of the meeting. */
 const GREETING_LENGTH = 7
 const FAREWELL_LENGTH = 2
+const MIN_REPORT_LENGTH = 7
 
 function isUnchaired({ statement, adoption, topic, meeting, precedesTask }: Deliberation): boolean {
   const isConfirmedByTask =
@@ -42,6 +43,13 @@ function isThirdPartyRuling({ statement, preceding, meeting }: Deliberation): bo
   if (!subject || subject.startIndex > 0 || preceding.slice(0, 3).some(isCall)) return false
   const noun = slicePhrase(statement, subject.endIndex - 1, subject.endIndex).folded
   return !meeting.opening.includes(noun.replace(/^و?ال/, ''))
+}
+
+/** Long speech follows the statement, or no agenda or task shows that the speech is a meeting's. */
+function isInReport({ following, topic, meeting, precedesTask }: Deliberation): boolean {
+  const hasAgenda = topic.length < meeting.utterances.length
+  const statementCount = following.filter((remark) => countSubjectWords(remark) >= 3).length
+  return statementCount >= MIN_REPORT_LENGTH || (!hasAgenda && !precedesTask)
 }
 
 function scoreStatement(deliberation: Deliberation): number {
@@ -65,6 +73,7 @@ function scoreStatement(deliberation: Deliberation): number {
       isImplicit && index >= Math.max(GREETING_LENGTH, meeting.utterances.length - FAREWELL_LENGTH),
       6.5,
     ],
+    [isImplicit && isUnanswered && isInReport(deliberation), 8],
     [isComment, 1],
     [isUnanswered && statement.speaker !== topic[0]?.speaker, 5.5],
     [isImplicit && preceding.some(hasFormula), 1],

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { listDecisions } from '../../../../test/analysis/listDecisions.ts'
+import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
 
 const FEE_DEBATE = [
   'First item, the late fee.',
@@ -21,6 +22,17 @@ describe('a decision without a formula', () => {
   ])('is read from "%s" after a debate, unless it is challenged', async (statement, debate) => {
     expect(await listDecisions([...debate, statement])).toHaveLength(1)
     expect(await listDecisions([...debate, statement, 'لا أوافق.'])).toEqual([])
+  })
+
+  it('is not read from a monologue that repeats its own words', async () => {
+    const { minutes } = await runExtractive(
+      ['north', 'south', 'east', 'west'].flatMap((region) => [
+        `Storms reached the ${region} coast on Monday.`,
+        `The ${region} coast road stays closed until the storms pass and crews clear twelve landslides.`,
+        `Ferries to the ${region} islands also stopped.`,
+      ])
+    )
+    expect(minutes.decisions).toEqual([])
   })
 
   it.each([

@@ -9,7 +9,6 @@ import { scoreCounterEvidence } from './scoreCounterEvidence.ts'
 import {
   countSubjectWords,
   hasBodyAsSubject,
-  hasFormula,
   hasVerb,
   isAssent,
   isCall,
@@ -28,6 +27,8 @@ export const MIN_DECISION_WEIGHT = 12
 const EXPLICIT_POSITION_FACTOR = 0.25
 /** Every topic has a last remark, so position counts only beside this much other evidence. */
 const MIN_DIRECT_WEIGHT = 1
+/** A report repeats its own words, so more is needed where no task or topic follows closely. */
+const MIN_MID_TOPIC_DIRECT_WEIGHT = 3
 const MIN_REPLACEMENT_WORD_COUNT = 3
 
 /** Such a statement is a decision wherever it stands, unless there is evidence against it. */
@@ -112,7 +113,8 @@ function scorePosition(deliberation: Deliberation): number {
 /** Adds up how the statement is worded, how the meeting received it and where it stands. */
 export function scoreDecision(deliberation: Deliberation): number {
   const directWeight = scoreWording(deliberation) + scoreReception(deliberation)
-  if (directWeight < MIN_DIRECT_WEIGHT) return 0
+  const endsDebate = (deliberation.remainingCount ?? Infinity) <= 1
+  if (directWeight < (endsDebate ? MIN_DIRECT_WEIGHT : MIN_MID_TOPIC_DIRECT_WEIGHT)) return 0
   const positionFactor = isExplicit(deliberation) ? EXPLICIT_POSITION_FACTOR : 1
   const weight = directWeight + positionFactor * scorePosition(deliberation)
   if (weight < MIN_DECISION_WEIGHT || isVoid(deliberation)) return 0

@@ -63,7 +63,7 @@ export const CLOSURE_CUES = compileCues(`
   ([ان|ات]حسم|حسم|انتهى|انتهت|قضي|[ات|ان]قفل|تسكر)[ت] ${MATTER}$, ${MATTER} (منتهي|محسوم|[ان|ات]حسم|اتقفل)[ة|ت], (ما فيه[ا]|مفيهاش|بدون|بلا|من غير|لا) (نقاش|رجعة|جدال|فصال)
   ^اعتمدوا, اعتمدو(ه|ها|ا ${DEMONSTRATIVE}$), ${WE}(عتمد|قرر|وصي|صادق)*, (^|${CONCLUSION} |نحن |إحنا )${WE}(قر|وافق|رفض)[و|وا], (${WE}(مشي|مضي|ستقر)[و|وا]|${CONCLUSION} (ماشيين|مشينا)) (على|<ب*|عال*>|مع|في) {${MANNER_ADVERB}}, (ي|ت)عتمد {على|عليه|عليها|ذلك|هذا}, ^(ي|ت)(صادق|وافق) على, ^[أنا] (موافق[ة]|أوافق) على {كلام*|رأي*|اللي|ما|ذلك|${DEMONSTRATIVE}}
   (is|are|that's|it's|they're|stand[s]) ${ADVERB} (approved|adopted|carried {out|over|forward}|ratified|agreed|decided|settled|rejected|refused|granted|deferred|endorsed|defeated|elected|declined|denied|upheld|tabled), (that's|that is|it's|this is) (final|official|unanimous|(a|the|our|my) (decision|ruling|resolution|recommendation)|(the|my) call$)
-  (motion|resolution|amendment|proposal|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, (passes|carries|carried)$, (motion|that|it) (goes|is) through$, (consider|call|take) (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried|adopted|decided|resolved|(a|our) decision)$, ^(carried|approved|resolved|decided|settled|adopted), so (ordered|resolved), decision['s] (made|taken)
+  (motion|resolution|amendment|proposal|that|it) [is] (carries|carried|passes|passed|fails|falls|lost) {to|on|in|a|the|down|off|through|out|into}, ayes have it, (passes|carries|carried)$, (motion|that|it) (goes|is) through$, (consider|call|take) (it|that) (adopted|approved|agreed|decided|settled), as (agreed|approved|carried|adopted|decided|resolved|(a|our) decision)$, ^carried <unanimous*|by|with|then|thank*|${COUNT}>, ^(approved|resolved|decided|settled|adopted), so (ordered|resolved), decision['s] (made|taken)
   (we're|we are) (going (with|ahead|for)|approving|rejecting|adopting|sticking (with|to)), (we'll|we will|we're gonna|we're going to|we shall|we|let's) (go (with|ahead with)|proceed with|move (forward|ahead) with|stick with|settle on|approve|adopt) {that|it}, we'll (recommend|award|appoint|accept|reject|decline), end of (discussion|story|debate)
 `)
 
@@ -142,7 +142,7 @@ export const BODY_ACTION_CUES = compileCues(`
 /** Nouns and verbs of thought that have the form of `WE` and a verb. */
 const NOT_WE_VERB = `{${defineChoice(`
   [ب|م]ن(تمنى|أمل|عتقد|عرف|شكر*|ريد|حتاج|بي|بغى|قول|قدر*|كدر*|تفهم|فضل|شوف*|سمع*|رحب|عتذر|لاحظ|واجه|ظن), نعم, نموذج*, نفس*, نسب*, نسيت, نحن[ا], نقط*, نت(يج|ائج|ايج)*, نص[ف|ها|هم|اب|يب], نها(ي|ر)*, نظام*, نسخ*, ناقص*, ناس, [ه|ح|س|ب|م]ن*(ات|ية|ين), نا(ز|يم|وي|جح)*, نوع*, نشاط*, نقاش*, نجاح*, نائب*, نظر*, نوفمبر
-  من(ه|ها|هم|كم|ذ|يح*|طق*|اسب*|اقش*|افس*|اقص*|تصف|تدب*|ظر*|تج*|صة|هج*), هن(ا*|ي), سن(ة|ين|تين|وات), بن(ت*|د|ك|ات), كن(ا|ت), حنا
+  من(ه|ها|هم|كم|ذ|يح*|طق*|اسب*|اقش*|افس*|اقص*|تصف|تدب*|ظر*|تج*|صة|صب*|هج*|ظم*|زل*|دوب*), هن(ا*|ي), سن(ة|ين|تين|وات), بن(ت*|د|ك|ات), كن(ا|ت), حنا
 `)}}`
 const WE_VERB = `${NOT_WE_VERB} [س|ب|ه|ح|م|غ|غا]ن(___*|حط|مد|ضم|سد)`
 const CHANGE_VERB = defineChoice(`
@@ -215,7 +215,7 @@ export const OBJECTION_CUES = compileCues(`
 /** Steps of the meeting itself, which are not decisions. */
 export const PROCEDURE_CUES = compileCues(`
   ${WE}(بدأ|بدا|بتدي|بلش|نتقل|خش|دوز|ختم|ختتم|صوت|سمع|ستمع|شوف|ناقش|تكلم|تحدث|تناول|ستعرض|حكي|لتقي|جتمع|تقابل|تلاقا)[و|وا], ${WE}(كمل|رفع الجلسة|أخذ استراحة|أخذ بريك)$, ${WE}(قف|قيف|وقف|توقف|أخذ|اخد|ستريح|رتاح)[و] [*] (دقائق|دقايق|استراحة|بريك|للصلاة), ${WE}(قدم|أخر|ؤخر)[و] [ال](بند|فقرة|نقطة)
-  (we'll|we will|let's|let us|shall we|we're going to) [just|now] (start|begin|move (on|into)|get started|vote|take a (vote|break|look)|wrap|finish|see|hear|talk|discuss|look at|go (on|through|round|around)|come (back|to)|meet|crack on|leave it there|stop there|take * minutes|break for|take the * (first|ahead))
+  (we'll|we will|let's|let us|shall we|we're going to) [just|now] (start|begin|move (on|into)|get started|vote|take a (vote|break|look)|wrap|finish|see|hear|talk|discuss|look at|go (on|next|through|round|around)|come (back|to)|meet|crack on|leave it there|stop there|take * minutes|break for|take the * (first|ahead))
 `)
 
 export const REVERSAL_CUES = compileCues(`
