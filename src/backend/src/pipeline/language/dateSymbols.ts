@@ -33,7 +33,7 @@ const WEEKDAYS = [
   'monday, (ال|لل|هال|عال)[ا]ثنين, (يوم|نهار) [ا|ل]ثنين {وعشرين|من}',
   `tuesday, ${ARTICLE}(ثلاثاء|ثلوث), ${defineNumeralWeekday('ثلاث[ة]')}`,
   `wednesday, ${ARTICLE}(أربعاء|ربوع), [ل](يوم|نهار) لاربع, لاربعاء, ${defineNumeralWeekday('أربع[ة]')}`,
-  `thursday, (${ARTICLE}|ل)خميس, خميس <الأسبوع>`,
+  `thursday, (${ARTICLE}|ل)خميس, خميس <الأسبوع>, [ل]يوم الحميس`,
   'friday, (ال|لل|عال)جمعة',
   `saturday, ${ARTICLE}سبت`,
 ]
