@@ -140,6 +140,39 @@ describe.skipIf(!DATA_DIRECTORY)('recorded speech', () => {
     expect(joinSegmentTexts(segments)).toMatch(/كرمني.*joined applied innovation center.*بداية/i)
   })
 
+  test.each([
+    [
+      'Arabic inside English',
+      [
+        ['en/librispeech-533-1066-0001', 0, 9],
+        ['mixed/metro-medical-2', 0, 1.3],
+        ['en/librispeech-533-1066-0002', 0, 9],
+      ],
+      /water or food\. الدكتور قال[^a-z]+I('m| am) sure I kissed/,
+    ],
+    [
+      'English inside Arabic',
+      [
+        ['ar/alsanaa-19', 5, 9],
+        ['en/librispeech-367-130732-0001', 0, 2.5],
+        ['ar/alsanaa-19', 25, 9],
+      ],
+      /^[^a-z]{80,}when is a lobster not a lobster[^a-z]+التسامح[^a-z]+$/i,
+    ],
+  ])('a short clause of %s is kept, in order', async (_name, excerpts, expected) => {
+    const inputs = excerpts.map(([name, startSec, durationSec]) => [
+      ...['-ss', String(startSec), '-t', String(durationSec)],
+      ...['-i', join(DATA_DIRECTORY, `speech-${name}.flac`)],
+    ])
+    const { segments } = await processFile(
+      await joinAudio(
+        directory,
+        inputs.flatMap((input) => [input, createSilenceInput(0.2)])
+      )
+    )
+    expect(joinSegmentTexts(segments)).toMatch(expected)
+  })
+
   test('dialect is not translated, and silence after it adds no text', async () => {
     const [{ path, durationSec }] = listItems('speech-ar', /jordanian-2/)
     const paddedPath = await joinAudio(directory, [['-i', path], createSilenceInput(30)])

@@ -55,8 +55,8 @@ test('cuts at the longest pause when the window count allows it', () => {
 
 test.each([
   [0, []],
-  [10, [10]],
-  [24, [1, 10, 10, 3]],
+  [12, [12]],
+  [28, [1, 12, 12, 3]],
 ])('%i windows form chunks of %j', (windowCount, expectedSizes) => {
   const windows = createSpans(Array(windowCount).fill([0, 1000])).map((span) => [span])
   const chunks = groupIntoChunks(windows)

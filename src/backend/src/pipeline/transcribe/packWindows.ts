@@ -6,7 +6,7 @@ import type { TranscriptionChunk } from '../Transcriber.ts'
 const PADDING_MS = 300
 /** Speech further apart shares no context, and a model skips a sentence that seems to repeat. */
 const MAX_JOINED_PAUSE_MS = 60_000
-const WINDOWS_PER_CHUNK = 10
+const WINDOWS_PER_CHUNK = 12
 
 /** Convex, so that windows come out of similar length, at about 80% of the limit. */
 function getWindowCost(filledShare: number): number {

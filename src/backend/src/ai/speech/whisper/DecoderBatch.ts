@@ -1,13 +1,12 @@
 import { Tensor, type InferenceSession } from 'onnxruntime-node'
 import { HEAD_SIZE, MASKED_SCORE, MAX_FRAME_COUNT, MAX_TOKEN_COUNT } from './dimensions.ts'
+import { createFrameMask, expandToFrames, type FrameRange } from './frameStride.ts'
 import { listPredictions, type Prediction } from './prediction.ts'
 
-export const MAX_ROW_COUNT = 10
+export const MAX_ROW_COUNT = 12
 const CAPACITY_STEP = 16
 /** A longer prompt is fed in pieces, since the runtime's memory grows with each position. */
 const MAX_NEW_COUNT = 16
-
-export type FrameRange = [startFrame: number, endFrame: number]
 
 /** A decoder input whose first axis is the row. The memory is reused from batch to batch. */
 interface RowBuffer {
@@ -30,9 +29,9 @@ export function swapRemove(items: unknown[], index: number): void {
 export class DecoderBatch {
   private readonly encoderState = new Map<string, RowBuffer>()
   private readonly tokenCache = new Map<string, RowBuffer>()
-  private rows: { frameCount: number; tokenCount: number }[] = []
-  private frameCapacity = 0
+  private rows: { frameStride: number; frameMask: Float32Array; tokenCount: number }[] = []
   private tokenCapacity = 0
+  positionCapacity = 0
   tokenCount = 0
 
   constructor(
@@ -45,17 +44,21 @@ export class DecoderBatch {
     }
   }
 
-  /** Every new row's encoder state must be padded to `frameCapacity` frames. */
-  clearRows(frameCapacity: number): void {
-    this.frameCapacity = frameCapacity
+  /** Every new row's encoder state must be padded to `positionCapacity` positions. */
+  clearRows(positionCapacity: number): void {
+    this.positionCapacity = positionCapacity
     this.rows = []
     this.tokenCount = 0
     this.setTokenCapacity(CAPACITY_STEP)
   }
 
-  addRow(encoderOutputs: InferenceSession.ReturnType, frameCount: number): void {
+  addRow(
+    encoderOutputs: InferenceSession.ReturnType,
+    frameCount: number,
+    frameStride: number
+  ): void {
     for (const [name, { type, data, dims }] of Object.entries(encoderOutputs)) {
-      const maxRowSize = Math.ceil((data.length * MAX_FRAME_COUNT) / this.frameCapacity)
+      const maxRowSize = Math.ceil((data.length * MAX_FRAME_COUNT) / this.positionCapacity)
       const buffer = this.encoderState.get(name) ?? {
         data: new ARRAY_TYPES[type as keyof typeof ARRAY_TYPES](MAX_ROW_COUNT * maxRowSize),
         rowShape: [],
@@ -64,11 +67,12 @@ export class DecoderBatch {
       buffer.data.set(data as RowBuffer['data'], this.rows.length * data.length)
       this.encoderState.set(name, buffer)
     }
-    this.rows.push({ frameCount, tokenCount: 0 })
+    const frameMask = createFrameMask([0, frameCount], frameStride, this.positionCapacity)
+    this.rows.push({ frameStride, frameMask, tokenCount: 0 })
   }
 
   /** Reorders the rows as `swapRemove` does. */
-  removeRow(rowIndex: number): void {
+  removeRow(rowIndex = this.rows.length - 1): void {
     swapRemove(this.rows, rowIndex)
     if (rowIndex === this.rows.length) return
     for (const buffer of [...this.encoderState.values(), ...this.tokenCache.values()]) {
@@ -91,7 +95,7 @@ export class DecoderBatch {
     }
     const tokens = new Int32Array(rows.length * newCount)
     const positions = new Int32Array(tokens.length)
-    const frameMask = new Float32Array(rows.length * this.frameCapacity).fill(MASKED_SCORE)
+    const frameMask = new Float32Array(rows.length * this.positionCapacity)
     this.setTokenCapacity(Math.ceil((tokenCount + newCount) / CAPACITY_STEP) * CAPACITY_STEP)
     const maskWidth = this.tokenCapacity + newCount
     const tokenMask = new Float32Array(tokens.length * maskWidth).fill(MASKED_SCORE)
@@ -115,13 +119,13 @@ export class DecoderBatch {
           .fill(0, 0, tokenIndex + 1)
       })
       row.tokenCount += rowTokens.length
-      frameMask.subarray(rowIndex * this.frameCapacity).fill(0, 0, row.frameCount)
+      frameMask.set(row.frameMask, rowIndex * this.positionCapacity)
     })
     const outputs = await this.runDecoder({
       tokens: new Tensor(tokens, [rows.length, newCount]),
       positions: new Tensor(positions, [rows.length, newCount]),
       tokenMask: new Tensor(tokenMask, [rows.length, 1, newCount, maskWidth]),
-      frameMask: new Tensor(frameMask, [rows.length, 1, 1, this.frameCapacity]),
+      frameMask: new Tensor(frameMask, [rows.length, 1, 1, this.positionCapacity]),
       outputIndexes: new Tensor(Int32Array.of(newCount - 1)),
     })
 
@@ -134,43 +138,36 @@ export class DecoderBatch {
       }
     }
     this.tokenCount += newCount
-    return listPredictions(outputs)
+    return listPredictions(outputs).map((prediction, rowIndex) => ({
+      ...prediction,
+      frameWeights: expandToFrames(prediction.frameWeights, rows[rowIndex]!.frameStride),
+    }))
   }
 
   /**
-   * Predicts what follows `token` when only a part of a window is heard, for each of a row's frame
-   * ranges, in one pass. The rows are left unchanged.
+   * Predicts what follows `token` when only a part of the last row's window is heard, for each of
+   * `ranges` in one pass. The row is left unchanged.
    */
-  async probeFrames(token: number, rangesByRow: FrameRange[][]): Promise<Prediction[][]> {
-    const rangeCount = Math.max(...rangesByRow.map((ranges) => ranges.length))
-    const shape = [this.rows.length, rangeCount] as const
-    const positions = new Int32Array(this.rows.length * rangeCount)
-    const frameMask = new Float32Array(positions.length * this.frameCapacity).fill(MASKED_SCORE)
-    rangesByRow.forEach((ranges, rowIndex) => {
-      ranges.forEach((range, rangeIndex) => {
-        frameMask
-          .subarray((rowIndex * rangeCount + rangeIndex) * this.frameCapacity)
-          .fill(0, ...range)
-      })
+  async probeLastRow(token: number, ranges: FrameRange[]): Promise<Prediction[]> {
+    const { frameStride } = this.rows.at(-1)!
+    const maskWidth = this.tokenCapacity + ranges.length
+    const tokenMask = new Float32Array(ranges.length * maskWidth).fill(MASKED_SCORE)
+    const frameMask = new Float32Array(ranges.length * this.positionCapacity)
+    ranges.forEach((range, index) => {
+      tokenMask[index * maskWidth + this.tokenCapacity + index] = 0
+      frameMask.set(
+        createFrameMask(range, frameStride, this.positionCapacity),
+        index * this.positionCapacity
+      )
     })
-    const indexes = Int32Array.from(Array(rangeCount).keys())
-    const maskWidth = this.tokenCapacity + rangeCount
-    const tokenMask = new Float32Array(rangeCount * maskWidth).fill(MASKED_SCORE)
-    for (const index of indexes) tokenMask[index * maskWidth + this.tokenCapacity + index] = 0
-
-    const predictions = listPredictions(
-      await this.runDecoder({
-        tokens: new Tensor(
-          positions.map(() => token),
-          shape
-        ),
-        positions: new Tensor(positions, shape),
-        tokenMask: new Tensor(tokenMask, [rangeCount, maskWidth]),
-        frameMask: new Tensor(frameMask, [this.rows.length, 1, rangeCount, this.frameCapacity]),
-        outputIndexes: new Tensor(indexes),
-      })
-    )
-    return rangesByRow.map((ranges) => predictions.splice(0, rangeCount).slice(0, ranges.length))
+    const inputs = {
+      tokens: new Tensor(new Int32Array(ranges.length).fill(token), [1, ranges.length]),
+      positions: new Tensor(new Int32Array(ranges.length), [1, ranges.length]),
+      tokenMask: new Tensor(tokenMask, [ranges.length, maskWidth]),
+      frameMask: new Tensor(frameMask, [ranges.length, this.positionCapacity]),
+      outputIndexes: new Tensor(Int32Array.from(ranges.keys())),
+    }
+    return listPredictions(await this.runDecoder(inputs))
   }
 
   /** Attention costs time for every slot of the cache, so the capacity follows the token count. */
@@ -187,12 +184,18 @@ export class DecoderBatch {
     this.tokenCapacity = capacity
   }
 
+  /** Runs the last rows of the batch, as many as `inputs.tokens` has. */
   private runDecoder(inputs: Record<string, Tensor>): Promise<InferenceSession.ReturnType> {
+    const [rowCount = 0, newCount = 0] = inputs.tokens!.dims
     for (const [name, buffer] of [...this.encoderState, ...this.tokenCache]) {
-      const rows = buffer.data.subarray(0, this.rows.length * getRowSize(buffer))
-      inputs[name] = new Tensor(rows, [this.rows.length, ...buffer.rowShape])
+      const size = getRowSize(buffer)
+      const rows = buffer.data.subarray(
+        (this.rows.length - rowCount) * size,
+        this.rows.length * size
+      )
+      inputs[name] = new Tensor(rows, [rowCount, ...buffer.rowShape])
     }
-    inputs.slotCounts = new Tensor('int64', [this.tokenCapacity, inputs.tokens!.dims[1]!])
+    inputs.slotCounts = new Tensor('int64', [this.tokenCapacity, newCount])
     return this.session.run(inputs)
   }
 }

@@ -1,4 +1,5 @@
 import { join } from 'node:path'
+import type { Language } from '@tadween/domain/language.ts'
 import { Tensor, type InferenceSession } from 'onnxruntime-node'
 import { getFullRange } from '../ranges.ts'
 import { type RecognitionOptions, type SpeechRecognizer } from '../SpeechRecognizer.ts'
@@ -18,10 +19,12 @@ import { createPrompt } from './createPrompt.ts'
 import { createSession } from './createSession.ts'
 import { DecoderBatch, MAX_ROW_COUNT, swapRemove } from './DecoderBatch.ts'
 import { HEAD_SIZE, MAX_TOKEN_COUNT, WINDOW_MS } from './dimensions.ts'
+import { FRAME_STRIDES } from './frameStride.ts'
 import { Hypothesis } from './Hypothesis.ts'
-import { readLanguageProbe } from './languageProbe.ts'
-import { findLanguageRuns } from './languageRuns.ts'
+import { readLanguageProbe, type LanguageProbe } from './languageProbe.ts'
+import { findLanguageRuns, type LanguageRun } from './languageRuns.ts'
 import { settleAttempt } from './settleAttempt.ts'
+import type { ClipLanguage } from './skippedClauses.ts'
 import { START_TOKEN, WhisperTokenizer } from './WhisperTokenizer.ts'
 
 class WhisperRecognizer implements SpeechRecognizer {
@@ -54,31 +57,26 @@ class WhisperRecognizer implements SpeechRecognizer {
   /** Returns the clips that need another pass: parts, skipped clauses and second attempts. */
   private async recognizeClips(clips: Clip[], options: RecognitionOptions): Promise<Clip[]> {
     const { batch, tokenizer } = this
-    const frameCapacity = Math.max(...clips.map(countPaddedFrames))
-    batch.clearRows(frameCapacity)
+    const nextClips: Clip[] = []
+    const rows: { clip: Clip; hypothesis: Hypothesis; clipLanguage: ClipLanguage }[] = []
+    // A clip's language is known only after encoding, so it is expected to be the previous clip's.
+    let previousLanguage: Language = 'ar'
+    const getFrameStride = ({ languageHint }: Clip) =>
+      FRAME_STRIDES[languageHint === 'auto' ? previousLanguage : languageHint]
+    batch.clearRows(
+      Math.max(...clips.map((clip) => countPaddedFrames(clip) / getFrameStride(clip)))
+    )
+
     for (const clip of clips) {
       options.reportProgress?.()
-      const samples = padSamples(clip)
-      const state = await this.encoder.run({
-        samples: new Tensor(samples, [1, 1, samples.length]),
-        padding: new Tensor('int64', [0, frameCapacity - countPaddedFrames(clip)]),
-      })
-      batch.addRow(state, countPaddedFrames(clip))
-    }
-
-    const predictionsByClip = await batch.probeFrames(START_TOKEN, clips.map(listProbeRanges))
-    const nextClips: Clip[] = []
-    const rows = clips.map((clip, index) => {
-      const probe = readLanguageProbe(tokenizer, predictionsByClip[index]!)
-      const runs =
-        clip.languageHint === 'auto'
-          ? findLanguageRuns(clip.samples, probe.arabicLogOdds)
-          : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
+      const { probe, runs } = await this.addClipRow(clip, getFrameStride(clip))
+      const { language } = runs.at(-1)!
+      previousLanguage = language
       if (runs.length > 1) {
+        batch.removeRow()
         nextClips.push(...runs.map((run) => sliceClip(clip, run, run.language)))
-        return undefined
+        continue
       }
-      const { language } = runs[0]!
       const prompt = createPrompt(tokenizer, language, options.vocabulary, {
         hasStyleExample: !clip.previousAttempt,
       })
@@ -88,27 +86,54 @@ class WhisperRecognizer implements SpeechRecognizer {
         countFrames(clip),
         probe.noSpeechProbability
       )
-      return { clip, hypothesis, clipLanguage: { ...probe, language } }
-    })
+      rows.push({ clip, hypothesis, clipLanguage: { ...probe, language } })
+    }
 
-    await this.decodeRows(rows.map((row) => row?.hypothesis))
-    return nextClips.concat(
-      rows.flatMap((row) =>
-        row ? settleAttempt(row.clip, row.hypothesis.getRecognition(), row.clipLanguage) : []
-      )
-    )
+    await this.decodeRows(rows.map(({ hypothesis }) => hypothesis))
+    for (const { clip, hypothesis, clipLanguage } of rows) {
+      nextClips.push(...settleAttempt(clip, hypothesis.getRecognition(), clipLanguage))
+    }
+    return nextClips
   }
 
-  /** Decodes in lockstep. An absent or finished row is removed from `rows` and from the batch. */
-  private async decodeRows(rows: (Hypothesis | undefined)[]): Promise<void> {
+  /** Encodes `clip` into a new row of the batch, and probes its language. */
+  private async addClipRow(
+    clip: Clip,
+    frameStride: number
+  ): Promise<{ probe: LanguageProbe; runs: LanguageRun[] }> {
+    const { batch, tokenizer } = this
+    const samples = padSamples(clip)
+    const frameCount = countPaddedFrames(clip)
+    const state = await this.encoder.run({
+      samples: new Tensor(samples, [1, 1, samples.length]),
+      frameStride: new Tensor('int64', [frameStride]),
+      padding: new Tensor('int64', [0, batch.positionCapacity - frameCount / frameStride]),
+    })
+    batch.addRow(state, frameCount, frameStride)
+    const probe = readLanguageProbe(
+      tokenizer,
+      await batch.probeLastRow(START_TOKEN, listProbeRanges(clip))
+    )
+    const runs =
+      clip.languageHint === 'auto'
+        ? findLanguageRuns(clip.samples, probe.arabicLogOdds)
+        : [{ ...getFullRange(clip.samples), language: clip.languageHint }]
+    const maxFrameStride = FRAME_STRIDES[runs[0]!.language]
+    if (runs.length > 1 || frameStride <= maxFrameStride) return { probe, runs }
+    batch.removeRow()
+    return this.addClipRow(clip, maxFrameStride)
+  }
+
+  /** Decodes in lockstep. A finished row is removed from `rows` and from the batch. */
+  private async decodeRows(rows: Hypothesis[]): Promise<void> {
     while (this.batch.tokenCount < MAX_TOKEN_COUNT) {
       for (let index = rows.length - 1; index >= 0; index--) {
-        if (rows[index]?.isFinished === false) continue
+        if (!rows[index]!.isFinished) continue
         this.batch.removeRow(index)
         swapRemove(rows, index)
       }
       if (rows.length === 0) return
-      const predictions = await this.batch.appendTokens(rows.map((row) => row!.pendingTokens))
+      const predictions = await this.batch.appendTokens(rows.map((row) => row.pendingTokens))
       predictions.forEach(({ logProbabilities, frameWeights }, index) =>
         rows[index]!.appendBestToken({
           logProbabilities,

@@ -6,7 +6,7 @@ import { writeDecoderGraph } from './decoderGraph.ts'
 import { writeEncoderGraph } from './encoderGraph.ts'
 
 /** Increase this with any change to the graphs, so that cached ones are built again. */
-const GRAPH_VERSION = 3
+const GRAPH_VERSION = 4
 
 /** Returns the cached directory with encoder.onnx and decoder.onnx, building it if it is absent. */
 export function buildGraphs(

@@ -2,8 +2,8 @@ import type { Language, LanguageHint } from '@tadween/domain/language.ts'
 import type { SourceRange } from '@tadween/domain/primitives.ts'
 import { sliceSamples } from '../ranges.ts'
 import { OUTCOMES, SAMPLES_PER_MS, type Recognition } from '../SpeechRecognizer.ts'
-import type { FrameRange } from './DecoderBatch.ts'
 import { FRAME_MS, MAX_FRAME_COUNT } from './dimensions.ts'
+import type { FrameRange } from './frameStride.ts'
 
 const FRAME_SIZE = FRAME_MS * SAMPLES_PER_MS
 /** The model garbles a word that starts at the first sample. */
@@ -40,9 +40,10 @@ export function countFrames({ samples }: Clip): number {
   return Math.ceil(samples.length / FRAME_SIZE)
 }
 
+/** Always even, so that it is divisible by each frame stride. */
 export function countPaddedFrames(clip: Clip): number {
   const frameCount = LEADING_FRAME_COUNT + countFrames(clip) + TRAILING_FRAME_COUNT
-  return Math.min(Math.max(frameCount, MIN_FRAME_COUNT), MAX_FRAME_COUNT)
+  return Math.min(Math.max(frameCount + (frameCount % 2), MIN_FRAME_COUNT), MAX_FRAME_COUNT)
 }
 
 export function padSamples(clip: Clip): Float32Array {

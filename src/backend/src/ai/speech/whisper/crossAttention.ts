@@ -25,7 +25,7 @@ const WEIGHT_FORMAT = { type: 'uint8', limit: 255, zeroPoint: 0 } as const
 
 /**
  * Adds every decoder layer's state for `encoded`, the encoder's output. `padding` extends its
- * frames to those of the batch's longest window.
+ * positions to those of the batch's longest window.
  */
 export function addCrossAttentionStates(
   graph: LayerWriter,

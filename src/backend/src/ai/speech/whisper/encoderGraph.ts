@@ -10,9 +10,20 @@ function addConvolution(graph: LayerWriter, input: string, name: string, stride:
   return graph.addNode('Gelu', [output])
 }
 
+/** Averages each group of `frameStride` consecutive frames. */
+function addFramePooling(graph: LayerWriter, hidden: string): string {
+  const frameStride = graph.addInput('frameStride', 'int64')
+  const shapeParts = [[1, -1], frameStride, [graph.checkpoint.config.d_model]]
+  const groups = graph.addNode('Reshape', [
+    hidden,
+    graph.addNode('Concat', shapeParts, { axis: 0 }),
+  ])
+  return graph.addNode('ReduceMean', [groups, [2]], { keepdims: 0 })
+}
+
 /**
  * The graph takes one window as `samples` and returns every decoder layer's attention state.
- * `padding` holds the numbers of empty frames to add before and after that state's frames.
+ * `padding` holds the numbers of empty positions to add before and after that state.
  */
 export function writeEncoderGraph(modelPath: string, checkpoint: Checkpoint): void {
   const { config } = checkpoint
@@ -28,6 +39,9 @@ export function writeEncoderGraph(modelPath: string, checkpoint: Checkpoint): vo
   ])
 
   for (let layerIndex = 0; layerIndex < config.encoder_layers; layerIndex++) {
+    if (layerIndex === Math.ceil(config.encoder_layers / 2)) {
+      hidden = addFramePooling(graph, hidden)
+    }
     const layerName = `encoder.layers.${layerIndex}`
     const input = graph.addSharedInput(
       graph.addLayerNorm(hidden, `${layerName}.self_attn_layer_norm`)

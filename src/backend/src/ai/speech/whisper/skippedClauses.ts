@@ -6,7 +6,7 @@ import { findGaps, getOverlapMs } from '../ranges.ts'
 import type { Recognition, TimedText } from '../SpeechRecognizer.ts'
 import type { LanguageProbe } from './languageProbe.ts'
 
-const MIN_CLAUSE_MS = 1200
+const MIN_CLAUSE_MS = 1500
 const MIN_CLAUSE_WORD_COUNT = 2
 /** The word after a skipped clause is often aligned inside it, this long before the next word. */
 const MISALIGNED_WORD_MS = 1000
@@ -39,8 +39,8 @@ export function findSkippedClauses(
       : []
   )
   const alignedWords = words.filter(
-    ({ text, startMs }, index) =>
-      !findRangeAt(slices, startMs) ||
+    ({ text, startMs, endMs }, index) =>
+      !findRangeAt(slices, (startMs + endMs) / 2) ||
       (words[index + 1]?.startMs ?? 0) - startMs < MISALIGNED_WORD_MS ||
       /\p{P}$/u.test(text)
   )
