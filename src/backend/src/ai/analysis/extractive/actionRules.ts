@@ -5,6 +5,7 @@ import { hasFormula } from './speechActs.ts'
 import { hasDeadline, mentionsWork, type Exchange } from './exchange.ts'
 import { findAcceptance } from './findAcceptance.ts'
 import {
+  containsName,
   countContentWords,
   countWordsOutside,
   listNames,
@@ -19,7 +20,7 @@ import { followsDecision, MIN_TASK_WEIGHT, type TaskStatement } from './taskStat
 /** «يكلف فهد بإعداد الجدول», "Priya will instruct the solicitors". */
 function readAssignment(exchange: Exchange): TaskStatement | undefined {
   const { utterance: source } = exchange
-  if (!source.folded.includes('@'))
+  if (!containsName(source))
     return findAsserted(source, cues.OFFICE_TASK_CUES) && !matchesAny(source, cues.HABIT_CUES)
       ? { kind: 'assignment', source, owners: [] }
       : undefined

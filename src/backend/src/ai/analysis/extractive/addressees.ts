@@ -1,7 +1,13 @@
 import type { CueMatch } from '#src/pipeline/language/cues.ts'
 import { slicePhrase } from '#src/pipeline/language/phrase.ts'
 import { VOCATIVE_CUES } from './cues/meeting.ts'
-import { countContentWords, followsPunctuation, listNames, matchCues } from './matching.ts'
+import {
+  containsName,
+  countContentWords,
+  followsPunctuation,
+  listNames,
+  matchCues,
+} from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 /** A name that opens the utterance, stands beside `cue`, follows «يا» or is set off by punctuation. */
@@ -33,7 +39,7 @@ export function listAddressees(utterance: Utterance | undefined, cue?: CueMatch)
 
 /** The last name that is certainly spoken to, and is not the subject or object of the sentence. */
 export function listVocatives(utterance?: Utterance): string[] {
-  if (!utterance?.folded.includes('@')) return []
+  if (!utterance || !containsName(utterance)) return []
   const { tokens, bodyIndex, isQuestion } = utterance
   const calledNames = matchCues(utterance, VOCATIVE_CUES).flatMap((cue) =>
     listNames(utterance, cue)

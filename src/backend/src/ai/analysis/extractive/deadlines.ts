@@ -12,7 +12,7 @@ import {
   TIME_LIMIT_CUES,
 } from './cues/deadlines.ts'
 import { NEXT_MEETING_CUES } from './cues/meeting.ts'
-import { countContentWords, matchCues } from './matching.ts'
+import { containsName, countContentWords, matchCues } from './matching.ts'
 import { findTrailingIndex } from './quote.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -49,11 +49,13 @@ function isAmbiguousDate(utterance: Utterance, date: DateMention, dates: DateMen
       !hasCue(slicePhrase(utterance, startIndex - 2, startIndex + 1), MEETING_LIMIT_CUES)
   )
   const isSeparatedByName = ({ startIndex }: DateMention) =>
-    slicePhrase(
-      utterance,
-      Math.min(startIndex, date.startIndex),
-      Math.max(startIndex, date.startIndex)
-    ).folded.includes('@')
+    containsName(
+      slicePhrase(
+        utterance,
+        Math.min(startIndex, date.startIndex),
+        Math.max(startIndex, date.startIndex)
+      )
+    )
   return (
     followsMeetingCue ||
     dates.some(

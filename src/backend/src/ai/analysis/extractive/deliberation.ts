@@ -2,7 +2,7 @@ import { NEGATION_CUES } from '#src/pipeline/language/procedureCues.ts'
 import { countSharedStems } from '#src/pipeline/language/stems.ts'
 import * as cues from './cues/decisions.ts'
 import { isComplement } from './isComplement.ts'
-import { listPreceding, matchesAny } from './matching.ts'
+import { containsName, listPreceding, matchesAny } from './matching.ts'
 import { findAsserted } from './modality.ts'
 import {
   countSubjectWords,
@@ -120,7 +120,7 @@ export function listDeliberations(
   return topic.flatMap((statement, index) => {
     if (claimed.has(statement) || statement === complement) return []
     const [next, afterNext] = takeUntil(topic.slice(index + 1, index + 3), isClaimed)
-    const isLast = !afterNext || isResponse(afterNext, statement) || afterNext.folded.includes('@')
+    const isLast = !afterNext || isResponse(afterNext, statement) || containsName(afterNext)
     complement =
       next && !isResponse(next, statement) && isComplement(statement, next, isLast)
         ? next

@@ -2,7 +2,7 @@ import { collapseNumbers } from '#src/pipeline/language/spokenNumbers.ts'
 import type { TopicCandidate } from '../candidates.ts'
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import { NEXT_MEETING_CUES } from './cues/meeting.ts'
-import { matchesAny, memoizeByUtterance } from './matching.ts'
+import { containsName, matchesAny, memoizeByUtterance } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 /** What was said under one topic, without small talk. */
@@ -42,7 +42,7 @@ function selectRelevant(utterances: Utterance[], outcomeIndexes: ReadonlySet<num
     .filter(
       (utterance) =>
         utterance.stems.size >= MIN_STEM_COUNT &&
-        !(utterance.isRollCall && utterance.folded.includes('@')) &&
+        !(utterance.isRollCall && containsName(utterance)) &&
         ([...utterance.stems].some((stem) => stemCounts.get(stem) !== 1) || hasFigure(utterance)) &&
         !matchesAny(utterance, HOUSEKEEPING_CUES, NEXT_MEETING_CUES)
     )

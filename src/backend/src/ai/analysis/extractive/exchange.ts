@@ -4,7 +4,7 @@ import * as cues from './cues/actions.ts'
 import { ASSENT_CUES } from './cues/decisions.ts'
 import { TASK_WORDS, WORK_VERB_CUES } from './cues/work.ts'
 import { findDeadline } from './deadlines.ts'
-import { countContentWords, listNames, matchCues, matchesAny } from './matching.ts'
+import { containsName, countContentWords, listNames, matchCues, matchesAny } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 /** An utterance with its neighbours. */
@@ -78,7 +78,7 @@ export function isExcuse(reply?: Utterance): boolean {
 }
 
 export function followsExcuse({ preceding, sinceLastTask = [] }: Exchange): boolean {
-  const isUnanswered = preceding[sinceLastTask.length]?.folded.includes('@') === true
+  const isUnanswered = containsName(preceding[sinceLastTask.length])
   return isUnanswered && sinceLastTask.length <= 2 && isExcuse(sinceLastTask.at(-1))
 }
 

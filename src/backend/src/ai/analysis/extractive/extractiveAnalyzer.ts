@@ -1,3 +1,4 @@
+import { restrictsPersonalDetails } from '@tadween/domain/rules/unreviewedActions.ts'
 import { mergeCandidates, type Candidate, type Candidates } from '../candidates.ts'
 import type { MeetingAnalyzer } from '../MeetingAnalyzer.ts'
 import { groupDiscussions } from './discussions.ts'
@@ -62,8 +63,6 @@ export const extractiveAnalyzer: MeetingAnalyzer = {
       actions,
       followUps,
     })
-    return template.withholdsNames || template.excludedCues
-      ? restrictQuotes(candidates)
-      : candidates
+    return restrictsPersonalDetails(template) ? restrictQuotes(candidates) : candidates
   },
 }

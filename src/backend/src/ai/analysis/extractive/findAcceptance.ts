@@ -14,7 +14,7 @@ import {
   PROMISE_CUES,
   type Exchange,
 } from './exchange.ts'
-import { matchesAny } from './matching.ts'
+import { containsName, matchesAny, startsInSameSegment } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 export interface Acceptance {
@@ -34,10 +34,6 @@ const OTHER_SPEECH_ACT_CUES = [
   NEXT_MEETING_CUES,
 ]
 
-function isSameSegment(first?: Utterance, second?: Utterance): boolean {
-  return first?.segmentIndexes[0] === second?.segmentIndexes[0]
-}
-
 /** The following utterances that may come from one of `owners`, up to the first on another matter. */
 function listReplies({ utterance, following }: Exchange, owners: string[]): Utterance[] {
   const decisionIndex = following.findIndex((next) => matchesAny(next, RULING_CUES, CLOSURE_CUES))
@@ -48,15 +44,14 @@ function listReplies({ utterance, following }: Exchange, owners: string[]): Utte
     .filter(({ segmentIndexes }) => (segmentIndexes[0] ?? 0) <= maxSegmentIndex)
   const endIndex = replies.findIndex((reply, index) => {
     const previous = replies[index - 1]
-    const startsLaterTurn = previous !== undefined && !isSameSegment(previous, reply)
+    const startsLaterTurn = previous !== undefined && !startsInSameSegment(previous, reply)
     const followsExcuse =
       startsLaterTurn &&
       isExcuse(previous) &&
       (!reply.speaker || reply.speaker !== previous.speaker)
     const followsOtherMatter =
-      !isSameSegment(previous, replies[0]) && (previous?.stems.size ?? 0) >= 2
-    const namesPerson =
-      mentionsOwner(reply, owners) || (startsLaterTurn && reply.folded.includes('@'))
+      !startsInSameSegment(previous, replies[0]) && (previous?.stems.size ?? 0) >= 2
+    const namesPerson = mentionsOwner(reply, owners) || (startsLaterTurn && containsName(reply))
     return (
       reply.tokens.length > MAX_REPLY_WORD_COUNT ||
       followsExcuse ||
@@ -95,7 +90,8 @@ export function findAcceptance(
     if (isUnrelated && !isAffirmed && !awaitsAnswer) break
 
     const isFirstTurn =
-      isSameSegment(reply, replies[0]) || matchesAny(replies[index - 1], DEADLINE_QUESTION_CUES)
+      startsInSameSegment(reply, replies[0]) ||
+      matchesAny(replies[index - 1], DEADLINE_QUESTION_CUES)
     const deadline = findDeadline(reply, meetingDate)
     // Without a yes, a day with an hour may be the next meeting, and replaces no spoken deadline.
     const isDated = isAffirmed

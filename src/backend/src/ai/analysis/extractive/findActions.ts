@@ -15,7 +15,14 @@ import {
 import { findDue } from './findDue.ts'
 import { isOutOfScope } from './isOutOfScope.ts'
 import { isTentative } from './isTentative.ts'
-import { countContentWords, listNames, listPreceding, matchCues, matchesAny } from './matching.ts'
+import {
+  containsName,
+  countContentWords,
+  listNames,
+  listPreceding,
+  matchCues,
+  matchesAny,
+} from './matching.ts'
 import { findAsserted } from './modality.ts'
 import { quoteWords } from './quote.ts'
 import { quoteTask } from './quoteTask.ts'
@@ -26,7 +33,7 @@ const EXCHANGE_LENGTH = 5
 
 /** In «شكرا هند وفهد يطبع الجدول» the first name belongs to the thanks. */
 function listOwners({ kind, source, reply, owners }: TaskStatement): string[] {
-  if (kind !== 'promise' && source.folded.includes('@') && isCounterOffer(reply)) return []
+  if (kind !== 'promise' && containsName(source) && isCounterOffer(reply)) return []
   const thanked = matchCues(source, cues.THANKED_CUES).flatMap((cue) =>
     listNames(source, cue).slice(0, 1)
   )

@@ -9,7 +9,7 @@ import { OBJECTION_CUES } from './cues/decisions.ts'
 import { NEXT_MEETING_CUES, TOPIC_CUES } from './cues/meeting.ts'
 import { findDeadline, type Deadline } from './deadlines.ts'
 import { MAX_REPLY_STEM_COUNT, type Exchange } from './exchange.ts'
-import { countContentWords, matchesAny } from './matching.ts'
+import { containsName, countContentWords, isSameSegment, matchesAny } from './matching.ts'
 import type { TaskStatement } from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -27,13 +27,13 @@ function listRemarks({ following, meetingDate }: Exchange, { source, reply }: Ta
   const remarks: Utterance[] = []
   for (const remark of following.slice(replyIndex + 1, replyIndex + 3)) {
     if (
-      remark.folded.includes('@') ||
+      containsName(remark) ||
       (remark.isQuestion && !reply && !matchesAny(remark, DEADLINE_QUESTION_CUES)) ||
       matchesAny(remark, NEXT_MEETING_CUES, TOPIC_CUES, REFUSAL_CUES, NEW_MATTER_CUES)
     )
       break
     const continuesTurn =
-      remark.segmentIndexes[0] === (reply ?? source).segmentIndexes.at(-1) &&
+      isSameSegment(reply ?? source, remark) &&
       (reply !== undefined || remark.stems.size <= MAX_DATE_REMARK_STEM_COUNT)
     const { cutIndex, isToday } = findDeadline(remark, meetingDate) ?? {}
     const isBareDate =

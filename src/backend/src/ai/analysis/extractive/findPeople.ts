@@ -12,7 +12,7 @@ import {
   VOCATIVE_CUES,
 } from './cues/meeting.ts'
 import { PLURAL_CUES, POSSESSIVE_CUES, WELCOME_CUES } from './cues/names.ts'
-import { listNames } from './matching.ts'
+import { containsName, listNames } from './matching.ts'
 import type { Utterance } from './utterances.ts'
 
 type Status = PersonCandidate['status']
@@ -111,7 +111,7 @@ export function findPeople(utterances: readonly Utterance[]): PersonCandidate[] 
     (utterance) => utterance.isRollCall && listNames(utterance).length > 1
   )
   const people = utterances.flatMap((utterance) => {
-    if (!utterance.folded.includes('@')) return []
+    if (!containsName(utterance)) return []
     const statuses = utterance.isRollCall ? assignStatuses(utterance) : undefined
     return utterance.tokens.flatMap(({ name, start, end }, index): PersonCandidate[] => {
       if (!name) return []

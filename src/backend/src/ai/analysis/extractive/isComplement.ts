@@ -1,6 +1,12 @@
 import * as cues from './cues/decisions.ts'
 import * as discourse from './cues/discourse.ts'
-import { countContentWords, countWordsOutside, matchesAny } from './matching.ts'
+import {
+  containsName,
+  countContentWords,
+  countWordsOutside,
+  isSameSegment,
+  matchesAny,
+} from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -32,9 +38,9 @@ const NEW_SENTENCE_CUES = [
 export function isComplement(statement: Utterance, next: Utterance, isLast: boolean): boolean {
   const isCut =
     next.speaker === statement.speaker &&
-    next.segmentIndexes[0] !== statement.segmentIndexes.at(-1) &&
+    !isSameSegment(statement, next) &&
     !/[.!?؟]\s*$/.test(statement.text)
-  if (!isCut || next.isQuestion || next.bodyIndex > 0 || next.folded.includes('@')) return false
+  if (!isCut || next.isQuestion || next.bodyIndex > 0 || containsName(next)) return false
   const formula = findAsserted(
     statement,
     cues.RULING_CUES,

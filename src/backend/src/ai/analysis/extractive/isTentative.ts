@@ -18,7 +18,7 @@ import * as cues from './cues/responses.ts'
 import { findDeadline } from './deadlines.ts'
 import { isExcuse, mentionsOwner, mentionsWork, type Exchange } from './exchange.ts'
 import type { Due } from './findDue.ts'
-import { matchesAny } from './matching.ts'
+import { isSameSegment, matchesAny } from './matching.ts'
 import { followsDecision, type TaskStatement } from './taskStatement.ts'
 import type { Utterance } from './utterances.ts'
 
@@ -39,9 +39,7 @@ function isWithdrawn({ following }: Exchange, { source, reply, owners }: TaskSta
   return following.slice(0, topicIndex < 0 ? undefined : topicIndex).some((remark) => {
     if (remark === reply || remark.isQuestion) return false
     const isSelfCorrection =
-      remark === following[0] &&
-      remark.segmentIndexes[0] === source.segmentIndexes.at(-1) &&
-      remark.stems.size <= 3
+      remark === following[0] && isSameSegment(source, remark) && remark.stems.size <= 3
     const namesOwner = mentionsOwner(remark, owners)
     if (matchesAny(remark, PROHIBITION_CUES)) return namesOwner && remark.stems.size <= 2
     return (

@@ -3,7 +3,7 @@ import * as discourse from './cues/discourse.ts'
 import { CITATION_CUES, JOKE_CUES, OPINION_CUES } from './cues/nonDecisions.ts'
 import type { Deliberation } from './deliberation.ts'
 import { findRetraction } from './findRetraction.ts'
-import { matchCues, matchesAny } from './matching.ts'
+import { containsName, matchCues, matchesAny } from './matching.ts'
 import { findAsserted, startsWithTherefore } from './modality.ts'
 import {
   countSubjectWords,
@@ -73,7 +73,7 @@ function isProcedure({ statement, adoption }: Deliberation): boolean {
 function isInconclusive(deliberation: Deliberation): boolean {
   const { statement, adoption, responses, meeting } = deliberation
   const matches = (...cueSets: RegExp[]) => matchesAny(statement, ...cueSets)
-  if (statement.isRollCall && statement.folded.includes('@')) return true
+  if (statement.isRollCall && containsName(statement)) return true
   if (statement.tokens.length > MAX_STATEMENT_WORD_COUNT) return true
   if (matches(discourse.RECALL_CUES, discourse.REPORT_CUES)) return true
 

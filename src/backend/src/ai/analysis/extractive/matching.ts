@@ -56,6 +56,15 @@ export function listPreceding(utterances: readonly Utterance[], index: number, c
   return utterances.slice(Math.max(0, index - count), index).reverse()
 }
 
+export function containsName(phrase?: Phrase): boolean {
+  return phrase?.folded.includes('@') ?? false
+}
+
+export function startsInSameSegment(first?: Utterance, second?: Utterance): boolean {
+  return first?.segmentIndexes[0] === second?.segmentIndexes[0]
+}
+
+/** Whether `second` starts in the segment in which `first` ends. */
 export function isSameSegment(first?: Utterance, second?: Utterance): boolean {
   return first !== undefined && first.segmentIndexes.at(-1) === second?.segmentIndexes[0]
 }

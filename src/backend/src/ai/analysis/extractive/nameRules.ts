@@ -98,7 +98,7 @@ export function collectAddressedKeys(sentences: readonly Sentence[]): Set<string
       if (!word || !canBeName(word)) return
       const previous = tokens[index - 1]?.value ?? ''
       const folded = tokens
-        .map((token, position) => (position === index ? '§' : token.value))
+        .map((token, tokenIndex) => (tokenIndex === index ? '§' : token.value))
         .join(' ')
       const isAddressed =
         (isArabic(word) && isTitle(previous)) || hasCue({ folded }, ADDRESS_SLOT_CUES)

@@ -13,7 +13,7 @@ import {
 import { HOUSEKEEPING_CUES } from './cues/discourse.ts'
 import * as cues from './cues/meeting.ts'
 import { hasFigure } from './discussions.ts'
-import { matchCues, matchesAny, omitCues, sumWeights } from './matching.ts'
+import { containsName, matchCues, matchesAny, omitCues, sumWeights } from './matching.ts'
 import { isConcise, isHesitant } from './modality.ts'
 import { findCueEnd, quoteTitle, type Announcement } from './topicTitle.ts'
 import type { Utterance } from './utterances.ts'
@@ -107,7 +107,7 @@ export function readImpliedTopic(transition: Transition): Announcement | undefin
     isHesitant(source)
   )
     return
-  if (source.isRollCall && source.folded.includes('@')) return
+  if (source.isRollCall && containsName(source)) return
   if (
     matchesAny(
       source,
@@ -123,7 +123,7 @@ export function readImpliedTopic(transition: Transition): Announcement | undefin
   const [question] = matchCues(source, cues.STATUS_QUESTION_CUES)
   const text = [cueEnd, source.bodyIndex, question?.endIndex]
     .map((startIndex) => (startIndex === undefined ? '' : quoteTitle(source, startIndex, true)))
-    .find((title, position) => collectStems(title).size > 0 || (position === 0 && cueEnd))
+    .find((title, index) => collectStems(title).size > 0 || (index === 0 && cueEnd))
   const stemCount = collectStems(text ?? '').size
   if (!text || stemCount === 0 || stemCount > MAX_TITLE_STEM_COUNT) return
   if (stemCount < 3 && hasCue(parsePhrase(text), HOUSEKEEPING_CUES)) return

@@ -15,7 +15,15 @@ import {
   type Exchange,
 } from './exchange.ts'
 import { findDue } from './findDue.ts'
-import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
+import {
+  containsName,
+  countContentWords,
+  listNames,
+  matchCues,
+  matchesAny,
+  startsInSameSegment,
+  sumWeights,
+} from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import {
   followsDecision,
@@ -32,7 +40,7 @@ function findPrompt({
   sinceLastTask = preceding,
 }: Exchange): Utterance | undefined {
   const prompt = sinceLastTask.find(
-    (earlier) => earlier.segmentIndexes[0] !== utterance.segmentIndexes[0] || earlier.stems.size > 1
+    (earlier) => !startsInSameSegment(earlier, utterance) || earlier.stems.size > 1
   )
   if (!prompt || (prompt.speaker && prompt.speaker === utterance.speaker)) return undefined
   if (matchesAny(utterance, cues.NEW_MATTER_CUES) || matchesAny(prompt, cues.THANKS_CUES))
@@ -46,7 +54,7 @@ function findPrompt({
 /** «الخميس يكون عندكم» and a verb without a future marker promise only with a deadline. */
 function findImplicitPromise({ utterance, meetingDate }: Exchange) {
   const cue = findAsserted(utterance, cues.IMPLICIT_PROMISE_CUES, cues.DELIVERY_CUES)
-  if (!cue || utterance.folded.includes('@')) return undefined
+  if (!cue || containsName(utterance)) return undefined
   if (!hasDeadline(utterance, meetingDate) && findDeadline(utterance, meetingDate)?.weight !== 2)
     return undefined
   return hasFormula(utterance) || matchesAny(utterance, NEXT_MEETING_CUES) ? undefined : cue
@@ -74,7 +82,8 @@ export function readPromise(exchange: Exchange): TaskStatement | undefined {
     preceding.slice(0, 2).some((earlier) => followsDecision([earlier]))
   const [next] = following
   const thanks =
-    next?.folded.includes('@') &&
+    next &&
+    containsName(next) &&
     !next.isQuestion &&
     (countContentWords(next) <= 2 || matchesAny(next, cues.THANKS_CUES))
       ? next

@@ -22,7 +22,15 @@ import {
   type Exchange,
 } from './exchange.ts'
 import { findAcceptance } from './findAcceptance.ts'
-import { countContentWords, listNames, matchCues, matchesAny, sumWeights } from './matching.ts'
+import {
+  containsName,
+  countContentWords,
+  listNames,
+  matchCues,
+  matchesAny,
+  startsInSameSegment,
+  sumWeights,
+} from './matching.ts'
 import { findAsserted, isConcise } from './modality.ts'
 import {
   followsDecision,
@@ -34,8 +42,7 @@ import type { Utterance } from './utterances.ts'
 
 /** Whether words that are addressed to someone ask, report or lead up to the request itself. */
 function isOtherSpeechAct({ utterance, following: [next] }: Exchange): boolean {
-  const leadsToRequest =
-    next?.segmentIndexes[0] === utterance.segmentIndexes[0] && matchesAny(next, cues.REQUEST_CUES)
+  const leadsToRequest = startsInSameSegment(utterance, next) && matchesAny(next, cues.REQUEST_CUES)
   return (
     leadsToRequest ||
     (utterance.isQuestion &&
@@ -83,7 +90,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
       )
   )
   const isRequested = call !== undefined || requests.length > 0
-  if (!isRequested && !source.folded.includes('@')) return undefined
+  if (!isRequested && !containsName(source)) return undefined
   if (
     !isConcise(source) ||
     matchesAny(source, TOPIC_CUES, MOTION_CUES, PROCEDURE_CUES, VOTE_CALL_CUES)
@@ -145,7 +152,7 @@ export function readRequest(exchange: Exchange): TaskStatement | undefined {
     countContentWords(source, requests[0]?.endIndex) >= 3 &&
     reply !== undefined &&
     countContentWords(reply) <= 3 &&
-    afterReply?.segmentIndexes[0] !== reply.segmentIndexes[0] &&
+    !startsInSameSegment(reply, afterReply) &&
     !(reply.speaker && afterReply?.speaker === reply.speaker)
   const isAboutWork =
     isDeferred ||

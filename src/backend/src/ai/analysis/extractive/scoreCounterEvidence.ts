@@ -5,7 +5,7 @@ import * as discourse from './cues/discourse.ts'
 import { INTERRUPTION_CUES, THIRD_PARTY_RULING_CUES } from './cues/nonDecisions.ts'
 import type { Deliberation } from './deliberation.ts'
 import { findRetraction } from './findRetraction.ts'
-import { isSameSegment, matchCues, matchesAny, sumWeights } from './matching.ts'
+import { containsName, isSameSegment, matchCues, matchesAny, sumWeights } from './matching.ts'
 import { findAsserted, isConcise, isHesitant } from './modality.ts'
 import {
   collectSubjectStems,
@@ -77,7 +77,7 @@ function scoreStatement(deliberation: Deliberation): number {
     [isComment, 1],
     [isUnanswered && statement.speaker !== topic[0]?.speaker, 5.5],
     [isImplicit && preceding.some(hasFormula), 1],
-    [!hasFormula(statement) && statement.folded.includes('@'), 2]
+    [!hasFormula(statement) && containsName(statement), 2]
   )
 }
 
