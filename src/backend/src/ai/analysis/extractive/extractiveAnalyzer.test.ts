@@ -1,10 +1,8 @@
 import { tokenizeText } from '@tadween/domain/text/normalize.ts'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+import { extractMinutes, listTexts } from '../../../../test/analysis/extractMinutes.ts'
 import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
-
-const listTexts = (items) => items.map((item) => item.text)
-const extractMinutes = async (lines, overrides) => (await runExtractive(lines, overrides)).minutes
 
 describe('actions', () => {
   it('does not take the date of the next meeting for a deadline', async () => {

@@ -1,13 +1,10 @@
 import { describe, expect, it } from 'vitest'
+import { extractActions, extractFields } from '../../../../test/analysis/extractMinutes.ts'
 import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
 
 const TUESDAY = '2026-11-03'
 const THURSDAY = '2026-11-05'
 const FRIDAY = '2026-11-06'
-
-const extractActions = async (lines) => (await runExtractive(lines)).minutes.actions
-const extractFields = async (lines) =>
-  (await extractActions(lines)).map(({ owner, due }) => [owner, due])
 
 describe('promises', () => {
   it.each([

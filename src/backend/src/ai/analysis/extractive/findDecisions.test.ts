@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest'
-import { listDecisions } from '../../../../test/analysis/listDecisions.ts'
-import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
-
-const listTexts = (items) => items.map((item) => item.text)
-const extractMinutes = async (lines) => (await runExtractive(lines)).minutes
+import {
+  extractMinutes,
+  listDecisions,
+  listTexts,
+} from '../../../../test/analysis/extractMinutes.ts'
 
 describe('decisions', () => {
   it.each([

@@ -1,8 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
-
-const listTexts = (items) => items.map((item) => item.text)
-const extractMinutes = async (lines) => (await runExtractive(lines)).minutes
+import { extractMinutes, listTexts } from '../../../../test/analysis/extractMinutes.ts'
 
 describe('topics', () => {
   const secondTopic = ['هسه الكهربائيات', 'المولد اشتغل ساعتين', 'قررنا استلام أعمال الكهرباء']

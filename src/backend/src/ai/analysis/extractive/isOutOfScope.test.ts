@@ -1,7 +1,5 @@
 import { expect, it } from 'vitest'
-import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
-
-const extractActions = async (lines) => (await runExtractive(lines)).minutes.actions
+import { extractActions } from '../../../../test/analysis/extractMinutes.ts'
 
 it.each([
   ['a joke', 'فهد سيطبع لنا نقودا قبل الخميس ههههه'],

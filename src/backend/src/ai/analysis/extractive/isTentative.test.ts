@@ -1,10 +1,7 @@
 import { describe, expect, it } from 'vitest'
-import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
+import { extractFields } from '../../../../test/analysis/extractMinutes.ts'
 
 const THURSDAY = '2026-11-05'
-
-const extractFields = async (lines) =>
-  (await runExtractive(lines)).minutes.actions.map(({ owner, due }) => [owner, due])
 
 describe('the next turn', () => {
   it.each([

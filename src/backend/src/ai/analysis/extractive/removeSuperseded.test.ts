@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { listDecisions } from '../../../../test/analysis/listDecisions.ts'
+import { listDecisions } from '../../../../test/analysis/extractMinutes.ts'
 
 const RULINGS = [
   'The committee approves a new minibus.',

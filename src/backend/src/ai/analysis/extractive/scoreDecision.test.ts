@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { listDecisions } from '../../../../test/analysis/listDecisions.ts'
+import { listDecisions } from '../../../../test/analysis/extractMinutes.ts'
 import { runExtractive } from '../../../../test/analysis/meetingInput.ts'
 
 const FEE_DEBATE = [
